@@ -1,0 +1,49 @@
+import * as v from 'valibot';
+import { createPageSchema, idParamsSchema, idSchema, listQuerySchema, nameSchema } from '../fields.ts';
+import type { RouteTable } from '../route.ts';
+
+export interface BranchErrors {
+  branch_cycle: object;
+}
+
+const branchSchema = v.object({
+  id: v.string(),
+  name: v.string(),
+  parentId: v.nullable(v.string()),
+});
+export type Branch = v.InferOutput<typeof branchSchema>;
+
+export const branchInputSchema = v.object({ name: nameSchema, parentId: v.nullish(idSchema) });
+export type BranchInput = v.InferOutput<typeof branchInputSchema>;
+
+export const branchRoutes = {
+  listBranches: {
+    method: 'GET',
+    path: '/branches',
+    summary: 'List branches',
+    query: listQuerySchema,
+    response: createPageSchema(branchSchema),
+  },
+  getBranch: {
+    method: 'GET',
+    path: '/branches/:id',
+    summary: 'Read a branch',
+    params: idParamsSchema,
+    response: branchSchema,
+  },
+  createBranch: {
+    method: 'POST',
+    path: '/branches',
+    summary: 'Create a branch',
+    body: branchInputSchema,
+    response: branchSchema,
+  },
+  updateBranch: {
+    method: 'PATCH',
+    path: '/branches/:id',
+    summary: 'Rename a branch or set its parent',
+    params: idParamsSchema,
+    body: v.partial(branchInputSchema),
+    response: branchSchema,
+  },
+} satisfies RouteTable;

@@ -1,0 +1,86 @@
+import * as v from 'valibot';
+import { createPageSchema, idParamsSchema, idSchema, listQuerySchema, reportQuerySchema } from '../fields.ts';
+import type { RouteTable } from '../route.ts';
+import { STOCK_DOC_TYPES } from './stock-docs.ts';
+
+export interface LedgerErrors {
+  financial_mode_off: object;
+}
+
+export const accountTypeSchema = v.picklist(['asset', 'liability', 'equity', 'income', 'expense'], 'Choose a type');
+export type AccountType = v.InferOutput<typeof accountTypeSchema>;
+
+export const accountSchema = v.object({
+  id: v.string(),
+  code: v.string(),
+  name: v.string(),
+  type: accountTypeSchema,
+  systemKey: v.nullable(v.string()),
+  archived: v.boolean(),
+});
+export type Account = v.InferOutput<typeof accountSchema>;
+
+export const sourceTypeSchema = v.picklist([
+  ...STOCK_DOC_TYPES,
+  'payment',
+  'balance_adjustment',
+  'compensation',
+  'opening',
+  'manual',
+]);
+export type SourceType = v.InferOutput<typeof sourceTypeSchema>;
+
+const journalEntrySchema = v.object({
+  id: v.string(),
+  date: v.string(),
+  memo: v.string(),
+  branchId: v.nullable(v.string()),
+  branchName: v.nullable(v.string()),
+  sourceType: sourceTypeSchema,
+  sourceId: v.string(),
+  event: v.picklist(['post', 'void']),
+  lines: v.array(
+    v.object({
+      id: v.number(),
+      accountId: v.string(),
+      accountCode: v.string(),
+      accountName: v.string(),
+      systemKey: v.nullable(v.string()),
+      debitMinor: v.number(),
+      creditMinor: v.number(),
+    }),
+  ),
+});
+export type JournalEntry = v.InferOutput<typeof journalEntrySchema>;
+
+const journalQuerySchema = v.object({
+  ...listQuerySchema.entries,
+  ...reportQuerySchema.entries,
+  sourceType: v.optional(sourceTypeSchema),
+  sourceId: v.optional(idSchema),
+});
+export type JournalQuery = v.InferOutput<typeof journalQuerySchema>;
+
+export const ledgerRoutes = {
+  listAccounts: {
+    method: 'GET',
+    path: '/accounts',
+    summary: 'List the chart of accounts',
+    query: listQuerySchema,
+    response: createPageSchema(accountSchema),
+  },
+  listJournalEntries: {
+    method: 'GET',
+    path: '/journal-entries',
+    summary: 'List journal entries, newest first',
+    query: journalQuerySchema,
+    response: createPageSchema(journalEntrySchema),
+  },
+  getJournalEntry: {
+    method: 'GET',
+    path: '/journal-entries/:id',
+    summary: 'Read a journal entry',
+    params: idParamsSchema,
+    response: journalEntrySchema,
+  },
+} satisfies RouteTable;

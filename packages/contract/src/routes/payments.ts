@@ -1,0 +1,7 @@
+import * as v from 'valibot';
+
+export const paymentMethodSchema = v.picklist(['cash', 'card', 'bank'], 'Choose a payment method');
+export type PaymentMethod = v.InferOutput<typeof paymentMethodSchema>;
+
+export const paymentDirectionSchema = v.picklist(['in', 'out']);
+export const paymentStatusSchema = v.picklist(['posted', 'voided']);
