@@ -1,0 +1,37 @@
+import type { Mailer, MailMessage } from '#platform/mailer.ts';
+import type { ApiClient } from './api-client.ts';
+
+/** Keeps messages in memory instead of sending them. */
+export class RecordingMailer implements Mailer {
+  readonly messages: MailMessage[] = [];
+
+  sendMail(message: MailMessage): Promise<void> {
+    this.messages.push(message);
+    return Promise.resolve();
+  }
+
+  getLastMessage(recipient: string): MailMessage {
+    const message = this.messages.findLast(({ to }) => to === recipient);
+    if (!message) {
+      throw new Error(`no message was sent to ${recipient}`);
+    }
+    return message;
+  }
+
+  getSignInCode(recipient: string): string {
+    return /\b\d{6}\b/.exec(this.getLastMessage(recipient).text)?.[0] ?? '';
+  }
+}
+
+/** Returns a client with the token of `email`. The server must use `mailer`. */
+export async function signInByEmail(
+  client: ApiClient,
+  mailer: { getSignInCode(recipient: string): string | Promise<string> },
+  email: string,
+): Promise<ApiClient> {
+  await client.callRoute('requestEmailCode', { body: { email } });
+  const { token } = await client.callRoute('createSession', {
+    body: { email, code: await mailer.getSignInCode(email) },
+  });
+  return client.withToken(token);
+}

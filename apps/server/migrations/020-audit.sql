@@ -1,0 +1,82 @@
+CREATE TABLE audit_events (
+  company_id uuid NOT NULL,
+  id bigint GENERATED ALWAYS AS IDENTITY,
+  -- Null for a change made by a scheduled job.
+  actor_id uuid,
+  -- Name of the changed table.
+  entity text NOT NULL,
+  -- Id of the record whose history shows the event: the parent's id for a child row.
+  entity_id uuid NOT NULL,
+  action text NOT NULL CHECK (action IN ('create', 'update', 'delete')),
+  -- An update stores only the changed columns.
+  before jsonb,
+  after jsonb,
+  branch_ids uuid[] NOT NULL,
+  at timestamptz NOT NULL DEFAULT now(),
+  PRIMARY KEY (company_id, at, id)
+);
+CREATE INDEX ON audit_events (entity_id);
+CALL enable_tenancy('audit_events');
+COMMENT ON TABLE audit_events IS 'Not audited: it is the audit log.';
+CALL enable_append_only('audit_events');
+
+CREATE FUNCTION write_audit_event() RETURNS trigger
+LANGUAGE plpgsql AS $$
+DECLARE
+  id_column text := TG_ARGV[0];
+  branch_columns text[] := TG_ARGV[1];
+  omitted_columns text[] := TG_ARGV[2];
+  current_row jsonb := to_jsonb(coalesce(NEW, OLD));
+  before_values jsonb;
+  after_values jsonb;
+  branch_column text;
+  branch_ids uuid[] := '{}';
+BEGIN
+  IF TG_OP = 'INSERT' THEN
+    after_values := jsonb_strip_nulls(current_row - omitted_columns);
+  ELSIF TG_OP = 'DELETE' THEN
+    before_values := jsonb_strip_nulls(current_row - omitted_columns);
+  ELSE
+    SELECT jsonb_object_agg(key, value), jsonb_object_agg(key, current_row -> key)
+    INTO before_values, after_values
+    FROM jsonb_each(to_jsonb(OLD) - omitted_columns)
+    WHERE value <> current_row -> key;
+    IF after_values IS NULL THEN
+      RETURN NULL;
+    END IF;
+  END IF;
+
+  FOREACH branch_column IN ARRAY branch_columns LOOP
+    IF jsonb_typeof(current_row -> branch_column) = 'array' THEN
+      branch_ids := branch_ids || ARRAY(SELECT jsonb_array_elements_text(current_row -> branch_column)::uuid);
+    ELSIF current_row ->> branch_column IS NOT NULL THEN
+      branch_ids := branch_ids || (current_row ->> branch_column)::uuid;
+    END IF;
+  END LOOP;
+
+  INSERT INTO audit_events (company_id, actor_id, entity, entity_id, action, before, after, branch_ids)
+  VALUES (
+    coalesce(current_row ->> 'company_id', current_row ->> 'id')::uuid,
+    nullif(current_setting('app.actor_id', true), '')::uuid,
+    TG_TABLE_NAME,
+    (current_row ->> id_column)::uuid,
+    CASE TG_OP WHEN 'INSERT' THEN 'create' ELSE lower(TG_OP) END,
+    before_values,
+    after_values,
+    branch_ids);
+  RETURN NULL;
+END $$;
+
+CREATE PROCEDURE enable_audit(
+  table_name regclass,
+  branch_columns text[] DEFAULT '{}',
+  omitted_columns text[] DEFAULT '{}',
+  id_column text DEFAULT 'id',
+  operations text DEFAULT 'INSERT OR UPDATE OR DELETE')
+LANGUAGE plpgsql AS $$
+BEGIN
+  EXECUTE format(
+    'CREATE TRIGGER audit AFTER %s ON %s FOR EACH ROW EXECUTE FUNCTION write_audit_event(%L, %L, %L)',
+    operations, table_name, id_column, branch_columns,
+    omitted_columns || '{id,company_id,created_at,search_text,change_xid,request_hash}');
+END $$;

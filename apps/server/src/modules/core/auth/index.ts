@@ -1,0 +1,3 @@
+export { authModule } from './routes.ts';
+export { resolveUser, startSession, verifySessionToken } from './sessions.ts';
+export { findOrCreateUser } from './users.ts';

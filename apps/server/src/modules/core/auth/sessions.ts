@@ -1,0 +1,78 @@
+import type { SystemContext, UserContext } from '#platform/context.ts';
+import type { Credentials } from '#platform/http/register-route.ts';
+import { deriveSecretKey } from '#platform/secret-keys.ts';
+import { ApiError, type SessionToken } from '@company-manager/contract';
+import { DAY_MS } from '@company-manager/domain';
+import { jwtVerify, SignJWT } from 'jose';
+
+const SESSION_LIFETIME_MS = 30 * DAY_MS;
+
+function calculateSessionTimes(now: Date): { renewedAt: string; expiresAt: string } {
+  return { renewedAt: now.toISOString(), expiresAt: new Date(now.getTime() + SESSION_LIFETIME_MS).toISOString() };
+}
+
+async function signSessionToken(
+  context: SystemContext,
+  session: { id: string; userId: string; expiresAt: string },
+): Promise<SessionToken> {
+  const token = await new SignJWT({ sid: session.id })
+    .setProtectedHeader({ alg: 'HS256' })
+    .setSubject(session.userId)
+    .setIssuedAt(context.now)
+    .setExpirationTime(new Date(session.expiresAt))
+    .sign(deriveSecretKey(context.services.config, 'session'));
+  return { token, expiresAt: session.expiresAt };
+}
+
+/** Returns the token's session id. The caller must check that the session has not been revoked. */
+export async function verifySessionToken(context: SystemContext, token: string): Promise<string> {
+  try {
+    const key = deriveSecretKey(context.services.config, 'session');
+    const { payload } = await jwtVerify<{ sid: string }>(token, key, {
+      algorithms: ['HS256'],
+      currentDate: context.now,
+    });
+    return payload.sid;
+  } catch {
+    throw new ApiError('unauthenticated');
+  }
+}
+
+export async function resolveUser(context: SystemContext, { token }: Credentials): Promise<UserContext> {
+  const user = await context.transaction
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select(['users.id', 'users.email', 'sessions.id as sessionId'])
+    .where('sessions.id', '=', await verifySessionToken(context, token))
+    .executeTakeFirstOrThrow(() => new ApiError('unauthenticated'));
+  return { ...context, user };
+}
+
+export async function startSession(context: SystemContext, userId: string, deviceName?: string): Promise<SessionToken> {
+  const { transaction, now } = context;
+  await transaction
+    .deleteFrom('sessions')
+    .where('userId', '=', userId)
+    .where('expiresAt', '<', now.toISOString())
+    .execute();
+  const session = await transaction
+    .insertInto('sessions')
+    .values({ userId, deviceName, createdAt: now.toISOString(), ...calculateSessionTimes(now) })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  return signSessionToken(context, session);
+}
+
+export async function renewSession(context: UserContext): Promise<SessionToken> {
+  const session = await context.transaction
+    .updateTable('sessions')
+    .set(calculateSessionTimes(context.now))
+    .where('id', '=', context.user.sessionId)
+    .returningAll()
+    .executeTakeFirstOrThrow(() => new ApiError('unauthenticated'));
+  return signSessionToken(context, session);
+}
+
+export async function revokeCurrentSession(context: UserContext): Promise<void> {
+  await context.transaction.deleteFrom('sessions').where('id', '=', context.user.sessionId).execute();
+}

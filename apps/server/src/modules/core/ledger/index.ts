@@ -1,0 +1,10 @@
+export { requireLedgerAccess } from './access.ts';
+export { CASH_ACCOUNT_BY_METHOD, createDefaultAccounts, type SystemKey } from './default-accounts.ts';
+export {
+  creditAccount,
+  debitAccount,
+  postJournalEntries,
+  type JournalEntryDraft,
+  type JournalLineDraft,
+} from './post-journal-entries.ts';
+export { ledgerModule } from './routes.ts';

@@ -1,0 +1,59 @@
+import type { CompanyContext } from '#platform/context.ts';
+import type { SourceType } from '@company-manager/contract';
+import { sql } from 'kysely';
+import { randomUUID } from 'node:crypto';
+import type { SystemKey } from './default-accounts.ts';
+
+/** `amountMinor` is positive for a debit and negative for a credit. */
+export type JournalLineDraft = ({ systemKey: SystemKey } | { accountId: string }) & { amountMinor: number };
+
+export interface JournalEntryDraft {
+  id?: string;
+  date: string;
+  branchId: string | null;
+  sourceType: SourceType;
+  sourceId: string;
+  event: 'post' | 'void';
+  memo: string;
+  lines: JournalLineDraft[];
+}
+
+export function debitAccount(systemKey: SystemKey, amountMinor: number): JournalLineDraft {
+  return { systemKey, amountMinor };
+}
+
+export function creditAccount(systemKey: SystemKey, amountMinor: number): JournalLineDraft {
+  return { systemKey, amountMinor: -amountMinor };
+}
+
+/**
+ * The only writer of the journal. It writes nothing in operational mode, omits zero lines and skips an entry that has
+ * no other line. The database rejects an unbalanced entry, and a second entry for one source, event and branch.
+ */
+export async function postJournalEntries(context: CompanyContext, drafts: JournalEntryDraft[]): Promise<void> {
+  const entries = drafts
+    .map((draft) => ({
+      ...draft,
+      id: draft.id ?? randomUUID(),
+      lines: draft.lines.filter((line) => line.amountMinor !== 0),
+    }))
+    .filter((entry) => entry.lines.length > 0);
+  if (!context.company.financialMode || entries.length === 0) {
+    return;
+  }
+
+  await sql`
+    with entries as (
+      select * from jsonb_to_recordset(${JSON.stringify(entries)}) as entry (
+        id uuid, date date, "branchId" uuid, "sourceType" text, "sourceId" uuid, event text, memo text, lines jsonb)
+    ), inserted_entries as (
+      insert into journal_entries (id, date, branch_id, source_type, source_id, event, memo)
+      select id, date, "branchId", "sourceType", "sourceId", event, memo from entries
+    )
+    insert into journal_lines (entry_id, date, branch_id, source_type, account_id, debit_minor, credit_minor)
+    select entries.id, date, "branchId", "sourceType",
+      coalesce("accountId", (select id from accounts where system_key = "systemKey")),
+      greatest("amountMinor", 0), greatest(-"amountMinor", 0)
+    from entries, jsonb_to_recordset(lines) as line ("accountId" uuid, "systemKey" text, "amountMinor" bigint)
+  `.execute(context.transaction);
+}

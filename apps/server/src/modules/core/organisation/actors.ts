@@ -1,0 +1,51 @@
+import { verifySessionToken } from '#modules/core/auth';
+import type { Actor, RequestContext, SystemContext } from '#platform/context.ts';
+import { enterCompany } from '#platform/database/transactions.ts';
+import type { Credentials } from '#platform/http/register-route.ts';
+import { ApiError, createFieldError } from '@company-manager/contract';
+import { hasCompanyWideScope } from '@company-manager/domain';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { listBranchSubtreeIds } from './branches.ts';
+
+type ActiveMember = Omit<Actor, 'scopeBranchIds'> & { companyId: string };
+
+async function listSessionMembers(context: SystemContext, token: string): Promise<ActiveMember[]> {
+  const session = await context.transaction
+    .selectFrom('sessions')
+    .select((builder) =>
+      jsonArrayFrom(
+        builder
+          .selectFrom('members')
+          .select(['members.id as memberId', 'companyId', 'role', 'branchIds'])
+          .whereRef('authSubject', '=', 'sessions.userId')
+          .where('status', '=', 'active'),
+      ).as('members'),
+    )
+    .where('id', '=', await verifySessionToken(context, token))
+    .executeTakeFirstOrThrow(() => new ApiError('unauthenticated'));
+  return session.members;
+}
+
+async function enterCompanyAsMember(
+  context: SystemContext,
+  { companyId, ...member }: ActiveMember,
+): Promise<RequestContext> {
+  const companyContext = await enterCompany(context, companyId, member.memberId);
+  const scopeBranchIds = hasCompanyWideScope(member)
+    ? null
+    : await listBranchSubtreeIds(companyContext, member.branchIds);
+  return { ...companyContext, actor: { ...member, scopeBranchIds } };
+}
+
+/** Reads role, scope and status from the database, so a change applies to the member's next request. */
+export async function resolveActor(context: SystemContext, { token, companyId }: Credentials): Promise<RequestContext> {
+  const members = await listSessionMembers(context, token);
+  if (!companyId && members.length > 1) {
+    throw createFieldError('X-Company-Id', 'This header is required for a user with several companies');
+  }
+  const member = members.find((candidate) => !companyId || candidate.companyId === companyId);
+  if (!member) {
+    throw new ApiError('forbidden');
+  }
+  return enterCompanyAsMember(context, member);
+}

@@ -1,0 +1,46 @@
+import type { RequestContext } from '#platform/context.ts';
+import { ApiError, type Company } from '@company-manager/contract';
+import { sql } from 'kysely';
+
+/** A context whose `company.financialMode` and `company.lockDate` cannot change before the transaction ends. */
+export interface PostingContext extends RequestContext {
+  isCompanyLocked: true;
+}
+
+/**
+ * Takes the first lock of a transaction that moves money or stock. A change of financial mode or lock date takes it
+ * exclusively. The remaining order is: client id, original document, contact, stock levels, number counter.
+ */
+export async function lockCompany(
+  context: RequestContext,
+  mode: 'shared' | 'exclusive' = 'shared',
+): Promise<PostingContext> {
+  const settings = await context.transaction
+    .selectFrom(sql<Pick<Company, 'financialMode' | 'lockDate'>>`lock_company(${mode === 'exclusive'})`.as('settings'))
+    .selectAll()
+    .executeTakeFirstOrThrow();
+  return { ...context, company: { ...context.company, ...settings }, isCompanyLocked: true };
+}
+
+/** Refuses a business date that is in the future or not after the lock date. */
+export function requireOpenDate({ company, today }: PostingContext, date: string): void {
+  if (date > today) {
+    throw new ApiError('date_in_future', { today });
+  }
+  if (company.lockDate !== null && date <= company.lockDate) {
+    throw new ApiError('period_locked', { lockDate: company.lockDate });
+  }
+}
+
+/** Changes the settings that the company lock protects. The caller must hold it exclusively. */
+export function updateLedgerSettings(
+  { transaction, company }: PostingContext,
+  settings: Partial<Pick<Company, 'financialMode' | 'lockDate' | 'ledgerCompleteFrom'>>,
+): Promise<Company> {
+  return transaction
+    .updateTable('companies')
+    .set(settings)
+    .where('id', '=', company.id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}

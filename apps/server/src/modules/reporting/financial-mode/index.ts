@@ -1,0 +1,1 @@
+export { financialModeModule } from './routes.ts';

@@ -1,0 +1,9 @@
+export { matchPosScope, selectPosUnits } from './pos-units.ts';
+export { inventoryModule } from './routes.ts';
+export {
+  applyStockMovements,
+  calculateAverageValue,
+  type MovementRequest,
+  type StockMovement,
+} from './stock-movements.ts';
+export { getWarehouse } from './warehouses.ts';

@@ -1,0 +1,40 @@
+import { getBranch } from '#modules/core/organisation';
+import { createNotFoundError, matchBranches, requirePermission } from '#platform/access.ts';
+import type { RequestContext } from '#platform/context.ts';
+import { matchSearch } from '#platform/database/conditions.ts';
+import { fetchPage, sortByName } from '#platform/database/pagination.ts';
+import type { ListQuery, Page, Warehouse, WarehouseInput } from '@company-manager/contract';
+
+function selectWarehouses({ transaction, actor }: RequestContext) {
+  return transaction
+    .selectFrom('warehouses')
+    .innerJoin('branches', 'branches.id', 'warehouses.branchId')
+    .selectAll('warehouses')
+    .select('branches.name as branchName')
+    .where('branches.deletedAt', 'is', null)
+    .where(matchBranches('branchId', actor.scopeBranchIds));
+}
+
+export function listWarehouses(context: RequestContext, query: ListQuery): Promise<Page<Warehouse>> {
+  requirePermission(context.actor, 'stock.read');
+  const warehouses = selectWarehouses(context).where(matchSearch('warehouses.searchText', query.search));
+  return fetchPage(warehouses, query, sortByName('warehouses'));
+}
+
+export function getWarehouse(context: RequestContext, warehouseId: string): Promise<Warehouse> {
+  requirePermission(context.actor, 'stock.read');
+  return selectWarehouses(context)
+    .where('warehouses.id', '=', warehouseId)
+    .executeTakeFirstOrThrow(createNotFoundError);
+}
+
+export async function createWarehouse(context: RequestContext, input: WarehouseInput): Promise<Warehouse> {
+  requirePermission(context.actor, 'stock.manage');
+  const branch = await getBranch(context, input.branchId);
+  const warehouse = await context.transaction
+    .insertInto('warehouses')
+    .values(input)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  return { ...warehouse, branchName: branch.name };
+}

@@ -1,0 +1,2 @@
+export { buildPaymentEntry } from './journal-entries.ts';
+export { insertPayments, type PaymentRecord } from './payments.ts';

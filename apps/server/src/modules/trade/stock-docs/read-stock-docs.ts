@@ -1,0 +1,74 @@
+import { resolveBranchFilter } from '#modules/core/organisation';
+import { createNotFoundError, matchBranches } from '#platform/access.ts';
+import type { Actor, RequestContext } from '#platform/context.ts';
+import { matchDateRange, matchSearch, matchValues } from '#platform/database/conditions.ts';
+import { selectName } from '#platform/database/names.ts';
+import { fetchPage } from '#platform/database/pagination.ts';
+import type { Page, StockDoc, StockDocQuery, StockDocSummary } from '@company-manager/contract';
+import { hasPermission } from '@company-manager/domain';
+import { sql, type Expression, type SqlBool } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+
+function matchEitherBranch(branchIds: string[] | null): Expression<SqlBool> {
+  return sql`(${matchBranches('stockDocs.branchId', branchIds)} or ${matchBranches('stockDocs.toBranchId', branchIds)})`;
+}
+
+/** Every member reads their own sales, and a seller reads nothing else. */
+function matchDocScope(actor: Actor): Expression<SqlBool> {
+  const isOwnSale = sql<SqlBool>`stock_docs.agent_id = ${actor.memberId}`;
+  return hasPermission(actor, 'stock.read')
+    ? sql`(${matchEitherBranch(actor.scopeBranchIds)} or ${isOwnSale})`
+    : isOwnSale;
+}
+
+function selectStockDocs({ transaction, actor }: RequestContext) {
+  return transaction
+    .selectFrom('stockDocs')
+    .selectAll()
+    .select(selectName('contacts', 'stockDocs.contactId').as('contactName'))
+    .where(matchDocScope(actor));
+}
+
+export async function listStockDocs(context: RequestContext, query: StockDocQuery): Promise<Page<StockDocSummary>> {
+  const { type, status, posId, contactId, needsReview, branch, search } = query;
+  let docs = selectStockDocs(context)
+    .where(matchValues({ type, status, posId, contactId, needsReview }))
+    .where(matchDateRange('date', query));
+  if (branch) {
+    docs = docs.where(matchEitherBranch(await resolveBranchFilter(context, branch)));
+  }
+  if (search) {
+    docs = docs.where(sql<SqlBool>`(starts_with(number, upper(${search}))
+      or contact_id = any(array(select id from contacts where ${matchSearch('searchText', search)})))`);
+  }
+  return fetchPage(docs, query, { columns: ['date', 'occurredAt', 'id'], direction: 'desc' });
+}
+
+export async function getStockDoc(context: RequestContext, docId: string): Promise<StockDoc> {
+  const { costMinor, ...doc } = await selectStockDocs(context)
+    .select((builder) => [
+      selectName('posUnits', 'stockDocs.posId').as('posName'),
+      selectName('warehouses', 'stockDocs.fromWarehouseId').as('fromWarehouseName'),
+      selectName('warehouses', 'stockDocs.toWarehouseId').as('toWarehouseName'),
+      selectName('members', 'stockDocs.agentId').as('agentName'),
+      jsonArrayFrom(
+        builder
+          .selectFrom('stockDocLines')
+          .innerJoin('products', 'products.id', 'stockDocLines.productId')
+          .selectAll('stockDocLines')
+          .select(['products.name as productName', 'sku', 'unit'])
+          .whereRef('docId', '=', 'stockDocs.id')
+          .orderBy('lineIndex'),
+      ).as('lines'),
+      jsonArrayFrom(
+        builder
+          .selectFrom('payments')
+          .selectAll('payments')
+          .whereRef('docId', '=', 'stockDocs.id')
+          .orderBy('payments.createdAt'),
+      ).as('payments'),
+    ])
+    .where('id', '=', docId)
+    .executeTakeFirstOrThrow(createNotFoundError);
+  return hasPermission(context.actor, 'stock.read') ? { ...doc, costMinor } : doc;
+}

@@ -1,0 +1,93 @@
+import { ApiError, type Route } from '@company-manager/contract';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import * as v from 'valibot';
+import type { PublicContext, RequestContext, SystemContext, UserContext } from '../context.ts';
+import { runSystemTransaction } from '../database/transactions.ts';
+import type { ServerDependencies } from '../module.ts';
+import type { BoundRoute } from './bind-routes.ts';
+import { describeRoute } from './openapi.ts';
+
+// Per client address and route. It is high enough for a whole shop that signs in from one address.
+const PUBLIC_RATE_LIMIT = { max: 300, timeWindow: '10 minutes' };
+
+export interface Credentials {
+  token: string;
+  companyId: string | undefined;
+}
+
+export interface Authenticator {
+  resolveUser(context: SystemContext, credentials: Credentials): Promise<UserContext>;
+  resolveActor(context: SystemContext, credentials: Credentials): Promise<RequestContext>;
+}
+
+function readCredentials({ headers }: FastifyRequest): Credentials {
+  const token = /^Bearer (\S+)$/i.exec(headers.authorization ?? '')?.[1];
+  if (!token) {
+    throw new ApiError('unauthenticated');
+  }
+  return { token, companyId: headers['x-company-id']?.toString().toLowerCase() };
+}
+
+function parseValue(schema: v.GenericSchema | undefined, value: unknown): unknown {
+  const result = schema && v.safeParse(schema, value, { abortPipeEarly: true });
+  if (result?.issues) {
+    const fields = result.issues.map((issue) => ({ path: v.getDotPath(issue) ?? '', message: issue.message }));
+    throw new ApiError('invalid_request', { fields: fields.slice(0, 100) });
+  }
+  return result?.output;
+}
+
+function parseInput(route: Route, request: FastifyRequest): object {
+  return {
+    params: parseValue(route.params, request.params),
+    query: parseValue(route.query, request.query),
+    body: parseValue(route.body, request.body ?? {}),
+  };
+}
+
+export function registerRoute(
+  server: FastifyInstance,
+  { name, route, handleRequest }: BoundRoute,
+  dependencies: ServerDependencies,
+  authenticator: Authenticator,
+): void {
+  function runPublicHandler(request: FastifyRequest): unknown {
+    const context: PublicContext = {
+      services: dependencies.services,
+      now: dependencies.services.getCurrentTime(),
+      runSystemTransaction: (callback) => runSystemTransaction(dependencies, callback),
+    };
+    return handleRequest(context, parseInput(route, request));
+  }
+
+  function runAuthenticatedHandler(request: FastifyRequest): Promise<unknown> {
+    const credentials = readCredentials(request);
+    return runSystemTransaction(
+      dependencies,
+      async (systemContext) => {
+        const context =
+          route.access === 'user'
+            ? await authenticator.resolveUser(systemContext, credentials)
+            : await authenticator.resolveActor(systemContext, credentials);
+        return handleRequest(context, parseInput(route, request));
+      },
+      // The queries of one report must see one snapshot, or its totals would disagree during posting.
+      route.method === 'GET' ? 'repeatable read' : 'read committed',
+    );
+  }
+
+  const isPublic = route.access === 'public';
+  server.route({
+    method: route.method,
+    url: route.path,
+    config: {
+      rateLimit: isPublic && PUBLIC_RATE_LIMIT,
+      swaggerTransform: ({ url }) => ({ url, schema: describeRoute(name, route) }),
+    },
+    async handler(request) {
+      const result = await (isPublic ? runPublicHandler(request) : runAuthenticatedHandler(request));
+      // Parsing removes every property that the schema does not list.
+      return v.parse(route.response, result ?? {});
+    },
+  });
+}

@@ -1,0 +1,27 @@
+import { sql } from 'kysely';
+import type { CompanyContext } from '../context.ts';
+import type { CompanyTransactionOptions } from '../database/transactions.ts';
+
+export interface JobContext {
+  /** The id that was passed to `enqueueJob`. For a scheduled job it is the company's id. */
+  recordId: string;
+  isLastAttempt: boolean;
+  runTransaction<Result>(
+    callback: (context: CompanyContext) => Promise<Result>,
+    options?: Omit<CompanyTransactionOptions, 'companyId'>,
+  ): Promise<Result>;
+}
+
+/** Background work for one company. A job that throws is retried with backoff, so it must be idempotent. */
+export interface Job {
+  name: string;
+  /** A cron expression in UTC. Each time it matches, the job is enqueued once per company. */
+  schedule?: string;
+  run(context: JobContext): Promise<void>;
+}
+
+/** Enqueues `job` for one record. The job exists only if the transaction commits. */
+export async function enqueueJob(context: CompanyContext, job: Pick<Job, 'name'>, recordId: string): Promise<void> {
+  const payload = { companyId: context.company.id, recordId };
+  await sql`select enqueue_job(${job.name}, ${payload}, ${`${job.name}:${recordId}`})`.execute(context.transaction);
+}

@@ -1,0 +1,79 @@
+import { randomUUID } from 'node:crypto';
+import { createBranch, createMember, createTestCompany } from './companies.ts';
+
+export function createProduct(client, overrides = {}) {
+  return client.callRoute('createProduct', {
+    body: { sku: randomUUID().slice(0, 8), name: 'Bolt', unit: 'piece', basePriceMinor: 1000, ...overrides },
+  });
+}
+
+export function createContact(client, overrides = {}) {
+  return client.callRoute('createContact', { body: { type: 'customer', name: 'Luna', ...overrides } });
+}
+
+/** Creates a POS with its own warehouse, in a new branch unless `branchId` is given. */
+export async function createPos(client, overrides = {}) {
+  const branchId = overrides.branchId ?? (await createBranch(client)).id;
+  return client.callRoute('createPosUnit', { body: { name: 'Till', ...overrides, branchId } });
+}
+
+/** Posts a purchase of one product into the warehouse of `pos`, from a new supplier unless `contactId` is given. */
+export async function postPurchase(client, { pos, product, qty, unitPriceMinor = 400, ...header }) {
+  const contactId = header.contactId ?? (await createContact(client, { type: 'supplier', name: 'Andes' })).id;
+  const lines = [{ productId: product.id, qty, unitPriceMinor }];
+  const draft = await client.callRoute('createStockDoc', {
+    body: { type: 'purchase', toWarehouseId: pos.warehouseId, lines, ...header, contactId },
+  });
+  return client.callRoute('postStockDoc', { params: { id: draft.id } });
+}
+
+/** Creates a POS and a product, and purchases `qty` of it at `unitCostMinor`. */
+export async function createPosWithStock(client, { qty = 10, unitCostMinor = 400, ...productFields } = {}) {
+  const pos = await createPos(client);
+  const product = await createProduct(client, productFields);
+  const purchase = await postPurchase(client, { pos, product, qty, unitPriceMinor: unitCostMinor });
+  return { pos, product, purchase };
+}
+
+/** Creates a company with one stocked POS. `settings` go to `createTestCompany`, the rest to `createPosWithStock`. */
+export async function createTestShop(server, { settings = {}, ...stock } = {}) {
+  const { owner, company } = await createTestCompany(server, settings);
+  return { owner, company, ...(await createPosWithStock(owner, stock)) };
+}
+
+/** Adds an agent who is assigned to `pos`. */
+export async function createSeller(server, company, pos) {
+  const seller = await createMember(server, company, { role: 'agent', branchIds: [pos.branchId] });
+  await server.database
+    .insertInto('posAssignments')
+    .values({ companyId: company.id, posId: pos.id, memberId: seller.member.id })
+    .execute();
+  return seller;
+}
+
+/** Builds the input of `createSale` for one line, paid in cash at the base price unless `paidMinor` is given. */
+export function buildCashSale({
+  pos,
+  product,
+  qty = 1,
+  line = {},
+  paidMinor = product.basePriceMinor * qty,
+  ...fields
+}) {
+  return {
+    body: {
+      id: randomUUID(),
+      posId: pos.id,
+      lines: [{ productId: product.id, qty, ...line }],
+      payments: [{ method: 'cash', amountMinor: paidMinor }],
+      ...fields,
+    },
+  };
+}
+
+export async function getStockLevel(client, { pos, product }) {
+  const { items } = await client.callRoute('listStockLevels', {
+    query: { warehouseId: pos.warehouseId, productId: product.id },
+  });
+  return { qty: items[0]?.qty ?? 0, valueMinor: items[0]?.valueMinor ?? 0 };
+}

@@ -1,0 +1,70 @@
+import { creditAccount, debitAccount, postJournalEntries } from '#modules/core/ledger';
+import { runCompanyTransaction } from '#platform/database/transactions.ts';
+import { randomUUID } from 'node:crypto';
+import { expect, test } from 'vitest';
+import { createTestCompany } from '../../../factories/companies.ts';
+import { buildCashSale, createTestShop } from '../../../factories/trade.ts';
+import { setUpTestServer } from '../../../support/test-server.ts';
+
+const server = setUpTestServer();
+
+function buildEntryHeader() {
+  return {
+    id: randomUUID(),
+    date: '2026-03-01',
+    branchId: null,
+    sourceType: 'manual',
+    sourceId: randomUUID(),
+    event: 'post',
+    memo: 'Test',
+  };
+}
+
+test('the database rejects an unbalanced entry', async () => {
+  const { company } = await createTestCompany(server, { financialMode: true });
+  const entry = { ...buildEntryHeader(), lines: [debitAccount('cash', 100), creditAccount('sales', 90)] };
+
+  const posting = runCompanyTransaction(server, { companyId: company.id }, (context) =>
+    postJournalEntries(context, [entry]),
+  );
+
+  await expect(posting).rejects.toThrow(/debits and credits .* differ/);
+});
+
+test('the database rejects an entry without lines', async () => {
+  const { company } = await createTestCompany(server, { financialMode: true });
+
+  const insertion = server.database
+    .insertInto('journalEntries')
+    .values({ ...buildEntryHeader(), companyId: company.id })
+    .execute();
+
+  await expect(insertion).rejects.toThrow('has no lines');
+});
+
+test.each(['listAccounts', 'listJournalEntries', 'getTrialBalance'])(
+  '%s is refused in operational mode',
+  async (routeName) => {
+    const { owner } = await createTestCompany(server, { financialMode: false });
+
+    expect((await owner.sendRequest(routeName)).body).toEqual({ error: 'financial_mode_off' });
+  },
+);
+
+test('the merge job replaces the rollup rows of one key with their sum', async () => {
+  const { owner, company, pos, product } = await createTestShop(server, {
+    settings: { financialMode: true },
+    basePriceMinor: 1000,
+    unitCostMinor: 400,
+  });
+  await owner.callRoute('createSale', buildCashSale({ pos, product }));
+  await owner.callRoute('createSale', buildCashSale({ pos, product }));
+
+  await server.runScheduledJob('merge_account_totals');
+
+  const { rows } = await server.pool.query(
+    `select debit_minor from account_daily_totals where company_id = $1 and source_type = 'sale' and debit_minor > 0 order by 1`,
+    [company.id],
+  );
+  expect(rows).toEqual([{ debit_minor: 800 }, { debit_minor: 2000 }]);
+});

@@ -1,0 +1,66 @@
+import { parseConfig } from '#platform/config.ts';
+import { createDatabase, createPool } from '#platform/database/connection.ts';
+import { createWorkerOptions, enqueueForEachCompany } from '#platform/jobs/worker-options.ts';
+import { runOnce } from 'graphile-worker';
+import { pino } from 'pino';
+import { afterAll, afterEach, beforeAll, inject } from 'vitest';
+import { ApiClient, createInjectTransport } from '../../dev/api-client.ts';
+import { createTemporaryDatabase, dropDatabase } from '../../dev/databases.ts';
+import { RecordingMailer } from '../../dev/recording-mailer.ts';
+import { createServer } from '../../src/create-server.ts';
+import { serverJobs } from '../../src/modules/index.ts';
+import { FakeClock } from '../fakes/fake-clock.ts';
+import { TEST_ENVIRONMENT } from './environment.ts';
+
+export const INITIAL_TIME = '2026-03-15T12:00:00.000Z';
+
+async function createTestServer(environment) {
+  const databaseUrl = await createTemporaryDatabase('company_manager_test', inject('templateDatabaseName'));
+  const clock = new FakeClock(INITIAL_TIME);
+  const services = {
+    config: parseConfig({ ...TEST_ENVIRONMENT, DATABASE_URL: databaseUrl, ...environment }),
+    logger: pino({ level: 'error' }),
+    mailer: new RecordingMailer(),
+    getCurrentTime: () => clock.getTime(),
+  };
+  const pool = createPool(databaseUrl, services.logger);
+  const dependencies = { services, database: createDatabase(pool) };
+  const fastify = await createServer(dependencies);
+  let clientCount = 0;
+
+  const runPendingJobs = () => runOnce(createWorkerOptions(serverJobs, dependencies));
+  return {
+    ...services,
+    ...dependencies,
+    databaseUrl,
+    fastify,
+    pool,
+    clock,
+    /** Each client has its own address, and so its own rate limit. */
+    createClient: () =>
+      new ApiClient(createInjectTransport(fastify, `127.1.${++clientCount >> 8}.${clientCount & 255}`)),
+    runPendingJobs,
+    async runScheduledJob(name) {
+      await enqueueForEachCompany(dependencies, { name });
+      await runPendingJobs();
+    },
+  };
+}
+
+/**
+ * Gives the calling test file a server with its own database. The returned object is filled in before the first test.
+ * The clock returns to `INITIAL_TIME` after each test.
+ */
+export function setUpTestServer(environment = {}) {
+  const server = {} as Awaited<ReturnType<typeof createTestServer>>;
+  beforeAll(async () => {
+    Object.assign(server, await createTestServer(environment));
+  });
+  afterEach(() => server.clock.setTime(INITIAL_TIME));
+  afterAll(async () => {
+    await server.fastify.close();
+    await server.pool.end();
+    await dropDatabase(server.databaseUrl);
+  });
+  return server;
+}
