@@ -1,0 +1,9 @@
+import type { BranchErrors, CompanyErrors } from '@company-manager/contract';
+import { formatDate } from '../../formatting/dates';
+import type { ErrorMessages } from './types';
+
+export const organisationErrorMessages: ErrorMessages<BranchErrors & CompanyErrors> = {
+  branch_cycle: 'A branch cannot be placed under itself or one of its own sub-branches.',
+  date_in_future: ({ today }) => `The date cannot be after today, ${formatDate(today)}.`,
+  period_locked: ({ lockDate }) => `The books are locked through ${formatDate(lockDate)}. Choose a later date.`,
+};

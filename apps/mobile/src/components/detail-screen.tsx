@@ -1,0 +1,81 @@
+import { useQueryClient } from '@tanstack/react-query';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { layout, spacing, useAppTheme } from '../theme';
+import { QueryView, type QueryState } from './states';
+import { StatusChip, type Status } from './status-chip';
+import { useExclusiveAction } from './use-exclusive-action';
+
+/** A scrolling screen. Pulling it down refreshes the queries in use. */
+export function ScrollScreen({ children }: PropsWithChildren) {
+  const queryClient = useQueryClient();
+  const { isRunning, runExclusively } = useExclusiveAction();
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      refreshControl={
+        <RefreshControl
+          refreshing={isRunning}
+          onRefresh={() => runExclusively(() => queryClient.invalidateQueries())}
+        />
+      }
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+/** Shows one record: a `DetailHeader`, then sections of related records, then its history. */
+export function DetailScreen<Data>({
+  query,
+  children,
+}: {
+  query: QueryState<Data>;
+  children: (data: Data) => ReactNode;
+}) {
+  return <QueryView query={query}>{(data) => <ScrollScreen>{children(data)}</ScrollScreen>}</QueryView>;
+}
+
+interface DetailHeaderProps {
+  title: string;
+  /** The record's main figure. */
+  figure?: string;
+  caption?: string;
+  status?: Status;
+}
+
+export function DetailHeader({ title, figure, caption, status }: DetailHeaderProps) {
+  const { colors } = useAppTheme();
+  return (
+    <View style={[styles.header, { backgroundColor: colors.header }]}>
+      <Text variant={figure ? 'titleMedium' : 'headlineSmall'} style={{ color: colors.onHeader }}>
+        {title}
+      </Text>
+      {figure ? (
+        <Text
+          variant="displaySmall"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={[layout.tabularFigures, { color: colors.onHeader }]}
+        >
+          {figure}
+        </Text>
+      ) : null}
+      <View style={layout.wrappingRow}>
+        {status && <StatusChip {...status} />}
+        {caption ? (
+          <Text variant="bodyMedium" style={{ color: colors.onHeaderVariant, flexShrink: 1 }}>
+            {caption}
+          </Text>
+        ) : null}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingBottom: spacing.xl },
+  header: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xl, gap: spacing.xs },
+});

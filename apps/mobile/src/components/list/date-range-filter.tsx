@@ -1,0 +1,102 @@
+import { addDays, getFiscalYearStart, type DateRange } from '@company-manager/domain';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useMembership } from '../../api/session-hooks';
+import { formatDate } from '../../formatting/dates';
+import { useFormatters } from '../../formatting/use-formatters';
+import { layout } from '../../theme';
+import { Button } from '../button';
+import { Chip } from '../chip';
+import { DateInput } from '../form/date-input';
+import { OptionSheet } from '../picker/option-sheet';
+
+export interface Period extends Partial<DateRange> {
+  label: string;
+}
+
+/** Returns the standard periods, which follow the company's fiscal year. */
+export function usePeriodPresets() {
+  const { fiscalStart } = useMembership().company;
+  const today = useFormatters().getToday();
+  const monthStart = `${today.slice(0, 8)}01`;
+  const lastMonthEnd = addDays(monthStart, -1);
+  const yearStart = getFiscalYearStart(today, fiscalStart);
+  const lastYearEnd = addDays(yearStart, -1);
+  return {
+    today: { label: 'Today', from: today, to: today },
+    last7Days: { label: 'Last 7 days', from: addDays(today, -6), to: today },
+    last30Days: { label: 'Last 30 days', from: addDays(today, -29), to: today },
+    thisMonth: { label: 'This month', from: monthStart, to: today },
+    lastMonth: { label: 'Last month', from: `${lastMonthEnd.slice(0, 8)}01`, to: lastMonthEnd },
+    thisFiscalYear: { label: 'This fiscal year', from: yearStart, to: today },
+    lastFiscalYear: { label: 'Last fiscal year', from: getFiscalYearStart(lastYearEnd, fiscalStart), to: lastYearEnd },
+  } satisfies Record<string, Period>;
+}
+
+export const ALL_DATES: Period = { label: 'All dates' };
+
+function CustomPeriodForm({ initialPeriod, onApply }: { initialPeriod: Period; onApply: (period: Period) => void }) {
+  const today = useFormatters().getToday();
+  const [from, setFrom] = useState(initialPeriod.from ?? today);
+  const [to, setTo] = useState(initialPeriod.to ?? today);
+  return (
+    <View style={layout.paddedStack}>
+      <View style={layout.fieldRow}>
+        <DateInput label="From" value={from} onChange={setFrom} style={layout.fill} />
+        <DateInput
+          label="To"
+          value={to}
+          onChange={setTo}
+          style={layout.fill}
+          error={to < from ? 'Choose a later date' : undefined}
+        />
+      </View>
+      <Button
+        label="Use these dates"
+        variant="secondary"
+        isDisabled={to < from}
+        onPress={() => onApply({ label: `${formatDate(from)} – ${formatDate(to)}`, from, to })}
+      />
+    </View>
+  );
+}
+
+export function DateRangeFilter({
+  value,
+  onChange,
+  allowsAllDates = false,
+}: {
+  value: Period;
+  onChange: (period: Period) => void;
+  allowsAllDates?: boolean;
+}) {
+  const [isOpen, setIsOpen] = useState(false);
+  const periods: Period[] = [...(allowsAllDates ? [ALL_DATES] : []), ...Object.values(usePeriodPresets())];
+
+  function applyPeriod(period: Period) {
+    onChange(period);
+    setIsOpen(false);
+  }
+
+  return (
+    <>
+      <Chip
+        label={value.label}
+        icon="calendar-range"
+        isSelected={value.from !== undefined}
+        hasMenu
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <OptionSheet
+          title="Period"
+          options={periods.map((period) => ({ value: period, label: period.label }))}
+          value={periods.find((period) => period.label === value.label)}
+          onSelect={onChange}
+          onClose={() => setIsOpen(false)}
+          footer={<CustomPeriodForm initialPeriod={value} onApply={applyPeriod} />}
+        />
+      )}
+    </>
+  );
+}

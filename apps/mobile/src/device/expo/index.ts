@@ -1,0 +1,28 @@
+import { randomUUID } from 'expo-crypto';
+import { getCalendars, getLocales } from 'expo-localization';
+import { Platform } from 'react-native';
+import type { DeviceAdapters } from '../adapters';
+import { BarcodeScanner } from './barcode-scanner';
+import { DateTimePicker } from './date-time-picker';
+import { haptics } from './haptics';
+import { network } from './network';
+import { printer } from './printer';
+import { secureStorage } from './secure-storage';
+import { openDatabase } from './sqlite';
+
+const [locale] = getLocales();
+const [calendar] = getCalendars();
+
+export const expoAdapters: DeviceAdapters = {
+  defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? '',
+  deviceName: Platform.OS === 'android' ? Platform.constants.Model : 'iPhone',
+  regionalSettings: { locale: locale.languageTag, timeZone: calendar.timeZone ?? 'UTC', currency: locale.currencyCode },
+  createUuid: randomUUID,
+  openDatabase,
+  secureStorage,
+  network,
+  haptics,
+  printer,
+  DateTimePicker,
+  BarcodeScanner,
+};

@@ -1,0 +1,37 @@
+import { sumMinor } from '@company-manager/domain';
+import { useState } from 'react';
+import { useRouteList } from '../../api/hooks';
+import { ALL_DATES } from '../../components/list/date-range-filter';
+import { ListScreen } from '../../components/list/list-screen';
+import { ListRow } from '../../components/rows';
+import { joinDetails } from '../../formatting/text';
+import { useFormatters } from '../../formatting/use-formatters';
+import { useAppNavigation } from '../../navigation/hooks';
+import { useReportFilters } from '../organisation/use-report-filters';
+
+export function JournalScreen() {
+  const navigation = useAppNavigation();
+  const { formatDate, formatMoney } = useFormatters();
+  const filters = useReportFilters({ period: ALL_DATES });
+  const [search, setSearch] = useState('');
+  return (
+    <ListScreen
+      noun="entry"
+      pluralNoun="entries"
+      icon="book-open-outline"
+      emptyMessage="Sales, purchases and payments are posted here automatically."
+      query={useRouteList('listJournalEntries', { query: { ...filters.query, search } })}
+      onSearch={setSearch}
+      filters={filters.chips}
+      isFiltered={filters.isFiltered || search !== ''}
+      renderItem={(entry) => (
+        <ListRow
+          title={entry.memo}
+          subtitle={joinDetails(formatDate(entry.date), entry.branchName ?? 'Company')}
+          value={formatMoney(sumMinor(entry.lines.map((line) => line.debitMinor)))}
+          onPress={() => navigation.push('JournalEntryDetail', { id: entry.id })}
+        />
+      )}
+    />
+  );
+}

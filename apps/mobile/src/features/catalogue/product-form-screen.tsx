@@ -1,0 +1,58 @@
+import { productInputSchema } from '@company-manager/contract';
+import { View } from 'react-native';
+import { useRouteMutation } from '../../api/hooks';
+import { useMembership } from '../../api/session-hooks';
+import { DecimalField, MoneyField, TextField } from '../../components/form/fields';
+import { FormScreen } from '../../components/form/form-screen';
+import { useSchemaForm } from '../../components/form/use-schema-form';
+import { layout } from '../../theme';
+
+export function ProductFormScreen() {
+  const { pricesIncludeTax } = useMembership().company;
+  const form = useSchemaForm(productInputSchema, { unit: 'piece', costMinor: 0, taxRatePercent: 0 });
+  const createProduct = useRouteMutation('createProduct');
+  const { control } = form;
+
+  return (
+    <FormScreen form={form} onSubmit={(body) => createProduct.mutateAsync({ body })}>
+      <TextField control={control} name="name" label="Product name" />
+      <View style={layout.fieldRow}>
+        <TextField
+          control={control}
+          name="sku"
+          label="SKU"
+          autoCapitalize="characters"
+          autoCorrect={false}
+          style={layout.fill}
+        />
+        <TextField control={control} name="unit" label="Unit" autoCapitalize="none" style={layout.fill} />
+      </View>
+      <View style={layout.fieldRow}>
+        <MoneyField
+          control={control}
+          name="basePriceMinor"
+          label="Base price"
+          hint={pricesIncludeTax ? 'Including tax' : 'Excluding tax'}
+          style={layout.fill}
+        />
+        <MoneyField
+          control={control}
+          name="costMinor"
+          label="Usual cost"
+          hint="Excluding tax"
+          emptyValue={0}
+          placeholder="0"
+          style={layout.fill}
+        />
+      </View>
+      <DecimalField control={control} name="taxRatePercent" label="Tax rate (%)" emptyValue={0} placeholder="0" />
+      <TextField
+        control={control}
+        name="barcode"
+        label="Barcode (optional)"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,34 @@
+import { useState } from 'react';
+import { useRouteList } from '../../api/hooks';
+import { usePermission } from '../../api/session-hooks';
+import { ListScreen } from '../../components/list/list-screen';
+import { ListRow } from '../../components/rows';
+import { joinDetails } from '../../formatting/text';
+import { useFormatters } from '../../formatting/use-formatters';
+import { useAppNavigation } from '../../navigation/hooks';
+
+export function ProductListScreen() {
+  const navigation = useAppNavigation();
+  const { formatMoney } = useFormatters();
+  const [search, setSearch] = useState('');
+  const canCreate = usePermission('products.add');
+
+  return (
+    <ListScreen
+      noun="product"
+      icon="tag-outline"
+      emptyMessage="Products are shared by all branches."
+      query={useRouteList('listProducts', { query: { search } })}
+      onSearch={setSearch}
+      isFiltered={search !== ''}
+      onCreate={canCreate ? () => navigation.navigate('ProductForm') : undefined}
+      renderItem={(product) => (
+        <ListRow
+          title={product.name}
+          subtitle={joinDetails(product.sku, `per ${product.unit}`)}
+          value={formatMoney(product.basePriceMinor)}
+        />
+      )}
+    />
+  );
+}

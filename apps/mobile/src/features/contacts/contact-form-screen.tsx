@@ -1,0 +1,40 @@
+import { contactInputSchema } from '@company-manager/contract';
+import { useRouteMutation } from '../../api/hooks';
+import { usePermission } from '../../api/session-hooks';
+import { MoneyField, TextField } from '../../components/form/fields';
+import { FormScreen } from '../../components/form/form-screen';
+import { EMAIL_INPUT_PROPS } from '../../components/form/text-input';
+import { useSchemaForm } from '../../components/form/use-schema-form';
+import { useScreenTitle } from '../../navigation/hooks';
+import type { ScreenProps } from '../../navigation/types';
+
+export function ContactFormScreen({ route }: ScreenProps<'ContactForm'>) {
+  const { type } = route.params;
+  const form = useSchemaForm(contactInputSchema, { type });
+  const createContact = useRouteMutation('createContact');
+  const canSetCreditLimit = usePermission('contacts.manage') && type === 'customer';
+  useScreenTitle(`New ${type}`);
+
+  return (
+    <FormScreen form={form} onSubmit={(body) => createContact.mutateAsync({ body })}>
+      <TextField control={form.control} name="name" label="Name" autoCapitalize="words" />
+      <TextField control={form.control} name="phone" label="Phone (optional)" keyboardType="phone-pad" />
+      <TextField control={form.control} name="email" label="Email (optional)" {...EMAIL_INPUT_PROPS} />
+      <TextField
+        control={form.control}
+        name="taxId"
+        label="Tax ID (optional)"
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      {canSetCreditLimit && (
+        <MoneyField
+          control={form.control}
+          name="creditLimitMinor"
+          label="Credit limit"
+          hint="Leave empty for no limit. Enter 0 for no credit."
+        />
+      )}
+    </FormScreen>
+  );
+}

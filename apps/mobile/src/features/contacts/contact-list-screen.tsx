@@ -1,0 +1,40 @@
+import type { ContactType } from '@company-manager/contract';
+import { useState } from 'react';
+import { useRouteList } from '../../api/hooks';
+import { usePermission } from '../../api/session-hooks';
+import { ChipGroup, createOptions } from '../../components/chip';
+import { ListScreen } from '../../components/list/list-screen';
+import { ListRow } from '../../components/rows';
+import { joinDetails } from '../../formatting/text';
+import { useFormatters } from '../../formatting/use-formatters';
+import { useAppNavigation } from '../../navigation/hooks';
+
+const TYPE_OPTIONS = createOptions({ customer: 'Customers', supplier: 'Suppliers' });
+
+export function ContactListScreen() {
+  const navigation = useAppNavigation();
+  const { formatMoney } = useFormatters();
+  const [type, setType] = useState<ContactType>('customer');
+  const [search, setSearch] = useState('');
+  const canReadSuppliers = usePermission('contacts.read');
+  const canCreate = usePermission(type === 'customer' ? 'customers.add' : 'contacts.manage');
+
+  return (
+    <ListScreen
+      noun={type}
+      icon="account-box-outline"
+      query={useRouteList('listContacts', { query: { type, search } })}
+      onSearch={setSearch}
+      isFiltered={search !== ''}
+      filters={canReadSuppliers && <ChipGroup options={TYPE_OPTIONS} value={type} onChange={setType} />}
+      onCreate={canCreate ? () => navigation.navigate('ContactForm', { type }) : undefined}
+      renderItem={(contact) => (
+        <ListRow
+          title={contact.name}
+          subtitle={joinDetails(contact.phone, contact.email)}
+          value={formatMoney(contact.balanceMinor)}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import { useState } from 'react';
+import { useRouteList } from '../../api/hooks';
+import { usePermission } from '../../api/session-hooks';
+import { ListScreen } from '../../components/list/list-screen';
+import { ListRow } from '../../components/rows';
+import { useAppNavigation } from '../../navigation/hooks';
+
+export function PosListScreen() {
+  const navigation = useAppNavigation();
+  const [search, setSearch] = useState('');
+  const canCreate = usePermission('stock.manage');
+  return (
+    <ListScreen
+      noun="point of sale"
+      pluralNoun="points of sale"
+      icon="storefront-outline"
+      emptyMessage="A point of sale is a till or a van that sells from one warehouse."
+      query={useRouteList('listPosUnits', { query: { search } })}
+      onSearch={setSearch}
+      isFiltered={search !== ''}
+      onCreate={canCreate ? () => navigation.navigate('PosForm') : undefined}
+      renderItem={(pos) => (
+        <ListRow
+          title={pos.name}
+          subtitle={pos.branchName}
+          status={pos.active ? undefined : { label: 'Inactive', tone: 'neutral' }}
+          onPress={() => navigation.navigate('PosDetail', { id: pos.id })}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,77 @@
+import { sumQty } from '@company-manager/domain';
+import { useState } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { IconButton } from '../../components/button';
+import { Icon } from '../../components/icon';
+import { SecondaryText } from '../../components/text';
+import { useFormatters } from '../../formatting/use-formatters';
+import { CORNER_RADIUS, layout, MIN_TOUCH_SIZE, spacing, useAppTheme } from '../../theme';
+import { describeLine } from '../stock-docs/line-sections';
+import type { PricedLine } from './cart';
+import { useCart } from './cart-provider';
+import { LineSheet } from './line-sheet';
+
+export function CheckoutLine({ line }: { line: PricedLine }) {
+  const { colors } = useAppTheme();
+  const formatters = useFormatters();
+  const updateLine = useCart((state) => state.updateLine);
+  const [isEditing, setIsEditing] = useState(false);
+  const { id, name } = line.product;
+  const changeQty = (difference: number) => updateLine(id, { qty: sumQty([line.qty, difference]) });
+
+  return (
+    <View style={[styles.line, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}>
+      <View style={layout.row}>
+        <Text variant="bodyLarge" style={layout.fill}>
+          {name}
+        </Text>
+        <Text variant="titleMedium" style={layout.tabularFigures}>
+          {formatters.formatMoney(line.totalMinor)}
+        </Text>
+      </View>
+      <View style={layout.row}>
+        <SecondaryText variant="bodySmall" style={layout.fill}>
+          {describeLine(line, formatters)}
+        </SecondaryText>
+        <View style={[styles.stepper, { backgroundColor: colors.surfaceVariant }]}>
+          <IconButton
+            label={`Remove one ${name}`}
+            icon={line.qty <= 1 ? 'delete-outline' : 'minus'}
+            onPress={() => changeQty(-1)}
+          />
+          <Pressable
+            role="button"
+            aria-label={`Edit ${name}`}
+            onPress={() => setIsEditing(true)}
+            style={({ pressed }) => [styles.qty, { opacity: pressed ? 0.5 : 1 }]}
+          >
+            <Text variant="titleMedium">{formatters.formatQty(line.qty)}</Text>
+            <Icon name="pencil-outline" size={14} />
+          </Pressable>
+          <IconButton label={`Add one ${name}`} icon="plus" onPress={() => changeQty(1)} />
+        </View>
+      </View>
+      {isEditing && (
+        <LineSheet line={line} onApply={(terms) => updateLine(id, terms)} onClose={() => setIsEditing(false)} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    gap: spacing.xs,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+  },
+  stepper: { flexDirection: 'row', borderRadius: CORNER_RADIUS },
+  qty: {
+    minWidth: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+  },
+});

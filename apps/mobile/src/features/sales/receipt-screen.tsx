@@ -1,0 +1,91 @@
+import { View } from 'react-native';
+import { useRouteQuery } from '../../api/hooks';
+import { useMembership, usePermission } from '../../api/session-hooks';
+import { ActionButton } from '../../components/action-button';
+import { BottomBar } from '../../components/bottom-bar';
+import { Button } from '../../components/button';
+import { DetailHeader, ScrollScreen } from '../../components/detail-screen';
+import { DetailRow, ListRow } from '../../components/rows';
+import { Section } from '../../components/section';
+import type { Status } from '../../components/status-chip';
+import { joinDetails } from '../../formatting/text';
+import { useFormatters } from '../../formatting/use-formatters';
+import { useAppNavigation } from '../../navigation/hooks';
+import type { ScreenProps } from '../../navigation/types';
+import { useServices } from '../../services/context';
+import { layout } from '../../theme';
+import { getCommandStatus } from '../queue/command-status';
+import { describeLine, TotalRows } from '../stock-docs/line-sections';
+import { getDocStatus } from '../stock-docs/stock-doc-row';
+import { useUnsentSales } from './queries';
+import { getReceiptTitle, listPaymentRows, renderReceiptHtml, type Receipt } from './receipt';
+
+/** Follows a sale from the queue to the server, which gives it its number. */
+function useCurrentReceipt(initialReceipt: Receipt): { receipt: Receipt; status: Status | undefined } {
+  const unsentSale = useUnsentSales().find((sale) => sale.receipt.id === initialReceipt.id);
+  const { data: sale } = useRouteQuery('getStockDoc', { params: { id: initialReceipt.id } }, { enabled: !unsentSale });
+  if (sale) {
+    return { receipt: { ...initialReceipt, number: sale.number }, status: getDocStatus(sale) };
+  }
+  return { receipt: initialReceipt, status: unsentSale && getCommandStatus(unsentSale) };
+}
+
+export function ReceiptScreen({ route }: ScreenProps<'Receipt'>) {
+  const navigation = useAppNavigation();
+  const { printer } = useServices().adapters;
+  const { company } = useMembership();
+  const canSell = usePermission('sales.record');
+  const formatters = useFormatters();
+  const { formatDateTime, formatMoney } = formatters;
+  const { receipt, status } = useCurrentReceipt(route.params.receipt);
+  const title = getReceiptTitle(receipt);
+  const renderHtml = () => renderReceiptHtml(receipt, company.name, formatters);
+
+  return (
+    <View style={layout.fill}>
+      <ScrollScreen>
+        <DetailHeader
+          title={title}
+          figure={formatMoney(receipt.totalMinor)}
+          caption={joinDetails(formatDateTime(receipt.occurredAt), receipt.contactName)}
+          status={status}
+        />
+        {listPaymentRows(receipt).map(({ label, amountMinor }, index) => (
+          <DetailRow key={index} label={label} value={formatMoney(amountMinor)} isTotal={label === 'Change'} />
+        ))}
+        <Section title="Items">
+          {receipt.lines.map((line, index) => (
+            <ListRow
+              key={index}
+              title={line.productName}
+              subtitle={describeLine(line, formatters)}
+              value={formatMoney(line.totalMinor)}
+            />
+          ))}
+          <TotalRows amounts={receipt} />
+        </Section>
+      </ScrollScreen>
+      <BottomBar>
+        <View style={layout.row}>
+          <ActionButton
+            label="Share"
+            icon="share-variant-outline"
+            variant="secondary"
+            worksOffline
+            style={layout.fill}
+            onPress={() => printer.sharePdf(renderHtml(), title)}
+          />
+          <ActionButton
+            label="Print"
+            icon="printer-outline"
+            variant="secondary"
+            worksOffline
+            style={layout.fill}
+            onPress={() => printer.printHtml(renderHtml())}
+          />
+        </View>
+        {canSell && <Button label="New sale" onPress={() => navigation.popTo('Tabs', { screen: 'SellTab' })} />}
+      </BottomBar>
+    </View>
+  );
+}

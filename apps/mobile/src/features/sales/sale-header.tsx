@@ -1,0 +1,53 @@
+import type { SellerPos } from '@company-manager/contract';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { IconButton } from '../../components/button';
+import { Chip } from '../../components/chip';
+import { FilterRow } from '../../components/list/filters';
+import { OptionSheet } from '../../components/picker/option-sheet';
+import { useAppNavigation } from '../../navigation/hooks';
+import { spacing } from '../../theme';
+import { useCartStore, useSellerPos } from './cart-provider';
+import { useCustomerPicker } from './party-pickers';
+
+export function SaleHeader({ pos }: { pos: SellerPos }) {
+  const navigation = useAppNavigation();
+  const store = useCartStore();
+  const { posUnits } = useSellerPos();
+  const customerPicker = useCustomerPicker();
+  const [openSheet, setOpenSheet] = useState<'pos' | 'actions'>();
+  const closeSheet = () => setOpenSheet(undefined);
+  const actions = [
+    { label: 'Sales history', value: () => navigation.navigate('PosDetail', { id: pos.id }) },
+    { label: 'Clear cart', value: () => store.getState().clearCart() },
+  ];
+
+  return (
+    <View style={{ flexDirection: 'row', paddingRight: spacing.lg }}>
+      <FilterRow>
+        <Chip
+          label={customerPicker.label}
+          icon="account-outline"
+          isSelected={customerPicker.hasCustomer}
+          hasMenu
+          onPress={customerPicker.openPicker}
+        />
+        <Chip label={pos.name} icon="storefront-outline" onPress={() => setOpenSheet('pos')} />
+      </FilterRow>
+      <IconButton label="More actions" icon="dots-vertical" onPress={() => setOpenSheet('actions')} />
+      {customerPicker.sheet}
+      {openSheet === 'pos' && (
+        <OptionSheet
+          title="Point of sale"
+          options={posUnits.map(({ id, name, branchName }) => ({ value: id, label: `${name} · ${branchName}` }))}
+          value={pos.id}
+          onSelect={(posId) => store.setState({ posId })}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'actions' && (
+        <OptionSheet title={pos.name} options={actions} onSelect={(runAction) => runAction()} onClose={closeSheet} />
+      )}
+    </View>
+  );
+}

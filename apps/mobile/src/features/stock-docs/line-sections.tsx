@@ -1,0 +1,30 @@
+import type { StockDocLine } from '@company-manager/contract';
+import type { LineAmounts } from '@company-manager/domain';
+import { DetailRow } from '../../components/rows';
+import { joinDetails, PRICE_SOURCE_LABELS } from '../../formatting/text';
+import { useFormatters, type Formatters } from '../../formatting/use-formatters';
+
+export type DescribedLine = Pick<
+  StockDocLine,
+  'productName' | 'qty' | 'unit' | 'unitPriceMinor' | 'priceSource' | 'discountPercent' | 'totalMinor'
+>;
+
+/** Returns text such as `2 kg × €8.00 · Customer price · 10% off`. */
+export function describeLine(line: DescribedLine, { formatMoney, formatQty }: Formatters): string {
+  const qtyText = formatQty(line.qty, line.unit);
+  return joinDetails(
+    line.unitPriceMinor === null ? qtyText : `${qtyText} × ${formatMoney(line.unitPriceMinor)}`,
+    line.priceSource && PRICE_SOURCE_LABELS[line.priceSource],
+    line.discountPercent > 0 && `${formatQty(line.discountPercent)}% off`,
+  );
+}
+
+export function TotalRows({ amounts }: { amounts: LineAmounts }) {
+  const { formatMoney } = useFormatters();
+  return (
+    <>
+      <DetailRow label="Total" value={formatMoney(amounts.totalMinor)} isTotal />
+      {amounts.taxMinor !== 0 && <DetailRow label="Of which tax" value={formatMoney(amounts.taxMinor)} />}
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import { STOCK_DOC_TYPE_LABELS, type StockDocSummary } from '@company-manager/contract';
+import { ListRow } from '../../components/rows';
+import type { Status } from '../../components/status-chip';
+import { joinDetails } from '../../formatting/text';
+import { useFormatters } from '../../formatting/use-formatters';
+import { useAppNavigation } from '../../navigation/hooks';
+
+const STATUSES: Record<StockDocSummary['status'], Status> = {
+  draft: { label: 'Draft', tone: 'neutral' },
+  posted: { label: 'Posted', tone: 'success' },
+  voided: { label: 'Voided', tone: 'error' },
+};
+
+export function getDocStatus(doc: StockDocSummary): Status {
+  return doc.needsReview ? { label: 'Needs review', tone: 'warning' } : STATUSES[doc.status];
+}
+
+export function getDocTitle({ type, number }: StockDocSummary): string {
+  return number ? `${STOCK_DOC_TYPE_LABELS[type]} ${number}` : STOCK_DOC_TYPE_LABELS[type];
+}
+
+export function StockDocRow({ doc }: { doc: StockDocSummary }) {
+  const navigation = useAppNavigation();
+  const { formatDate, formatMoney } = useFormatters();
+  return (
+    <ListRow
+      title={getDocTitle(doc)}
+      subtitle={joinDetails(formatDate(doc.date), doc.contactName)}
+      value={formatMoney(doc.totalMinor)}
+      status={getDocStatus(doc)}
+      onPress={() => navigation.push('StockDocDetail', { id: doc.id })}
+    />
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { OfflineBanner } from '../features/queue/offline-banner';
+import { layout, useAppTheme } from '../theme';
+
+/** Adds the banners that every screen shows, and keeps a screen without a tab bar clear of the home indicator. */
+export function ScreenFrame({ hasTabBar = false, children }: { hasTabBar?: boolean; children: ReactNode }) {
+  const insets = useSafeAreaInsets();
+  const { colors } = useAppTheme();
+  return (
+    <View style={layout.fill}>
+      <OfflineBanner />
+      <View style={layout.fill}>{children}</View>
+      {!hasTabBar && <View style={{ height: insets.bottom, backgroundColor: colors.surface }} />}
+    </View>
+  );
+}
+
+export function useHeaderOptions() {
+  const { colors } = useAppTheme();
+  return {
+    headerStyle: { backgroundColor: colors.header },
+    headerTintColor: colors.onHeader,
+    headerTitleStyle: { fontSize: 18, fontWeight: '700' },
+    headerShadowVisible: false,
+    headerBackButtonDisplayMode: 'minimal',
+  } as const;
+}

@@ -1,0 +1,176 @@
+import { isApiError, type InputOf, type ResponseOf, type RouteName } from '@company-manager/contract';
+import { createStore } from 'zustand';
+import type { ApiClient } from '../api/client';
+import { getErrorMessage } from '../api/error-messages';
+import type { Session } from '../api/session';
+import type { SqlValue } from '../device/adapters';
+import { coalesceCalls } from './coalesce-calls';
+import { selectIsOnline, type ConnectivityStore } from './connectivity';
+import type { LocalDatabase } from './local-database';
+
+// After this long the user stops waiting, and the command stays in the queue.
+const INTERACTIVE_TIMEOUT_MS = 6000;
+// A command that causes this many 500 responses is marked as rejected, so that it cannot block the queue.
+const MAX_SERVER_ERROR_COUNT = 5;
+const REJECTION_STATUSES = [400, 403, 404, 409, 413];
+
+/** A request to an idempotent route that must reach the server even if the phone is offline or restarts. */
+export interface Command<Name extends RouteName = RouteName> {
+  id: string;
+  /** A command never overtakes an earlier one of its stream. */
+  stream: 'sales' | 'attendance';
+  routeName: Name;
+  input: InputOf<Name>;
+  /** Shown on the queue screen. */
+  title: string;
+  /** What the command's feature needs in order to show it before it is sent. */
+  localData?: unknown;
+}
+
+interface CommandMetadata {
+  companyId: string;
+  createdAt: string;
+  /** Attempts that got no answer or a temporary error. `serverErrorCount` of them got a 500. */
+  failureCount: number;
+  serverErrorCount: number;
+  /** Null while the command is pending. */
+  rejectionMessage: string | null;
+}
+
+export type StoredCommand = Command & CommandMetadata;
+
+function isRejection(error: unknown): boolean {
+  return isApiError(error) && REJECTION_STATUSES.includes(error.status);
+}
+
+/** The durable queue. A command belongs to the user and company that created it, and survives sign-out. */
+export class CommandQueue {
+  /** `changeCount` rises on every change, and `deliveredCount` when the server accepts a command. */
+  readonly store = createStore(() => ({ changeCount: 0, deliveredCount: 0 }));
+  /** Commands that `submitCommand` is sending. `flushCommands` must not send them as well. */
+  private readonly submittingIds = new Set<string>();
+  private readonly database: LocalDatabase;
+  private readonly api: ApiClient;
+  private readonly session: Session;
+  private readonly connectivity: ConnectivityStore;
+
+  constructor(database: LocalDatabase, session: Session, connectivity: ConnectivityStore) {
+    this.database = database;
+    this.api = session.api;
+    this.session = session;
+    this.connectivity = connectivity;
+  }
+
+  /** Stores a command for the next flush. */
+  async enqueueCommand<Name extends RouteName>(command: Command<Name>): Promise<void> {
+    const { user, companyId } = this.session.store.getState();
+    if (!user || !companyId) {
+      throw new Error(`command ${command.id} cannot be enqueued without a signed-in member`);
+    }
+    await this.applyChange(
+      'INSERT OR IGNORE INTO commands (id, userId, companyId, stream, content, createdAt) VALUES (?, ?, ?, ?, ?, ?)',
+      [command.id, user.id, companyId, command.stream, JSON.stringify(command), new Date().toISOString()],
+    );
+  }
+
+  /**
+   * Stores a command and, if possible, sends `interactiveInput` while the user waits. Returns the response, or null if
+   * the command stays queued. If the server rejects it, the command is removed and the error is thrown.
+   */
+  async submitCommand<Name extends RouteName>(
+    command: Command<Name>,
+    interactiveInput = command.input,
+  ): Promise<ResponseOf<Name> | null> {
+    this.submittingIds.add(command.id);
+    try {
+      await this.enqueueCommand(command);
+      const [firstInStream] = await this.selectCommands('stream = ? AND rejectionMessage IS NULL', [command.stream], 1);
+      const canSendNow = firstInStream?.id === command.id && selectIsOnline(this.connectivity.getState());
+      return canSendNow ? await this.sendInteractively({ ...command, input: interactiveInput }) : null;
+    } finally {
+      this.submittingIds.delete(command.id);
+    }
+  }
+
+  /** Sends the pending commands in order. Throws at the first failure that a later attempt could overcome. */
+  readonly flushCommands = coalesceCalls(async () => {
+    for (;;) {
+      const { user } = this.session.store.getState();
+      const [command] = await this.selectCommands('rejectionMessage IS NULL', [], 1);
+      const hasUserChanged = user?.id !== this.session.store.getState().user?.id;
+      if (!command || hasUserChanged || this.submittingIds.has(command.id)) {
+        return;
+      }
+      await this.sendStoredCommand(command);
+    }
+  });
+
+  /** Returns the signed-in user's pending and rejected commands, oldest first. */
+  listCommands(): Promise<StoredCommand[]> {
+    return this.selectCommands('true', []);
+  }
+
+  retryCommand(commandId: string): Promise<void> {
+    return this.applyChange('UPDATE commands SET rejectionMessage = NULL, serverErrorCount = 0 WHERE id = ?', [
+      commandId,
+    ]);
+  }
+
+  deleteCommand(commandId: string): Promise<void> {
+    return this.applyChange('DELETE FROM commands WHERE id = ?', [commandId]);
+  }
+
+  private async sendInteractively<Name extends RouteName>(command: Command<Name>): Promise<ResponseOf<Name> | null> {
+    try {
+      const response = await this.api.callRoute(command.routeName, command.input, {
+        timeoutMs: INTERACTIVE_TIMEOUT_MS,
+        retryLimit: 0,
+      });
+      await this.acknowledgeCommand(command.id);
+      return response;
+    } catch (error) {
+      if (!isRejection(error)) {
+        return null;
+      }
+      await this.deleteCommand(command.id);
+      throw error;
+    }
+  }
+
+  private async sendStoredCommand({ id, routeName, input, companyId, serverErrorCount }: StoredCommand): Promise<void> {
+    try {
+      await this.api.callRoute(routeName, input, { companyId, retryLimit: 0 });
+      await this.acknowledgeCommand(id);
+    } catch (error) {
+      const isServerError = isApiError(error, 'internal_error');
+      if (isRejection(error) || (isServerError && serverErrorCount + 1 >= MAX_SERVER_ERROR_COUNT)) {
+        await this.applyChange('UPDATE commands SET rejectionMessage = ? WHERE id = ?', [getErrorMessage(error), id]);
+        return;
+      }
+      await this.applyChange(
+        'UPDATE commands SET failureCount = failureCount + 1, serverErrorCount = serverErrorCount + ? WHERE id = ?',
+        [Number(isServerError), id],
+      );
+      throw error;
+    }
+  }
+
+  private async acknowledgeCommand(commandId: string): Promise<void> {
+    await this.deleteCommand(commandId);
+    this.store.setState(({ deliveredCount }) => ({ deliveredCount: deliveredCount + 1 }));
+  }
+
+  private async applyChange(statement: string, parameters: SqlValue[]): Promise<void> {
+    await this.database.executeQuery(statement, parameters);
+    this.store.setState(({ changeCount }) => ({ changeCount: changeCount + 1 }));
+  }
+
+  private async selectCommands(condition: string, parameters: string[], limit = -1): Promise<StoredCommand[]> {
+    const rows = await this.database.executeQuery<CommandMetadata & { content: string }>(
+      `SELECT content, companyId, createdAt, failureCount, serverErrorCount, rejectionMessage FROM commands
+       WHERE userId = ? AND ${condition} ORDER BY sequenceNumber LIMIT ?`,
+      [this.session.store.getState().user?.id ?? null, ...parameters, limit],
+    );
+    return rows.map(({ content, ...metadata }) => ({ ...(JSON.parse(content) as Command), ...metadata }));
+  }
+}

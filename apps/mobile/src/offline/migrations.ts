@@ -1,0 +1,46 @@
+/** The script at index N upgrades the phone's database from version N. A released script never changes. */
+export const MIGRATIONS = [
+  `
+  CREATE TABLE settings (key TEXT PRIMARY KEY, value TEXT NOT NULL);
+
+  CREATE TABLE commands (
+    sequenceNumber INTEGER PRIMARY KEY AUTOINCREMENT,
+    id TEXT NOT NULL UNIQUE,
+    userId TEXT NOT NULL,
+    companyId TEXT NOT NULL,
+    stream TEXT NOT NULL,
+    content TEXT NOT NULL,
+    createdAt TEXT NOT NULL,
+    failureCount INTEGER NOT NULL DEFAULT 0,
+    serverErrorCount INTEGER NOT NULL DEFAULT 0,
+    rejectionMessage TEXT
+  );
+
+  CREATE TABLE products (
+    id TEXT PRIMARY KEY,
+    generation INTEGER NOT NULL,
+    searchText TEXT NOT NULL,
+    barcode TEXT,
+    sku TEXT NOT NULL,
+    content TEXT NOT NULL
+  );
+  CREATE INDEX products_search_text ON products (searchText);
+  CREATE INDEX products_barcode ON products (barcode);
+  CREATE INDEX products_sku ON products (sku);
+
+  CREATE TABLE priceRules (
+    id TEXT PRIMARY KEY,
+    generation INTEGER NOT NULL,
+    productId TEXT NOT NULL,
+    scopeId TEXT NOT NULL,
+    content TEXT NOT NULL
+  );
+  CREATE INDEX price_rules_product ON priceRules (productId, scopeId);
+
+  CREATE TABLE customers (id TEXT PRIMARY KEY, generation INTEGER NOT NULL, searchText TEXT NOT NULL, content TEXT NOT NULL);
+  CREATE INDEX customers_search_text ON customers (searchText);
+
+  -- id is the warehouse's id followed by the product's.
+  CREATE TABLE stockLevels (id TEXT PRIMARY KEY, generation INTEGER NOT NULL, qty REAL NOT NULL) WITHOUT ROWID;
+  `,
+];

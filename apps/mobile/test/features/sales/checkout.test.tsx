@@ -1,0 +1,98 @@
+import { screen } from '@testing-library/react-native';
+import { createContact, createTestShop } from '../../../../server/test/factories/trade.ts';
+import { fillFields, launchAppAs, pressControl, pressControls } from '../../support/app-driver';
+import { backend } from '../../support/backend';
+
+async function openCheckout({ customer, ...shopOptions } = {}) {
+  const { owner, product } = await createTestShop(backend, { name: 'Bolt', basePriceMinor: 1000, ...shopOptions });
+  await createContact(owner, { name: 'Luna', ...customer });
+  const device = await launchAppAs(owner);
+  await pressControls('Sell tab', new RegExp(product.sku), /^Charge/);
+  return { owner, device };
+}
+
+async function confirmAndGetSale(owner, buttonLabel = /^Confirm/) {
+  await pressControl(buttonLabel);
+  await screen.findByText('Receipt S1-000001');
+  const { items } = await owner.callRoute('listStockDocs', { query: { type: 'sale' } });
+  return owner.callRoute('getStockDoc', { params: { id: items[0].id } });
+}
+
+test('shows the change for the cash received', async () => {
+  await openCheckout({ basePriceMinor: 1250 });
+
+  await fillFields({ 'Cash received': '20' });
+
+  expect(await screen.findByText('Change due: €7.50')).toBeOnTheScreen();
+});
+
+test('records a split payment without the change', async () => {
+  const { owner } = await openCheckout({ basePriceMinor: 1000 });
+  await pressControl('Split');
+  await fillFields({ 'Cash amount': '5', 'Card amount': '6' });
+
+  const { payments } = await confirmAndGetSale(owner);
+
+  expect(Object.fromEntries(payments.map((payment) => [payment.method, payment.amountMinor]))).toEqual({
+    cash: 400,
+    card: 600,
+  });
+});
+
+test.each([
+  { currency: 'EUR', expectedLabel: 'Confirm €37.01' },
+  { currency: 'JPY', expectedLabel: 'Confirm ¥3,701' },
+  { currency: 'KWD', expectedLabel: /^Confirm KWD\s3\.701$/ },
+])(
+  'the app and the server agree on a discounted, taxed, fractional line in $currency',
+  async ({ currency, expectedLabel }) => {
+    const { owner } = await openCheckout({
+      settings: { currency },
+      unit: 'kg',
+      basePriceMinor: 1581,
+      taxRatePercent: 7,
+    });
+    await pressControl('Edit Bolt');
+    await fillFields({ 'Quantity (kg)': '2,5002', 'Discount (%)': '12.5' });
+    await pressControl('Apply');
+
+    expect(await confirmAndGetSale(owner, expectedLabel)).toMatchObject({ totalMinor: 3701, taxMinor: 242 });
+  },
+);
+
+test('a sale on account cannot be confirmed without a customer', async () => {
+  await openCheckout();
+
+  await pressControl('On account');
+
+  expect(screen.getByLabelText(/^Confirm/)).toBeDisabled();
+});
+
+test('an Owner can override a credit limit after the refusal', async () => {
+  const { owner } = await openCheckout({ customer: { creditLimitMinor: 0 } });
+  await pressControls('Customer, No customer', 'Luna', 'On account', /^Confirm/);
+
+  const sale = await confirmAndGetSale(owner, 'Override the limit and confirm');
+
+  expect(sale).toMatchObject({ contactName: 'Luna', payments: [], needsReview: false });
+});
+
+test('a shared receipt keeps markup in a name as text', async () => {
+  const { device } = await openCheckout({ name: '<b>Bolt</b>' });
+
+  await pressControls(/^Confirm/, 'Share');
+
+  expect(device.printer.sharePdf).toHaveBeenCalledWith(expect.stringContaining('&#60;b&#62;Bolt'), 'Receipt S1-000001');
+});
+
+test('a barcode that stays in view adds its product once', async () => {
+  const { owner } = await createTestShop(backend, { barcode: '036000291452', basePriceMinor: 1000 });
+  await launchAppAs(owner);
+  await pressControls('Sell tab', 'Scan barcode');
+
+  await fillFields({ Camera: '0036000291452' });
+  await fillFields({ Camera: '0036000291452' });
+  await pressControl('Done');
+
+  expect(await screen.findByLabelText('Charge €10.00 · 1 item')).toBeOnTheScreen();
+});
