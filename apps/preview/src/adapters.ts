@@ -1,6 +1,10 @@
 import type { DeviceAdapters } from '@company-manager/mobile/src/device/adapters';
 import { BarcodeScanner } from './barcode-scanner';
 import { DateTimePicker } from './date-time-picker';
+import { files } from './files';
+import { location } from './location';
+import { maps } from './maps';
+import { passkeys } from './passkeys';
 import { openDatabase } from './sqlite';
 
 function openHtmlPage(html: string): Promise<void> {
@@ -31,6 +35,10 @@ export const browserAdapters: DeviceAdapters = {
   },
   haptics: { signalSelection: () => undefined, signalSuccess: () => undefined },
   printer: { printHtml: openHtmlPage, sharePdf: openHtmlPage },
+  passkeys,
+  location,
+  maps,
+  files,
   DateTimePicker,
   BarcodeScanner,
 };

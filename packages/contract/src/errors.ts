@@ -1,7 +1,20 @@
+import type { AssetErrors } from './routes/assets.ts';
+import type { AttendanceErrors } from './routes/attendance.ts';
 import type { BranchErrors } from './routes/branches.ts';
+import type { CatalogueErrors } from './routes/catalogue.ts';
 import type { CompanyErrors } from './routes/company.ts';
+import type { ContactErrors } from './routes/contacts.ts';
+import type { DepartmentErrors } from './routes/departments.ts';
+import type { DocumentErrors } from './routes/documents.ts';
+import type { ExportErrors } from './routes/exports.ts';
+import type { FileErrors } from './routes/files.ts';
+import type { FinancialModeErrors } from './routes/financial-mode.ts';
+import type { ImportErrors } from './routes/imports.ts';
 import type { InventoryErrors } from './routes/inventory.ts';
 import type { LedgerErrors } from './routes/ledger.ts';
+import type { MemberErrors } from './routes/members.ts';
+import type { PasskeyErrors } from './routes/passkeys.ts';
+import type { PaymentErrors } from './routes/payments.ts';
 import type { SaleErrors } from './routes/sales.ts';
 import type { StockDocErrors } from './routes/stock-docs.ts';
 
@@ -19,13 +32,27 @@ export interface CommonErrors {
   duplicate_value: { field: string };
   idempotency_conflict: object;
   amount_too_large: object;
+  already_voided: object;
 }
 
 export type ErrorDataByCode = CommonErrors &
+  AssetErrors &
+  AttendanceErrors &
   BranchErrors &
+  CatalogueErrors &
   CompanyErrors &
+  ContactErrors &
+  DepartmentErrors &
+  DocumentErrors &
+  ExportErrors &
+  FileErrors &
+  FinancialModeErrors &
+  ImportErrors &
   InventoryErrors &
   LedgerErrors &
+  MemberErrors &
+  PasskeyErrors &
+  PaymentErrors &
   SaleErrors &
   StockDocErrors;
 

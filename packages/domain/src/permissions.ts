@@ -38,3 +38,10 @@ export function hasPermission(member: { role: Role }, permission: Permission): b
 export function hasCompanyWideScope(member: { role: Role }): boolean {
   return member.role === 'owner' || member.role === 'accountant';
 }
+
+/** An Owner manages every role, and a manager only employees and agents. */
+export function canManageMember(actor: { role: Role }, member: { role: Role }): boolean {
+  return (
+    actor.role === 'owner' || (actor.role === 'manager' && (member.role === 'employee' || member.role === 'agent'))
+  );
+}

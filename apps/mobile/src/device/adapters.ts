@@ -1,4 +1,8 @@
 import type { ComponentType } from 'react';
+import type { FilesAdapter } from './files';
+import type { LocationAdapter } from './location';
+import type { MapsAdapter } from './maps';
+import type { PasskeysAdapter } from './passkeys';
 
 export interface SecureStorage {
   getItem(key: string): Promise<string | null>;
@@ -52,6 +56,10 @@ export interface DeviceAdapters {
   network: NetworkMonitor;
   haptics: Haptics;
   printer: Printer;
+  files: FilesAdapter;
+  maps: MapsAdapter;
+  location: LocationAdapter;
+  passkeys: PasskeysAdapter;
   /** Opens when it is mounted. */
   DateTimePicker: ComponentType<DateTimePickerProps>;
   BarcodeScanner: ComponentType<BarcodeScannerProps>;

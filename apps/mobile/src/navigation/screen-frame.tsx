@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { LocationBanner } from '../features/location/location-banner';
 import { OfflineBanner } from '../features/queue/offline-banner';
 import { layout, useAppTheme } from '../theme';
 
@@ -11,6 +12,7 @@ export function ScreenFrame({ hasTabBar = false, children }: { hasTabBar?: boole
   return (
     <View style={layout.fill}>
       <OfflineBanner />
+      <LocationBanner />
       <View style={layout.fill}>{children}</View>
       {!hasTabBar && <View style={{ height: insets.bottom, backgroundColor: colors.surface }} />}
     </View>

@@ -5,7 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMembership } from '../api/session-hooks';
 import { Icon, type IconName } from '../components/icon';
 import { AccountingScreen } from '../features/accounting/accounting-screen';
+import { ClockScreen } from '../features/attendance/clock-screen';
 import { ContactListScreen } from '../features/contacts/contact-list-screen';
+import { DocumentListScreen } from '../features/documents/document-list-screen';
 import { HomeScreen } from '../features/home/home-screen';
 import { OrganisationScreen } from '../features/organisation/organisation-screen';
 import { SaleScreen } from '../features/sales/sale-screen';
@@ -22,15 +24,17 @@ const TABS: Record<TabName, { title: string; icon: IconName; component: Componen
   OrganisationTab: { title: 'Organisation', icon: 'sitemap-outline', component: OrganisationScreen },
   AccountingTab: { title: 'Accounting', icon: 'scale-balance', component: AccountingScreen },
   ContactsTab: { title: 'Contacts', icon: 'account-box-outline', component: ContactListScreen },
+  ClockTab: { title: 'Clock', icon: 'clock-outline', component: ClockScreen },
+  DocumentsTab: { title: 'Documents', icon: 'file-sign', component: DocumentListScreen },
   MoreTab: { title: 'More', icon: 'menu', component: MoreScreen },
 };
 
 const TAB_NAMES_BY_ROLE: Record<Role, TabName[]> = {
   owner: ['HomeTab', 'SellTab', 'OrganisationTab', 'AccountingTab', 'MoreTab'],
-  manager: ['HomeTab', 'SellTab', 'OrganisationTab', 'MoreTab'],
+  manager: ['HomeTab', 'SellTab', 'OrganisationTab', 'ClockTab', 'MoreTab'],
   accountant: ['HomeTab', 'AccountingTab', 'ContactsTab', 'MoreTab'],
-  employee: ['HomeTab', 'SellTab', 'MoreTab'],
-  agent: ['HomeTab', 'SellTab', 'MoreTab'],
+  employee: ['HomeTab', 'ClockTab', 'SellTab', 'DocumentsTab', 'MoreTab'],
+  agent: ['HomeTab', 'ClockTab', 'SellTab', 'DocumentsTab', 'MoreTab'],
 };
 
 const Tab = createBottomTabNavigator<TabParamList>();

@@ -6,7 +6,8 @@ import type { ComponentType } from 'react';
 import type { IconName } from '../components/icon';
 import type { FeatureParamList } from './features';
 
-export type TabName = 'HomeTab' | 'SellTab' | 'OrganisationTab' | 'AccountingTab' | 'ContactsTab' | 'MoreTab';
+export type TabName =
+  'HomeTab' | 'SellTab' | 'OrganisationTab' | 'AccountingTab' | 'ContactsTab' | 'ClockTab' | 'DocumentsTab' | 'MoreTab';
 export type TabParamList = Record<TabName, undefined>;
 
 export type RootParamList = FeatureParamList & { Tabs: NavigatorScreenParams<TabParamList> | undefined };

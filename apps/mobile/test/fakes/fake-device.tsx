@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { DatabaseSync } from 'node:sqlite';
 import { TextInput } from 'react-native';
+import { createFakeFiles } from './fake-files';
+import { createFakeLocation } from './fake-location';
+import { createFakeMaps } from './fake-maps';
+import { createFakePasskeys } from './fake-passkeys';
 
 function FakeDateTimePicker({ label, onConfirm }) {
   return <TextInput aria-label={`${label} picker`} onChangeText={(text) => onConfirm(new Date(text))} />;
@@ -47,6 +51,10 @@ export function createFakeDevice(overrides = {}) {
     network: createFakeNetwork(),
     haptics: { signalSelection: jest.fn(), signalSuccess: jest.fn() },
     printer: { printHtml: jest.fn(async () => {}), sharePdf: jest.fn(async () => {}) },
+    passkeys: createFakePasskeys(),
+    location: createFakeLocation(),
+    maps: createFakeMaps(),
+    files: createFakeFiles(),
     DateTimePicker: FakeDateTimePicker,
     BarcodeScanner: FakeBarcodeScanner,
     ...overrides,

@@ -43,6 +43,7 @@ const configSchema = v.object(
       v.transform(Number),
     ),
     HOST: v.optional(v.string(), '127.0.0.1'),
+    MAP_STYLE_URL: v.optional(createUrlSchema(['https', 'http']), 'https://tiles.openfreemap.org/styles/liberty'),
     TRUSTED_PROXIES: v.optional(commaSeparatedSchema, 'loopback'),
   },
   'is required',

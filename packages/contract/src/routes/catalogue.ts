@@ -63,3 +63,5 @@ export const catalogueRoutes = {
     response: productSchema,
   },
 } satisfies RouteTable;
+
+export type CatalogueErrors = object;

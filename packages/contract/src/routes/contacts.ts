@@ -70,3 +70,5 @@ export const contactRoutes = {
     response: contactSchema,
   },
 } satisfies RouteTable;
+
+export type ContactErrors = object;

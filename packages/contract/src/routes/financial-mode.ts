@@ -12,3 +12,5 @@ export const financialModeRoutes = {
     response: companySchema,
   },
 } satisfies RouteTable;
+
+export type FinancialModeErrors = object;

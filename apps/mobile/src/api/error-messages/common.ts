@@ -15,5 +15,6 @@ export const commonErrorMessages: ErrorMessages<CommonErrors> = {
   service_unavailable: 'The server is busy. Try again in a moment.',
   duplicate_value: 'Another record already uses this value.',
   idempotency_conflict: 'This was already saved with different details. Check the list before you enter it again.',
+  already_voided: 'This has already been voided.',
   amount_too_large: 'The amount or quantity is too large.',
 };

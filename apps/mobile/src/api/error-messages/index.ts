@@ -2,10 +2,13 @@ import { isApiError, type ApiError, type ErrorCode, type ErrorDataByCode } from 
 import { ConnectionError } from '../connection-error';
 import { accountingErrorMessages } from './accounting';
 import { commonErrorMessages, UNEXPECTED_ERROR_MESSAGE } from './common';
+import { documentErrorMessages } from './documents';
 import { organisationErrorMessages } from './organisation';
 import { saleErrorMessages } from './sales';
+import { spreadsheetErrorMessages } from './spreadsheets';
 import { tradeErrorMessages } from './trade';
 import type { ErrorMessages } from './types';
+import { workforceErrorMessages } from './workforce';
 
 const errorMessages: ErrorMessages<ErrorDataByCode> = {
   ...accountingErrorMessages,
@@ -13,6 +16,9 @@ const errorMessages: ErrorMessages<ErrorDataByCode> = {
   ...organisationErrorMessages,
   ...saleErrorMessages,
   ...tradeErrorMessages,
+  ...spreadsheetErrorMessages,
+  ...documentErrorMessages,
+  ...workforceErrorMessages,
 };
 
 function getApiErrorMessage<Code extends ErrorCode>({ code, data }: ApiError<Code>): string {

@@ -4,8 +4,12 @@ import { Platform } from 'react-native';
 import type { DeviceAdapters } from '../adapters';
 import { BarcodeScanner } from './barcode-scanner';
 import { DateTimePicker } from './date-time-picker';
+import { files } from './files';
 import { haptics } from './haptics';
+import { location } from './location';
+import { maps } from './maps';
 import { network } from './network';
+import { passkeys } from './passkeys';
 import { printer } from './printer';
 import { secureStorage } from './secure-storage';
 import { openDatabase } from './sqlite';
@@ -23,6 +27,10 @@ export const expoAdapters: DeviceAdapters = {
   network,
   haptics,
   printer,
+  files,
+  maps,
+  location,
+  passkeys,
   DateTimePicker,
   BarcodeScanner,
 };

@@ -17,7 +17,7 @@ import { useServices } from '../../services/context';
 import { TotalRows } from '../stock-docs/line-sections';
 import { useCart, useSellerPos } from './cart-provider';
 import { CheckoutLine } from './checkout-line';
-import { useCustomerPicker } from './party-pickers';
+import { useAgentPicker, useCustomerPicker } from './party-pickers';
 import { PaymentSection } from './payment-section';
 import { usePricedCart } from './queries';
 import { INITIAL_TENDER, settleTender, type Settlement } from './settlement';
@@ -36,10 +36,14 @@ function SettlementNotice({ settlement: { problem, changeMinor, unpaidMinor } }:
 
 function PartyRows() {
   const customerPicker = useCustomerPicker();
+  const agentPicker = useAgentPicker();
+  const canChooseAgent = usePermission('sales.override');
   return (
     <>
       <DetailRow label="Customer" value={customerPicker.label} onPress={customerPicker.openPicker} />
+      {canChooseAgent && <DetailRow label="Agent" value={agentPicker.label} onPress={agentPicker.openPicker} />}
       {customerPicker.sheet}
+      {agentPicker.sheet}
     </>
   );
 }

@@ -1,9 +1,11 @@
 import { bindRoutes } from '#platform/http/bind-routes.ts';
 import type { ServerModule } from '#platform/module.ts';
-import { branchRoutes, companyRoutes } from '@company-manager/contract';
+import { branchRoutes, companyRoutes, memberRoutes } from '@company-manager/contract';
 import { createBranch, getBranch, listBranches, updateBranch } from './branches.ts';
 import { createCompany, getSetupProgress, updateCompany } from './companies.ts';
 import { getCurrentUser } from './current-user.ts';
+import { listMemberNames } from './member-names.ts';
+import { getMemberInScope } from './member-scope.ts';
 
 export const organisationModule: ServerModule = {
   routes: [
@@ -19,6 +21,10 @@ export const organisationModule: ServerModule = {
       getBranch: (context, { params }) => getBranch(context, params.id),
       createBranch: (context, { body }) => createBranch(context, body),
       updateBranch: (context, { params, body }) => updateBranch(context, params.id, body),
+    }),
+    ...bindRoutes(memberRoutes, {
+      listMemberNames: (context, { query }) => listMemberNames(context, query),
+      getMemberName: (context, { params }) => getMemberInScope(context, params.id),
     }),
   ],
 };

@@ -1,2 +1,3 @@
 export { buildPaymentEntry } from './journal-entries.ts';
 export { insertPayments, type PaymentRecord } from './payments.ts';
+export { paymentsModule } from './routes.ts';

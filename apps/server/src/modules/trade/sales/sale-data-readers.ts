@@ -1,8 +1,8 @@
+import { matchMemberScope } from '#modules/core/organisation';
 import { matchContactScope } from '#modules/trade/contacts';
-import type { Actor, RequestContext } from '#platform/context.ts';
+import type { RequestContext } from '#platform/context.ts';
 import type { SaleData } from '@company-manager/contract';
-import { hasPermission } from '@company-manager/domain';
-import { sql, type Expression, type SqlBool } from 'kysely';
+import { sql, type SqlBool } from 'kysely';
 
 interface ChangeRange {
   sinceXid: string;
@@ -47,14 +47,6 @@ async function readCustomers(
   return customers.map((customer) => customer.id);
 }
 
-function matchAgentScope(actor: Actor): Expression<SqlBool> {
-  if (actor.scopeBranchIds === null) {
-    return sql`true`;
-  }
-  const managedBranchIds = hasPermission(actor, 'sales.override') ? actor.scopeBranchIds : [];
-  return sql`(members.id = ${actor.memberId} or members.branch_ids && ${managedBranchIds})`;
-}
-
 /** A rule is also sent when its customer or agent has changed, because they may have moved into the actor's scope. */
 async function readPriceRules(
   { transaction, actor }: RequestContext,
@@ -67,7 +59,9 @@ async function readPriceRules(
     .leftJoin('members', 'members.id', 'priceRules.scopeId')
     .selectAll('priceRules')
     .select(sql<boolean>`deleted_at is not null`.as('isDeleted'))
-    .where(sql<SqlBool>`case scope when 'customer' then ${matchContactScope(actor)} else ${matchAgentScope(actor)} end`)
+    .where(
+      sql<SqlBool>`case scope when 'customer' then ${matchContactScope(actor)} else ${matchMemberScope(actor)} end`,
+    )
     .where(sql`greatest(price_rules.change_xid, contacts.change_xid, members.change_xid)`, '>=', range.sinceXid)
     .where('priceRules.id', '>', range.afterId)
     .orderBy('priceRules.id')

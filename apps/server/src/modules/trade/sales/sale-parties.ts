@@ -1,3 +1,4 @@
+import { getMemberInScope } from '#modules/core/organisation';
 import { getContactBalance, matchContactScope } from '#modules/trade/contacts';
 import { matchPosScope } from '#modules/trade/inventory';
 import { createNotFoundError, requirePermission } from '#platform/access.ts';
@@ -40,21 +41,12 @@ export async function resolveSalePos(
 }
 
 /** The agent is the seller, unless an Owner or manager names another member of their branches. */
-export async function resolveAgentId({ transaction, actor }: RequestContext, { agentId }: SaleInput): Promise<string> {
-  if (!agentId || agentId === actor.memberId) {
-    return actor.memberId;
+export async function resolveAgentId(context: RequestContext, { agentId }: SaleInput): Promise<string> {
+  if (!agentId || agentId === context.actor.memberId) {
+    return context.actor.memberId;
   }
-  requirePermission(actor, 'sales.override');
-  const agent = await transaction
-    .selectFrom('members')
-    .select('id')
-    .where('id', '=', agentId)
-    .where('kind', '=', 'person')
-    .$if(actor.scopeBranchIds !== null, (query) =>
-      query.where('branchIds', '&&', sql<string[]>`${actor.scopeBranchIds}`),
-    )
-    .executeTakeFirstOrThrow(createNotFoundError);
-  return agent.id;
+  requirePermission(context.actor, 'sales.override');
+  return (await getMemberInScope(context, agentId)).id;
 }
 
 // The POS's own customers stay available to the queued sales of a seller who has since been unassigned.

@@ -1,0 +1,3 @@
+import type { MapsAdapter } from '../maps';
+
+export const maps: MapsAdapter = {};

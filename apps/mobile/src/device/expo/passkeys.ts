@@ -1,0 +1,3 @@
+import type { PasskeysAdapter } from '../passkeys';
+
+export const passkeys: PasskeysAdapter = {};

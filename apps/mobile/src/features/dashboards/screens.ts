@@ -1,0 +1,5 @@
+import type { Feature } from '../../navigation/types';
+
+export type DashboardsParamList = Record<never, undefined>;
+
+export const dashboardsFeature: Feature<DashboardsParamList> = { screens: {}, menuItems: [] };

@@ -1,0 +1,3 @@
+export function DocumentListScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { FilesAdapter } from '@company-manager/mobile/src/device/files';
+
+export const files: FilesAdapter = {};

@@ -1,0 +1,3 @@
+import type { LocationAdapter } from '@company-manager/mobile/src/device/location';
+
+export const location: LocationAdapter = {};

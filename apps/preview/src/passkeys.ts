@@ -1,0 +1,3 @@
+import type { PasskeysAdapter } from '@company-manager/mobile/src/device/passkeys';
+
+export const passkeys: PasskeysAdapter = {};

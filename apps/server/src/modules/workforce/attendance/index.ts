@@ -1,0 +1,1 @@
+export { attendanceModule } from './routes.ts';

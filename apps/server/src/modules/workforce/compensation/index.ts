@@ -1,0 +1,1 @@
+export { compensationModule } from './routes.ts';

@@ -1,0 +1,1 @@
+export { offboardingModule } from './routes.ts';

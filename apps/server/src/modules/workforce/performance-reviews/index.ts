@@ -1,0 +1,1 @@
+export { performanceReviewsModule } from './routes.ts';

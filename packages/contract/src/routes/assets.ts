@@ -1,0 +1,5 @@
+import type { RouteTable } from '../route.ts';
+
+export const assetRoutes = {} satisfies RouteTable;
+
+export type AssetErrors = object;
