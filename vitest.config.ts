@@ -3,8 +3,8 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    // Each worker opens up to 20 connections, and PostgreSQL allows 100 by default.
-    maxWorkers: Math.min(availableParallelism(), 4),
+    // Each worker opens up to 25 connections, and PostgreSQL allows 100 by default.
+    maxWorkers: Math.min(availableParallelism(), 3),
     projects: [
       { test: { name: 'packages', include: ['packages/*/test/**/*.test.ts'] } },
       {

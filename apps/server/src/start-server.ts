@@ -1,5 +1,5 @@
 import type { Services } from '#platform/context.ts';
-import { createDatabase, createPool } from '#platform/database/connection.ts';
+import { closeDatabases, openDatabases } from '#platform/database/connection.ts';
 import { migrateDatabase } from '#platform/database/migrate.ts';
 import { createWorkerOptions } from '#platform/jobs/worker-options.ts';
 import { StartupError } from '#platform/startup-error.ts';
@@ -18,7 +18,7 @@ export async function startServer(services: Services): Promise<RunningServer> {
   const { DATABASE_URL, HOST, PORT } = services.config;
   await migrateDatabase(DATABASE_URL);
 
-  const dependencies = { services, database: createDatabase(createPool(DATABASE_URL, services.logger)) };
+  const dependencies = { services, ...openDatabases(DATABASE_URL, services.logger) };
   const server = await createServer(dependencies);
   await server.ready();
   const url = await server.listen({ host: HOST, port: PORT }).catch((error: Error) => {
@@ -30,7 +30,7 @@ export async function startServer(services: Services): Promise<RunningServer> {
     url,
     async stop() {
       await Promise.all([server.close(), worker.stop()]);
-      await dependencies.database.destroy();
+      await closeDatabases(dependencies);
     },
   };
 }

@@ -1,5 +1,5 @@
 import type { Services } from '#platform/context.ts';
-import { createDatabase, createPool } from '#platform/database/connection.ts';
+import { closeDatabases, openDatabases } from '#platform/database/connection.ts';
 import { randomUUID } from 'node:crypto';
 import { createServer } from '../../src/create-server.ts';
 import { ApiClient, createInjectTransport } from '../api-client.ts';
@@ -43,10 +43,13 @@ async function createDemoRecords(owner: ApiClient): Promise<void> {
 /** Creates the demo company through the API, unless its Owner already has a company. */
 export async function seedDemoCompany(services: Services): Promise<void> {
   const mailer = new RecordingMailer();
-  await using database = createDatabase(createPool(services.config.DATABASE_URL, services.logger));
-  if (await database.selectFrom('members').select('id').where('email', '=', DEMO_OWNER_EMAIL).executeTakeFirst()) {
+  await using resources = new AsyncDisposableStack();
+  const databases = resources.adopt(openDatabases(services.config.DATABASE_URL, services.logger), closeDatabases);
+  if (
+    await databases.database.selectFrom('members').select('id').where('email', '=', DEMO_OWNER_EMAIL).executeTakeFirst()
+  ) {
     return;
   }
-  await using server = await createServer({ database, services: { ...services, mailer } });
+  await using server = await createServer({ ...databases, services: { ...services, mailer } });
   await createDemoRecords(await signInByEmail(new ApiClient(createInjectTransport(server)), mailer, DEMO_OWNER_EMAIL));
 }

@@ -1,11 +1,10 @@
 import type { FastifyInstance } from 'fastify';
 import type { Services } from './context.ts';
-import type { Database } from './database/connection.ts';
+import type { Databases } from './database/connection.ts';
 import type { BoundRoute } from './http/bind-routes.ts';
 import type { Job } from './jobs/job.ts';
 
-export interface ServerDependencies {
-  database: Database;
+export interface ServerDependencies extends Databases {
   services: Services;
 }
 

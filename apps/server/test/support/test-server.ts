@@ -1,7 +1,8 @@
 import { parseConfig } from '#platform/config.ts';
-import { createDatabase, createPool } from '#platform/database/connection.ts';
+import { closeDatabases, createTypeParsers, openDatabases } from '#platform/database/connection.ts';
 import { createWorkerOptions, enqueueForEachCompany } from '#platform/jobs/worker-options.ts';
 import { runOnce } from 'graphile-worker';
+import pg from 'pg';
 import { pino } from 'pino';
 import { afterAll, afterEach, beforeAll, inject } from 'vitest';
 import { ApiClient, createInjectTransport } from '../../dev/api-client.ts';
@@ -23,8 +24,9 @@ async function createTestServer(environment) {
     mailer: new RecordingMailer(),
     getCurrentTime: () => clock.getTime(),
   };
-  const pool = createPool(databaseUrl, services.logger);
-  const dependencies = { services, database: createDatabase(pool) };
+  // For a test's own SQL. Dropping the database ends its connections.
+  const pool = new pg.Pool({ connectionString: databaseUrl, types: createTypeParsers() }).on('error', () => {});
+  const dependencies = { services, ...openDatabases(databaseUrl, services.logger) };
   const fastify = await createServer(dependencies);
   let clientCount = 0;
 
@@ -59,7 +61,7 @@ export function setUpTestServer(environment = {}) {
   afterEach(() => server.clock.setTime(INITIAL_TIME));
   afterAll(async () => {
     await server.fastify.close();
-    await server.pool.end();
+    await Promise.all([server.pool.end(), closeDatabases(server)]);
     await dropDatabase(server.databaseUrl);
   });
   return server;

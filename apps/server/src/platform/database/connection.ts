@@ -3,12 +3,13 @@ import { CamelCasePlugin, Kysely, PostgresDialect, type Transaction as KyselyTra
 import pg from 'pg';
 import Cursor from 'pg-cursor';
 import type { Logger } from 'pino';
+import { PreparingClient } from './preparing-client.ts';
 import type { DB } from './schema.ts';
 
 export type Database = Kysely<DB>;
 export type Transaction = KyselyTransaction<DB>;
 
-const POOL_SIZE = 16;
+const POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 5000;
 const LOCK_TIMEOUT_MS = 5000;
 const STATEMENT_TIMEOUT_MS = 15_000;
@@ -21,7 +22,7 @@ function parseNumber(text: string): number {
   return value;
 }
 
-function createTypeParsers(): pg.CustomTypesConfig {
+export function createTypeParsers(): pg.CustomTypesConfig {
   const { builtins } = pg.types;
   const parseTimestamp = pg.types.getTypeParser(builtins.TIMESTAMPTZ) as (text: string) => Date;
   const typeParsers = new pg.TypeOverrides();
@@ -32,8 +33,9 @@ function createTypeParsers(): pg.CustomTypesConfig {
   return typeParsers;
 }
 
-export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
+function createPool(databaseUrl: string, logger: Logger, Client: typeof pg.Client): pg.Pool {
   const pool = new pg.Pool({
+    Client,
     connectionString: databaseUrl,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
@@ -51,6 +53,24 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
   return pool;
 }
 
-export function createDatabase(pool: pg.Pool): Database {
+function createDatabase(pool: pg.Pool): Database {
   return new Kysely<DB>({ dialect: new PostgresDialect({ pool, cursor: Cursor }), plugins: [new CamelCasePlugin()] });
+}
+
+export interface Databases {
+  /** For reads and jobs. Each statement is planned for its own parameters, which filters and reports need. */
+  database: Database;
+  /** For requests that write. It reuses plans, and slow reports cannot take its connections. */
+  writeDatabase: Database;
+}
+
+export function openDatabases(databaseUrl: string, logger: Logger): Databases {
+  return {
+    database: createDatabase(createPool(databaseUrl, logger, pg.Client)),
+    writeDatabase: createDatabase(createPool(databaseUrl, logger, PreparingClient)),
+  };
+}
+
+export async function closeDatabases({ database, writeDatabase }: Databases): Promise<void> {
+  await Promise.all([database.destroy(), writeDatabase.destroy()]);
 }

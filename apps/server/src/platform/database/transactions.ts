@@ -6,7 +6,7 @@ import type { ServerDependencies } from '../module.ts';
 
 /** Bypasses row-level security. Only for sign-in, `/me`, invitations, company creation and actor resolution. */
 export function runSystemTransaction<Result>(
-  { database, services }: ServerDependencies,
+  { database, services }: Pick<ServerDependencies, 'database' | 'services'>,
   callback: (context: SystemContext) => Promise<Result>,
   isolationLevel: IsolationLevel = 'read committed',
 ): Promise<Result> {

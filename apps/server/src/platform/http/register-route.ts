@@ -62,8 +62,9 @@ export function registerRoute(
 
   function runAuthenticatedHandler(request: FastifyRequest): Promise<unknown> {
     const credentials = readCredentials(request);
+    const isRead = route.method === 'GET';
     return runSystemTransaction(
-      dependencies,
+      { services: dependencies.services, database: isRead ? dependencies.database : dependencies.writeDatabase },
       async (systemContext) => {
         const context =
           route.access === 'user'
@@ -72,7 +73,7 @@ export function registerRoute(
         return handleRequest(context, parseInput(route, request));
       },
       // The queries of one report must see one snapshot, or its totals would disagree during posting.
-      route.method === 'GET' ? 'repeatable read' : 'read committed',
+      isRead ? 'repeatable read' : 'read committed',
     );
   }
 
