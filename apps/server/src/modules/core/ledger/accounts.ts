@@ -1,3 +1,4 @@
+import { createNotFoundError } from '#platform/access.ts';
 import type { RequestContext } from '#platform/context.ts';
 import { matchSearch } from '#platform/database/conditions.ts';
 import { fetchPage } from '#platform/database/pagination.ts';
@@ -11,4 +12,13 @@ export function listAccounts(context: RequestContext, query: ListQuery): Promise
     .selectAll()
     .where(matchSearch('searchText', query.search));
   return fetchPage(accounts, query, { columns: ['code'], direction: 'asc' });
+}
+
+export function getAccount(context: RequestContext, accountId: string): Promise<Account> {
+  requireLedgerAccess(context);
+  return context.transaction
+    .selectFrom('accounts')
+    .selectAll()
+    .where('id', '=', accountId)
+    .executeTakeFirstOrThrow(createNotFoundError);
 }

@@ -1,5 +1,7 @@
 export { requireLedgerAccess } from './access.ts';
+export { getAccount } from './accounts.ts';
 export { CASH_ACCOUNT_BY_METHOD, createDefaultAccounts, type SystemKey } from './default-accounts.ts';
+export { getJournalEntry } from './journal-entries.ts';
 export {
   creditAccount,
   debitAccount,

@@ -1,2 +1,3 @@
 export { attachProducts, type PricedProduct } from './priced-products.ts';
+export { getProduct } from './products.ts';
 export { catalogueModule } from './routes.ts';

@@ -1,4 +1,4 @@
 export { getContactBalance } from './balances.ts';
-export { getContactForUpdate } from './contacts.ts';
+export { getContact, getContactForUpdate } from './contacts.ts';
 export { contactsModule } from './routes.ts';
 export { matchContactScope } from './scope.ts';

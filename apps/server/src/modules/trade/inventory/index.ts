@@ -1,4 +1,4 @@
-export { matchPosScope, selectPosUnits } from './pos-units.ts';
+export { getPosUnit, matchPosScope, selectPosUnits } from './pos-units.ts';
 export { inventoryModule } from './routes.ts';
 export {
   applyStockMovements,
