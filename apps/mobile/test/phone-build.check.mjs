@@ -39,7 +39,16 @@ test('Android declares only the expected permissions', () => {
     .filter(({ $ }) => $['tools:node'] !== 'remove')
     .map(({ $ }) => $['android:name'].replace('android.permission.', ''));
 
-  assert.deepEqual(permissions.sort(), ['CAMERA', 'INTERNET', 'VIBRATE']);
+  assert.deepEqual(permissions.sort(), [
+    'ACCESS_COARSE_LOCATION',
+    'ACCESS_FINE_LOCATION',
+    'CAMERA',
+    'FOREGROUND_SERVICE',
+    'FOREGROUND_SERVICE_LOCATION',
+    'INTERNET',
+    'POST_NOTIFICATIONS',
+    'VIBRATE',
+  ]);
 });
 
 test('Android backup is off', () => {
@@ -49,5 +58,14 @@ test('Android backup is off', () => {
 test('iOS declares only the expected permissions', () => {
   const usageKeys = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
 
-  assert.deepEqual(usageKeys.sort(), ['NSCameraUsageDescription', 'NSLocalNetworkUsageDescription']);
+  assert.deepEqual(usageKeys.sort(), [
+    'NSCameraUsageDescription',
+    'NSLocalNetworkUsageDescription',
+    'NSLocationWhenInUseUsageDescription',
+    'NSPhotoLibraryUsageDescription',
+  ]);
+});
+
+test('iOS may receive locations in the background', () => {
+  assert.ok(ios.infoPlist.UIBackgroundModes.includes('location'));
 });
