@@ -1,10 +1,28 @@
-import { setupServer } from 'msw/node';
+import { getResponse } from 'msw';
 
-/** Lets the calling file's tests replace single responses. Every other request reaches the real server. */
+export const fetchWithoutMock = globalThis.fetch;
+
+/**
+ * Lets the calling file's tests replace responses with msw handlers. Every other request reaches the real server.
+ * It replaces fetch, because msw's own interception misses the keep-alive connections of an earlier test file.
+ */
 export function setUpNetworkMock() {
-  const networkMock = setupServer();
-  beforeAll(() => networkMock.listen({ onUnhandledFrame: 'bypass' }));
-  afterEach(() => networkMock.resetHandlers());
-  afterAll(() => networkMock.close());
+  let handlers = [];
+  const networkMock = {
+    use: (...newHandlers) => void handlers.unshift(...newHandlers),
+    resetHandlers: () => void (handlers = []),
+  };
+
+  beforeAll(() => {
+    globalThis.fetch = async (input, init) => {
+      const request = new Request(input, init);
+      const response = await getResponse(handlers, request.clone());
+      if (response?.type === 'error') {
+        throw new Error('fetch failed: simulated network error');
+      }
+      return response ?? fetchWithoutMock(request);
+    };
+  });
+  afterEach(networkMock.resetHandlers);
   return networkMock;
 }
