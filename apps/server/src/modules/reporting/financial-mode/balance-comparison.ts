@@ -25,6 +25,12 @@ export async function compareBalances(context: CompanyContext, date: string): Pr
         sum(case contact_type when 'customer' then amount_minor else -amount_minor end)
       from contact_transactions where ${isInEffect} group by branch_id, contact_type
       union all
+      select branch_id, 'staff_payable', -sum(signed_amount_minor)
+      from comp_entries where ${isInEffect} group by branch_id
+      union all
+      select branch_id, case method when 'card' then 'card_clearing' else method end, -sum(amount_minor)
+      from comp_entries where method is not null and ${isInEffect} group by branch_id, method
+      union all
       select (select branch_id from warehouses where id = warehouse_id), 'inventory', sum(value_minor)
       from stock_movements where date <= ${date} group by warehouse_id
       union all

@@ -1,1 +1,3 @@
+export { getCompEntry } from './comp-entries.ts';
+export { buildCompensationEntries } from './journal-entries.ts';
 export { compensationModule } from './routes.ts';

@@ -1,0 +1,113 @@
+import { getMemberInScope, resolveRecordBranchId } from '#modules/core/organisation';
+import type { CompanyContext, RequestContext } from '#platform/context.ts';
+import { hashRequest } from '#platform/idempotency.ts';
+import {
+  ApiError,
+  createFieldError,
+  type ClockEvent,
+  type ClockInInput,
+  type Shift,
+  type ShiftFlagReason,
+} from '@company-manager/contract';
+import { DAY_MS, MINUTE_MS } from '@company-manager/domain';
+import { getShift } from './read-shifts.ts';
+import {
+  findOverlappingShift,
+  insertShift,
+  isRepeatedRequest,
+  lockMemberShifts,
+  updateShift,
+} from './shift-records.ts';
+
+const CLOCK_TOLERANCE_MS = 10 * MINUTE_MS;
+const MAX_PLAUSIBLE_QUEUE_AGE_MS = 60 * DAY_MS;
+
+/** Returns the event's instant, which is never in the future, the coordinates that may be stored, and its flags. */
+function resolveClockEvent({ now }: RequestContext, event: ClockEvent, canStoreLocation: boolean) {
+  const { lat = null, lng = null } = canStoreLocation ? event : {};
+  if ((lat === null) !== (lng === null)) {
+    throw createFieldError(lat === null ? 'lat' : 'lng', 'Send lat and lng together');
+  }
+
+  const reportedTime = event.occurredAt ? new Date(event.occurredAt) : now;
+  const ageMs = now.getTime() - reportedTime.getTime();
+  const maxAgeMs = event.isOffline === false ? CLOCK_TOLERANCE_MS : MAX_PLAUSIBLE_QUEUE_AGE_MS;
+  const flagReasons: ShiftFlagReason[] = [];
+  if (ageMs < -CLOCK_TOLERANCE_MS || ageMs > maxAgeMs) {
+    flagReasons.push('wrong_clock');
+  }
+  if (lat !== null && event.isMocked) {
+    flagReasons.push('mock_location');
+  }
+  return { instant: (ageMs < 0 ? now : reportedTime).toISOString(), lat, lng, flagReasons };
+}
+
+function getLaterInstant(left: string, right: string): string {
+  return left > right ? left : right;
+}
+
+export async function recordClockIn(context: RequestContext, input: ClockInInput): Promise<Shift> {
+  const { memberId } = context.actor;
+  await lockMemberShifts(context, memberId);
+  const member = await getMemberInScope(context, memberId);
+  // The member may have left while this request waited for the lock.
+  if (member.status !== 'active') {
+    throw new ApiError('forbidden');
+  }
+  const requestHash = hashRequest(context.actor, { ...input, isOffline: undefined });
+  if (await isRepeatedRequest(context, input.id, requestHash)) {
+    return getShift(context, input.id);
+  }
+
+  const branchId = await resolveRecordBranchId(context, input.branchId);
+  const { instant, lat, lng, flagReasons } = resolveClockEvent(context, input, member.locationConsent);
+  const period = { id: input.id, memberId, clockIn: instant, clockOut: null };
+  const overlappingShift = await findOverlappingShift(context, period);
+  if (overlappingShift) {
+    throw new ApiError('already_on_shift', { openShiftId: overlappingShift.clockOut ? null : overlappingShift.id });
+  }
+  if (lat === null) {
+    flagReasons.push('no_location');
+  }
+
+  await insertShift(context, { ...period, requestHash, branchId, inLat: lat, inLng: lng }, flagReasons);
+  return getShift(context, input.id);
+}
+
+export async function recordClockOut(context: RequestContext, shiftId: string, event: ClockEvent): Promise<Shift> {
+  const { memberId } = context.actor;
+  await lockMemberShifts(context, memberId);
+  const shift = await getShift(context, shiftId);
+  if (shift.memberId !== memberId) {
+    throw new ApiError('forbidden');
+  }
+  if (shift.clockOut) {
+    return shift;
+  }
+
+  const member = await getMemberInScope(context, memberId);
+  const canStoreLocation = member.locationConsent && !shift.isLocationExpired;
+  const { instant, lat, lng, flagReasons } = resolveClockEvent(context, event, canStoreLocation);
+  if (instant < shift.clockIn) {
+    flagReasons.push('wrong_clock');
+  }
+
+  const clockOut = getLaterInstant(instant, shift.clockIn);
+  await updateShift(context, shift, { clockOut, outLat: lat, outLng: lng }, flagReasons);
+  return getShift(context, shiftId);
+}
+
+/** Ends and flags the open shift of `memberId`, if there is one. The caller has authorised the departure. */
+export async function closeOpenShiftOfDepartedMember(context: CompanyContext, memberId: string): Promise<void> {
+  await lockMemberShifts(context, memberId);
+  const shift = await context.transaction
+    .selectFrom('shifts')
+    .selectAll()
+    .where('memberId', '=', memberId)
+    .where('clockOut', 'is', null)
+    .executeTakeFirst();
+  if (shift) {
+    const clockOut = getLaterInstant(context.now.toISOString(), shift.clockIn);
+    await updateShift(context, shift, { clockOut }, ['member_left']);
+  }
+}
