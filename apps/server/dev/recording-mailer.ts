@@ -10,16 +10,16 @@ export class RecordingMailer implements Mailer {
     return Promise.resolve();
   }
 
-  getLastMessage(recipient: string): MailMessage {
-    const message = this.messages.findLast(({ to }) => to === recipient);
+  getLastMessage(recipient: string, subjectPattern = /./): MailMessage {
+    const message = this.messages.findLast(({ to, subject }) => to === recipient && subjectPattern.test(subject));
     if (!message) {
-      throw new Error(`no message was sent to ${recipient}`);
+      throw new Error(`no message with subject ${subjectPattern} was sent to ${recipient}`);
     }
     return message;
   }
 
   getSignInCode(recipient: string): string {
-    return /\b\d{6}\b/.exec(this.getLastMessage(recipient).text)?.[0] ?? '';
+    return /\b\d{6}\b/.exec(this.getLastMessage(recipient, /sign-in code$/).text)?.[0] ?? '';
   }
 }
 

@@ -16,6 +16,9 @@ CREATE TABLE audit_events (
   PRIMARY KEY (company_id, at, id)
 );
 CREATE INDEX ON audit_events (entity_id);
+CREATE INDEX ON audit_events (actor_id, at);
+-- The events that sales write are frequent enough to be found through the primary key.
+CREATE INDEX ON audit_events (company_id, entity, at, id) WHERE entity NOT IN ('stock_docs', 'payments', 'journal_entries');
 CALL enable_tenancy('audit_events');
 COMMENT ON TABLE audit_events IS 'Not audited: it is the audit log.';
 CALL enable_append_only('audit_events');

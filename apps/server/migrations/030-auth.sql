@@ -28,3 +28,25 @@ CREATE TABLE sessions (
 );
 CREATE INDEX ON sessions (user_id);
 COMMENT ON TABLE sessions IS 'Not audited: it belongs to no company.';
+
+CREATE TABLE passkeys (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  user_id uuid NOT NULL REFERENCES users,
+  credential_id text NOT NULL UNIQUE,
+  public_key bytea NOT NULL,
+  signature_count bigint NOT NULL,
+  name text NOT NULL,
+  created_at timestamptz NOT NULL,
+  last_used_at timestamptz
+);
+CREATE INDEX ON passkeys (user_id);
+COMMENT ON TABLE passkeys IS 'Not audited: it belongs to no company.';
+
+CREATE TABLE passkey_challenges (
+  challenge text PRIMARY KEY,
+  -- The user who is registering a passkey. Null for a sign-in.
+  user_id uuid REFERENCES users,
+  expires_at timestamptz NOT NULL
+);
+CREATE INDEX ON passkey_challenges (expires_at);
+COMMENT ON TABLE passkey_challenges IS 'Not audited: it belongs to no company.';

@@ -55,6 +55,30 @@ BEGIN
     SELECT id FROM subtree ORDER BY id);
 END $$;
 
+CREATE TABLE departments (
+  company_id uuid NOT NULL DEFAULT get_current_company_id(),
+  id uuid NOT NULL DEFAULT gen_random_uuid(),
+  branch_id uuid NOT NULL,
+  name text NOT NULL,
+  deleted_at timestamptz,
+  search_text text NOT NULL GENERATED ALWAYS AS (normalize_search_text(name)) STORED,
+  PRIMARY KEY (id, company_id),
+  FOREIGN KEY (branch_id, company_id) REFERENCES branches
+);
+CREATE UNIQUE INDEX departments_name_unique ON departments (branch_id, name) WHERE deleted_at IS NULL;
+CALL enable_tenancy('departments');
+CALL enable_audit('departments', branch_columns => '{branch_id}');
+
+-- The job titles that a branch offers for members.position.
+CREATE TABLE positions (
+  LIKE departments INCLUDING DEFAULTS INCLUDING GENERATED,
+  PRIMARY KEY (id, company_id),
+  FOREIGN KEY (branch_id, company_id) REFERENCES branches
+);
+CREATE UNIQUE INDEX positions_name_unique ON positions (branch_id, name) WHERE deleted_at IS NULL;
+CALL enable_tenancy('positions');
+CALL enable_audit('positions', branch_columns => '{branch_id}');
+
 CREATE TABLE members (
   company_id uuid NOT NULL DEFAULT get_current_company_id() REFERENCES companies,
   id uuid NOT NULL DEFAULT gen_random_uuid(),
@@ -66,18 +90,28 @@ CREATE TABLE members (
   email text,
   role text NOT NULL CHECK (role IN ('owner', 'manager', 'accountant', 'employee', 'agent')),
   branch_ids uuid[] NOT NULL DEFAULT '{}',
+  department_id uuid,
+  position text,
+  -- A declined or revoked invitation and a revoked API key are 'left' too, because other rows may refer to them.
   status text NOT NULL CHECK (status IN ('invited', 'active', 'left')),
+  invited_at timestamptz,
+  -- SHA-256 and last characters of an API key's secret.
+  secret_hash bytea UNIQUE,
+  secret_suffix text,
   location_consent boolean NOT NULL DEFAULT false,
   created_at timestamptz NOT NULL DEFAULT now(),
   search_text text NOT NULL GENERATED ALWAYS AS (normalize_search_text(name)) STORED,
   PRIMARY KEY (id, company_id),
   CONSTRAINT members_email_unique UNIQUE (email, company_id),
-  CHECK ((kind = 'person') = (email IS NOT NULL))
+  FOREIGN KEY (department_id, company_id) REFERENCES departments,
+  CHECK ((kind = 'person') = (email IS NOT NULL)),
+  CHECK ((kind = 'api_key') = (secret_hash IS NOT NULL))
 );
 CREATE INDEX ON members (auth_subject);
+CREATE INDEX ON members (company_id, search_text, id);
 CALL enable_tenancy('members');
 CALL enable_change_tracking('members');
-CALL enable_audit('members', branch_columns => '{branch_ids}');
+CALL enable_audit('members', branch_columns => '{branch_ids}', omitted_columns => '{kind,auth_subject,secret_hash}');
 
 -- A row, unlike a sequence, rolls back with its transaction, so numbers have no gaps.
 CREATE TABLE counters (

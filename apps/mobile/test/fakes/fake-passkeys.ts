@@ -1,3 +1,5 @@
+import { SoftwareAuthenticator } from '../../../server/test/fakes/software-authenticator.ts';
+
 export function createFakePasskeys() {
-  return {};
+  return new SoftwareAuthenticator();
 }

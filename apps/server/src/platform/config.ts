@@ -44,6 +44,16 @@ const configSchema = v.object(
     ),
     HOST: v.optional(v.string(), '127.0.0.1'),
     MAP_STYLE_URL: v.optional(createUrlSchema(['https', 'http']), 'https://tiles.openfreemap.org/styles/liberty'),
+    APPLICATION_ID: v.optional(v.string(), 'com.example.companymanager'),
+    APPLE_TEAM_ID: v.optional(v.pipe(v.string(), v.regex(/^[A-Z\d]{10}$/, 'must be 10 uppercase letters or digits'))),
+    ANDROID_CERTIFICATE_FINGERPRINTS: v.pipe(
+      v.optional(commaSeparatedSchema, ''),
+      v.mapItems((item) => item.toUpperCase()),
+      v.everyItem(
+        (item) => /^[\dA-F]{2}(:[\dA-F]{2}){31}$/.test(item),
+        'must be comma-separated SHA-256 fingerprints such as AB:01:…',
+      ),
+    ),
     TRUSTED_PROXIES: v.optional(commaSeparatedSchema, 'loopback'),
   },
   'is required',

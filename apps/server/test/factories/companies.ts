@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { signInByEmail } from '../../dev/recording-mailer.ts';
 
+const ownerByCompanyId = new Map();
+
 export function generateEmail() {
   return `${randomUUID()}@example.com`;
 }
@@ -26,6 +28,7 @@ export async function createTestCompany(server, { financialMode = false, currenc
   await owner.callRoute('createCompany', { body: buildCompanyInput({ currency }) });
   await owner.callRoute('updateCompany', { body: settings });
   const company = await owner.callRoute('setFinancialMode', { body: { financialMode } });
+  ownerByCompanyId.set(company.id, owner.withHeaders({ 'x-company-id': company.id }));
   return { owner, company };
 }
 
@@ -33,14 +36,16 @@ export function createBranch(client, overrides = {}) {
   return client.callRoute('createBranch', { body: { name: 'North', ...overrides } });
 }
 
-/** Adds an active member to `company`, and returns their client. */
+export function inviteMember(client, overrides = {}) {
+  return client.callRoute('inviteMember', {
+    body: { name: 'Sam', email: generateEmail(), role: 'employee', ...overrides },
+  });
+}
+
+/** Adds an active member to a `company` from `createTestCompany`, and returns their client. */
 export async function createMember(server, company, { role, branchIds = [], name = 'Sam' }) {
-  const client = await signInUser(server);
-  const user = await client.callRoute('getCurrentUser');
-  const member = await server.database
-    .insertInto('members')
-    .values({ companyId: company.id, authSubject: user.id, email: user.email, status: 'active', name, role, branchIds })
-    .returningAll()
-    .executeTakeFirstOrThrow();
-  return { client, member };
+  const member = await inviteMember(ownerByCompanyId.get(company.id), { name, role, branchIds });
+  const client = await signInUser(server, member.email);
+  await client.callRoute('acceptInvitation', { params: { memberId: member.id } });
+  return { client, member: { ...member, companyId: company.id, status: 'active' } };
 }

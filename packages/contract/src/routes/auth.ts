@@ -1,5 +1,12 @@
 import * as v from 'valibot';
-import { emailSchema, emptyResponseSchema, nameSchema } from '../fields.ts';
+import {
+  createPageSchema,
+  emailSchema,
+  emptyResponseSchema,
+  idParamsSchema,
+  listQuerySchema,
+  nameSchema,
+} from '../fields.ts';
 import type { RouteTable } from '../route.ts';
 
 export const emailCodeInputSchema = v.object({ email: emailSchema });
@@ -13,6 +20,15 @@ export type SessionInput = v.InferOutput<typeof sessionInputSchema>;
 
 export const sessionTokenSchema = v.object({ token: v.string(), expiresAt: v.string() });
 export type SessionToken = v.InferOutput<typeof sessionTokenSchema>;
+
+const deviceSessionSchema = v.object({
+  id: v.string(),
+  deviceName: v.nullable(v.string()),
+  createdAt: v.string(),
+  renewedAt: v.string(),
+  isCurrent: v.boolean(),
+});
+export type DeviceSession = v.InferOutput<typeof deviceSessionSchema>;
 
 export const authRoutes = {
   requestEmailCode: {
@@ -44,6 +60,22 @@ export const authRoutes = {
     path: '/auth/sessions/current',
     summary: 'Revoke the current session and all its tokens',
     access: 'user',
+    response: emptyResponseSchema,
+  },
+  listSessions: {
+    method: 'GET',
+    path: '/auth/sessions',
+    summary: "List the caller's signed-in devices",
+    access: 'user',
+    query: v.omit(listQuerySchema, ['search']),
+    response: createPageSchema(deviceSessionSchema),
+  },
+  revokeSession: {
+    method: 'DELETE',
+    path: '/auth/sessions/:id',
+    summary: "Sign out one of the caller's devices",
+    access: 'user',
+    params: idParamsSchema,
     response: emptyResponseSchema,
   },
 } satisfies RouteTable;

@@ -1,9 +1,18 @@
 import * as v from 'valibot';
-import { createPageSchema, idParamsSchema, idSchema, listQuerySchema, nameSchema } from '../fields.ts';
+import {
+  createPageSchema,
+  emptyResponseSchema,
+  idParamsSchema,
+  idSchema,
+  listQuerySchema,
+  nameSchema,
+} from '../fields.ts';
 import type { RouteTable } from '../route.ts';
 
 export interface BranchErrors {
   branch_cycle: object;
+  /** The names of what blocks the deletion. `warehouses` are those that hold stock. */
+  branch_in_use: { members: string[]; posUnits: string[]; warehouses: string[]; childBranches: string[] };
 }
 
 const branchSchema = v.object({
@@ -45,5 +54,12 @@ export const branchRoutes = {
     params: idParamsSchema,
     body: v.partial(branchInputSchema),
     response: branchSchema,
+  },
+  deleteBranch: {
+    method: 'DELETE',
+    path: '/branches/:id',
+    summary: 'Delete a branch that has no members, active points of sale, stock or child branches',
+    params: idParamsSchema,
+    response: emptyResponseSchema,
   },
 } satisfies RouteTable;

@@ -45,7 +45,7 @@ export const companyUpdateSchema = v.partial(
 );
 export type CompanyUpdate = v.InferOutput<typeof companyUpdateSchema>;
 
-const membershipSchema = v.object({
+export const membershipSchema = v.object({
   memberId: v.string(),
   companyId: v.string(),
   name: v.string(),
@@ -62,6 +62,8 @@ const invitationSchema = v.object({
   companyName: v.string(),
   role: v.picklist(ROLES),
 });
+
+export type Invitation = v.InferOutput<typeof invitationSchema>;
 
 export const currentUserSchema = v.object({
   id: v.string(),

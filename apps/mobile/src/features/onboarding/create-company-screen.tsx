@@ -2,15 +2,17 @@ import { companyInputSchema, type CompanyInput } from '@company-manager/contract
 import { useRouteMutation } from '../../api/hooks';
 import { useSessionState } from '../../api/session-hooks';
 import { Button } from '../../components/button';
-import { DateField, TextField } from '../../components/form/fields';
+import { TextField } from '../../components/form/fields';
 import { FormScreen } from '../../components/form/form-screen';
 import { useSchemaForm } from '../../components/form/use-schema-form';
-import { EmptyState } from '../../components/states';
+import { useAppNavigation } from '../../navigation/hooks';
 import { useServices } from '../../services/context';
+import { CalendarFields } from './calendar-fields';
 
 export function CreateCompanyScreen() {
   const { session, adapters } = useServices();
-  const user = useSessionState((state) => state.user);
+  const navigation = useAppNavigation();
+  const hasCompany = useSessionState((state) => state.companyId !== null);
   const createCompany = useRouteMutation('createCompany');
   const { timeZone, currency } = adapters.regionalSettings;
   const form = useSchemaForm(companyInputSchema, {
@@ -18,7 +20,6 @@ export function CreateCompanyScreen() {
     currency: currency ?? '',
     fiscalStart: `${new Date().getFullYear()}-01-01`,
   });
-  const signOutAction = { label: 'Sign out', onPress: () => void session.signOut() };
 
   async function saveCompany(body: CompanyInput) {
     // If only the refresh failed, a second attempt must not create a second company.
@@ -27,16 +28,6 @@ export function CreateCompanyScreen() {
     await session.selectCompany(company.id);
   }
 
-  if (!user?.canCreateCompany) {
-    return (
-      <EmptyState
-        icon="email-outline"
-        title="You need an invitation"
-        message={`Ask your company's Owner to invite ${user?.email}.`}
-        actions={[signOutAction]}
-      />
-    );
-  }
   return (
     <FormScreen form={form} submitLabel="Create company" onSubmit={saveCompany}>
       <TextField control={form.control} name="name" label="Company name" autoCapitalize="words" />
@@ -50,16 +41,17 @@ export function CreateCompanyScreen() {
         autoCorrect={false}
         maxLength={3}
       />
-      <DateField control={form.control} name="fiscalStart" label="Fiscal year starts on" />
-      <TextField
-        control={form.control}
-        name="timeZone"
-        label="Time zone"
-        hint="Decides which day a sale or shift belongs to."
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
-      <Button {...signOutAction} variant="text" />
+      <CalendarFields />
+      {!hasCompany && (
+        <>
+          <Button
+            label="Join a company instead"
+            variant="text"
+            onPress={() => navigation.navigate('CompanyList', undefined, { pop: true })}
+          />
+          <Button label="Sign out" variant="text" onPress={() => void session.signOut()} />
+        </>
+      )}
     </FormScreen>
   );
 }

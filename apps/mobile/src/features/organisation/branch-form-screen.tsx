@@ -9,8 +9,8 @@ import type { ScreenProps } from '../../navigation/types';
 import { branchSource } from './picker-sources';
 
 export function BranchFormScreen({ route }: ScreenProps<'BranchForm'>) {
-  const branch = route.params?.branch;
-  const form = useSchemaForm(branchInputSchema, branch ?? {});
+  const { branch, parentId } = route.params ?? {};
+  const form = useSchemaForm(branchInputSchema, branch ?? { parentId });
   const createBranch = useRouteMutation('createBranch');
   const updateBranch = useRouteMutation('updateBranch');
   useScreenTitle(branch && 'Edit branch');

@@ -1,8 +1,10 @@
-import { useRouteList } from '../../api/hooks';
 import { usePermission } from '../../api/session-hooks';
 import { ListScreen } from '../../components/list/list-screen';
 import { ListRow } from '../../components/rows';
+import { Section } from '../../components/section';
 import { useAppNavigation } from '../../navigation/hooks';
+import { BranchRow } from './branch-row';
+import { useBranchTree } from './queries';
 
 export function OrganisationScreen() {
   const navigation = useAppNavigation();
@@ -12,16 +14,25 @@ export function OrganisationScreen() {
       noun="branch"
       pluralNoun="branches"
       icon="sitemap-outline"
-      emptyMessage="A branch is a shop, depot or region with its own stock and staff."
-      query={useRouteList('listBranches', {})}
+      emptyMessage={
+        canManage
+          ? 'A branch is a shop, depot or region with its own stock and staff.'
+          : 'Ask the Owner to assign you to a branch.'
+      }
+      query={useBranchTree()}
+      header={
+        <>
+          <ListRow icon="account-group-outline" title="People" onPress={() => navigation.navigate('PeopleList')} />
+          <ListRow
+            icon="account-plus-outline"
+            title="Invite a person"
+            onPress={() => navigation.navigate('InviteForm')}
+          />
+          <Section title="Branches" />
+        </>
+      }
       onCreate={canManage ? () => navigation.navigate('BranchForm') : undefined}
-      renderItem={(branch) => (
-        <ListRow
-          icon="domain"
-          title={branch.name}
-          onPress={canManage ? () => navigation.navigate('BranchForm', { branch }) : undefined}
-        />
-      )}
+      renderItem={(branch) => <BranchRow branch={branch} depth={branch.depth} />}
     />
   );
 }

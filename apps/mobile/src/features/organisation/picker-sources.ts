@@ -1,4 +1,4 @@
-import type { Branch } from '@company-manager/contract';
+import type { Branch, StaffGroup } from '@company-manager/contract';
 import { bindListRoute, type PickerSource } from '../../components/picker/picker-source';
 
 export const branchSource: PickerSource<Branch> = {
@@ -9,5 +9,17 @@ export const branchSource: PickerSource<Branch> = {
     permission: 'company.manage',
     routeName: 'createBranch',
     openForm: (navigation) => navigation.push('BranchForm'),
+  },
+};
+
+export const departmentSource: PickerSource<StaffGroup> = {
+  noun: 'department',
+  ...bindListRoute('listDepartments', {}),
+  fetchItem: ({ api }, id) => api.callRoute('getDepartment', { params: { id } }),
+  getSubtitle: (department) => department.branchName,
+  creation: {
+    permission: 'people.manage',
+    routeName: 'createDepartment',
+    openForm: (navigation) => navigation.push('StaffGroupForm', { table: 'departments' }),
   },
 };

@@ -2,39 +2,72 @@ import { View } from 'react-native';
 import { useMembership, usePermission, useSessionState } from '../../api/session-hooks';
 import { ActionButton } from '../../components/action-button';
 import { ScrollScreen } from '../../components/detail-screen';
-import { DetailRow } from '../../components/rows';
+import { DetailRow, ListRow } from '../../components/rows';
 import { Section } from '../../components/section';
-import { ROLE_LABELS } from '../../formatting/text';
+import { formatCount, joinDetails, ROLE_LABELS } from '../../formatting/text';
 import { useAppNavigation } from '../../navigation/hooks';
 import { useServices } from '../../services/context';
 import { layout } from '../../theme';
 
-export function SettingsScreen() {
-  const { session } = useServices();
+function ProfileSection() {
   const navigation = useAppNavigation();
-  const { name, role, company } = useMembership();
+  const { memberId, name, role } = useMembership();
   const email = useSessionState((state) => state.user?.email);
-  const serverUrl = useSessionState((state) => state.serverUrl);
-  const canManageCompany = usePermission('company.manage');
-
   return (
-    <ScrollScreen>
-      <Section title="You">
-        <DetailRow label="Name" value={name} />
-        <DetailRow label="Email" value={email} />
-        <DetailRow label="Role" value={ROLE_LABELS[role]} />
-      </Section>
-      <Section title={company.name}>
-        {canManageCompany && (
-          <DetailRow
-            label="Financial mode"
-            value={company.financialMode ? 'On' : 'Off'}
+    <Section title="You">
+      <ListRow
+        icon="account-outline"
+        title={name}
+        subtitle={joinDetails(ROLE_LABELS[role], email)}
+        onPress={() => navigation.push('PersonDetail', { id: memberId })}
+      />
+      <ListRow icon="fingerprint" title="Passkeys" onPress={() => navigation.navigate('PasskeyList')} />
+      <ListRow icon="cellphone" title="Signed-in devices" onPress={() => navigation.navigate('DeviceList')} />
+    </Section>
+  );
+}
+
+function CompanySection() {
+  const navigation = useAppNavigation();
+  const { company } = useMembership();
+  const canManageCompany = usePermission('company.manage');
+  const canReadAuditLog = usePermission('audit.read');
+  const invitationCount = useSessionState((state) => state.user?.invitations.length ?? 0);
+  const serverUrl = useSessionState((state) => state.serverUrl);
+  return (
+    <Section title={company.name}>
+      {canManageCompany && (
+        <>
+          <ListRow icon="domain" title="Company settings" onPress={() => navigation.navigate('CompanySettings')} />
+          <ListRow
+            icon="scale-balance"
+            title="Financial mode"
+            subtitle={company.financialMode ? 'On' : 'Off'}
             onPress={() => navigation.navigate('FinancialMode')}
           />
-        )}
-        <DetailRow label="Currency" value={company.currency} />
-        <DetailRow label="Server" value={serverUrl} />
-      </Section>
+          <ListRow icon="key-outline" title="API keys" onPress={() => navigation.navigate('ApiKeyList')} />
+        </>
+      )}
+      {canReadAuditLog && <ListRow icon="history" title="Audit Log" onPress={() => navigation.navigate('AuditLog')} />}
+      <ListRow
+        icon="swap-horizontal"
+        title="Switch company"
+        status={invitationCount > 0 ? { label: formatCount(invitationCount, 'invitation'), tone: 'info' } : undefined}
+        onPress={() => navigation.navigate('CompanyList')}
+      />
+      <DetailRow label="Currency" value={company.currency} />
+      <DetailRow label="Server" value={serverUrl} />
+    </Section>
+  );
+}
+
+export function SettingsScreen() {
+  const { session } = useServices();
+  const { name } = useMembership();
+  return (
+    <ScrollScreen>
+      <ProfileSection />
+      <CompanySection />
       <View style={layout.paddedStack}>
         <ActionButton
           label="Sign out"

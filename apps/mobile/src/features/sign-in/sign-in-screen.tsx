@@ -86,6 +86,15 @@ export function SignInScreen() {
         isLoading={signIn.isRunning}
         onPress={signIn.recipient ? signIn.submitCode : signIn.requestCode}
       />
+      {!signIn.recipient && (
+        <Button
+          label="Use a passkey"
+          icon="fingerprint"
+          variant="text"
+          isDisabled={signIn.isRunning}
+          onPress={signIn.signInWithPasskey}
+        />
+      )}
     </>
   );
 

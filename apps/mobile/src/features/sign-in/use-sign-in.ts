@@ -4,7 +4,9 @@ import * as v from 'valibot';
 import { getErrorMessage } from '../../api/error-messages';
 import { useSchemaForm } from '../../components/form/use-schema-form';
 import { useExclusiveAction } from '../../components/use-exclusive-action';
+import { PasskeyUnavailableError } from '../../device/passkeys';
 import { useServices } from '../../services/context';
+import { getPasskeyCredential } from './passkey-credentials';
 
 const serverUrlSchema = v.pipe(
   v.string("Enter your company's server address"),
@@ -17,6 +19,9 @@ const emailStepSchema = v.object({ serverUrl: serverUrlSchema, email: emailSchem
 const codeStepSchema = v.pick(sessionInputSchema, ['code']);
 
 function getSignInErrorMessage(error: unknown): string {
+  if (error instanceof PasskeyUnavailableError) {
+    return 'This phone has no passkey for this server. Sign in with an email code, then add one in Settings.';
+  }
   const isUserError = isApiError(error) && error.status < 500 && error.status !== 404;
   return isUserError
     ? getErrorMessage(error)
@@ -24,7 +29,8 @@ function getSignInErrorMessage(error: unknown): string {
 }
 
 export function useSignIn() {
-  const { api, session, adapters } = useServices();
+  const services = useServices();
+  const { api, session, adapters } = services;
   const emailForm = useSchemaForm(emailStepSchema, { serverUrl: session.store.getState().serverUrl });
   const codeForm = useSchemaForm(codeStepSchema, {});
   const [recipient, setRecipient] = useState<string>();
@@ -50,6 +56,21 @@ export function useSignIn() {
     await session.signIn(token);
   });
 
+  async function signInWithPasskey() {
+    emailForm.clearErrors('email');
+    if (!(await emailForm.trigger('serverUrl'))) {
+      return;
+    }
+    await session.setServerUrl(v.parse(serverUrlSchema, emailForm.getValues('serverUrl')));
+    const credential = await getPasskeyCredential(services);
+    if (credential) {
+      const { token } = await api.callRoute('createPasskeySession', {
+        body: { credential, deviceName: adapters.deviceName },
+      });
+      await session.signIn(token);
+    }
+  }
+
   return {
     emailForm,
     codeForm,
@@ -59,6 +80,7 @@ export function useSignIn() {
     isRunning,
     requestCode: () => runStep(requestCode),
     submitCode: () => runStep(submitCode),
+    signInWithPasskey: () => runStep(signInWithPasskey),
     changeEmail: () => {
       setRecipient(undefined);
       setErrorMessage(undefined);

@@ -1,9 +1,12 @@
+import { createNotFoundError } from '#platform/access.ts';
 import type { SystemContext, UserContext } from '#platform/context.ts';
+import { fetchPage } from '#platform/database/pagination.ts';
 import type { Credentials } from '#platform/http/register-route.ts';
 import { deriveSecretKey } from '#platform/secret-keys.ts';
-import { ApiError, type SessionToken } from '@company-manager/contract';
+import { ApiError, type DeviceSession, type ListQuery, type Page, type SessionToken } from '@company-manager/contract';
 import { DAY_MS } from '@company-manager/domain';
 import { jwtVerify, SignJWT } from 'jose';
+import { sql } from 'kysely';
 
 const SESSION_LIFETIME_MS = 30 * DAY_MS;
 
@@ -75,4 +78,23 @@ export async function renewSession(context: UserContext): Promise<SessionToken> 
 
 export async function revokeCurrentSession(context: UserContext): Promise<void> {
   await context.transaction.deleteFrom('sessions').where('id', '=', context.user.sessionId).execute();
+}
+
+export function listSessions({ transaction, user, now }: UserContext, query: ListQuery): Promise<Page<DeviceSession>> {
+  const sessions = transaction
+    .selectFrom('sessions')
+    .selectAll()
+    .select(sql<boolean>`id = ${user.sessionId}`.as('isCurrent'))
+    .where('userId', '=', user.id)
+    .where('expiresAt', '>', now.toISOString());
+  return fetchPage(sessions, query, { columns: ['createdAt', 'id'], direction: 'desc' });
+}
+
+export async function revokeSession({ transaction, user }: UserContext, sessionId: string): Promise<void> {
+  await transaction
+    .deleteFrom('sessions')
+    .where('id', '=', sessionId)
+    .where('userId', '=', user.id)
+    .returning('id')
+    .executeTakeFirstOrThrow(createNotFoundError);
 }

@@ -1,10 +1,10 @@
-import { createNotFoundError, matchBranches, requirePermission } from '#platform/access.ts';
+import { createNotFoundError, isBranchInScope, matchBranches, requirePermission } from '#platform/access.ts';
 import type { CompanyContext, RequestContext } from '#platform/context.ts';
-import { matchSearch } from '#platform/database/conditions.ts';
+import { matchIds, matchSearch } from '#platform/database/conditions.ts';
 import { fetchPage, sortByName } from '#platform/database/pagination.ts';
-import { acquireAdvisoryLock } from '#platform/database/transactions.ts';
 import { ApiError, type Branch, type BranchInput, type ListQuery, type Page } from '@company-manager/contract';
 import { sql } from 'kysely';
+import { lockOrganisation } from './organisation-lock.ts';
 
 function selectBranches({ transaction, actor }: RequestContext) {
   return transaction
@@ -26,6 +26,14 @@ export function getBranch(context: RequestContext, branchId: string): Promise<Br
   return selectBranches(context).where('id', '=', branchId).executeTakeFirstOrThrow(createNotFoundError);
 }
 
+/** Throws `not_found` unless each of the distinct `branchIds` is in scope and not deleted. */
+export async function requireBranches(context: RequestContext, branchIds: string[]): Promise<void> {
+  const branches = await selectBranches(context).where(matchIds('id', branchIds)).execute();
+  if (branches.length < branchIds.length) {
+    throw createNotFoundError();
+  }
+}
+
 /** Returns `rootIds` and their descendants. */
 export async function listBranchSubtreeIds(context: CompanyContext, rootIds: string[]): Promise<string[]> {
   const { branchIds } = await context.transaction
@@ -42,18 +50,17 @@ export async function resolveBranchFilter(
   if (!branchId) {
     return context.actor.scopeBranchIds;
   }
-  const branch = await getBranch(context, branchId);
-  return listBranchSubtreeIds(context, [branch.id]);
-}
-
-// Two concurrent moves could each pass the cycle check and together form a cycle.
-function lockBranchTree(context: CompanyContext): Promise<void> {
-  return acquireAdvisoryLock(context, `branch-tree:${context.company.id}`);
+  // A deleted branch is accepted, because its history stays readable.
+  const subtreeIds = await listBranchSubtreeIds(context, [branchId]);
+  if (subtreeIds.length === 0 || !isBranchInScope(context.actor, branchId)) {
+    throw createNotFoundError();
+  }
+  return subtreeIds;
 }
 
 export async function createBranch(context: RequestContext, input: BranchInput): Promise<Branch> {
   requirePermission(context.actor, 'company.manage');
-  await lockBranchTree(context);
+  await lockOrganisation(context);
   if (input.parentId) {
     await getBranch(context, input.parentId);
   }
@@ -66,7 +73,7 @@ export async function updateBranch(
   input: Partial<BranchInput>,
 ): Promise<Branch> {
   requirePermission(context.actor, 'company.manage');
-  await lockBranchTree(context);
+  await lockOrganisation(context);
   const branch = await getBranch(context, branchId);
 
   if (input.parentId) {

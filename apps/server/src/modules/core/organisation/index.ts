@@ -1,8 +1,12 @@
-export { resolveActor } from './actors.ts';
-export { getBranch, resolveBranchFilter } from './branches.ts';
+export { resolveActor, resolveMemberContext } from './actors.ts';
+export { createBranch, getBranch, resolveBranchFilter, updateBranch } from './branches.ts';
 export { incrementCounter } from './counters.ts';
 export { resolveRecordBranchId } from './default-branch.ts';
+export { inviteMember } from './invitations.ts';
 export { setLocationConsent } from './location-consent.ts';
 export { getManagedMember, getMemberInScope, matchMemberScope, type MemberRecord } from './member-scope.ts';
 export { lockCompany, requireOpenDate, updateLedgerSettings, type PostingContext } from './posting-lock.ts';
+export { getMember } from './read-members.ts';
 export { organisationModule } from './routes.ts';
+export { getStaffGroup } from './staff-groups.ts';
+export { markMemberAsLeft, updateMember } from './update-member.ts';

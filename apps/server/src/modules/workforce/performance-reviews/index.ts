@@ -1,1 +1,2 @@
+export { getPerformanceReview } from './performance-reviews.ts';
 export { performanceReviewsModule } from './routes.ts';

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import type { PagedQuery } from '../../api/hooks';
+import { spacing } from '../../theme';
+import { Button } from '../button';
+import { QueryView } from '../states';
+import { SecondaryText } from '../text';
+
+interface PagedRowsProps<Item> {
+  query: PagedQuery<Item>;
+  emptyMessage: string;
+  /** Returns a row with a `key`. */
+  renderItem: (item: Item) => ReactNode;
+}
+
+/** The rows of a list inside a scrolling screen, with a button that loads the next page. */
+export function PagedRows<Item>({ query, emptyMessage, renderItem }: PagedRowsProps<Item>) {
+  return (
+    <QueryView query={query}>
+      {(items) => (
+        <>
+          {items.map(renderItem)}
+          {query.hasNextPage ? (
+            <Button
+              label="Show more"
+              variant="text"
+              isLoading={query.isFetchingNextPage}
+              onPress={() => void query.fetchNextPage()}
+            />
+          ) : (
+            items.length === 0 && (
+              <SecondaryText style={{ paddingHorizontal: spacing.lg }}>{emptyMessage}</SecondaryText>
+            )
+          )}
+        </>
+      )}
+    </QueryView>
+  );
+}

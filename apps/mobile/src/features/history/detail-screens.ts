@@ -1,0 +1,15 @@
+import type { AuditEntity } from '@company-manager/contract';
+import type { RootParamList } from '../../navigation/types';
+
+/** The screen that the Audit Log opens for a record, if it has one. */
+export const DETAIL_SCREEN_BY_ENTITY: Partial<Record<AuditEntity, Extract<keyof RootParamList, `${string}Detail`>>> = {
+  branches: 'BranchDetail',
+  departments: 'DepartmentDetail',
+  positions: 'PositionDetail',
+  members: 'PersonDetail',
+  performance_reviews: 'PerformanceReviewDetail',
+  warehouses: 'WarehouseDetail',
+  pos_units: 'PosDetail',
+  stock_docs: 'StockDocDetail',
+  journal_entries: 'JournalEntryDetail',
+};

@@ -1,0 +1,44 @@
+import { performanceReviewInputSchema, REVIEW_SCORES } from '@company-manager/contract';
+import { useRouteMutation } from '../../api/hooks';
+import { ChoiceField, DateField, TextField } from '../../components/form/fields';
+import { FormScreen } from '../../components/form/form-screen';
+import { useSchemaForm } from '../../components/form/use-schema-form';
+import { useFormatters } from '../../formatting/use-formatters';
+import { useScreenTitle } from '../../navigation/hooks';
+import type { ScreenProps } from '../../navigation/types';
+
+const SCORE_OPTIONS = REVIEW_SCORES.map((score) => ({ value: score, label: String(score) }));
+
+export function ReviewFormScreen({ route }: ScreenProps<'PerformanceReviewForm'>) {
+  const { memberId, review } = route.params;
+  const { getToday } = useFormatters();
+  const form = useSchemaForm(performanceReviewInputSchema, review ?? { memberId, date: getToday() });
+  const createReview = useRouteMutation('createPerformanceReview');
+  const updateReview = useRouteMutation('updatePerformanceReview');
+  useScreenTitle(review && 'Edit review');
+
+  return (
+    <FormScreen
+      form={form}
+      onSubmit={(body) =>
+        review ? updateReview.mutateAsync({ params: { id: review.id }, body }) : createReview.mutateAsync({ body })
+      }
+    >
+      <ChoiceField
+        control={form.control}
+        name="score"
+        label="Score"
+        hint="1 is poor, and 5 is excellent."
+        options={SCORE_OPTIONS}
+      />
+      <TextField
+        control={form.control}
+        name="note"
+        label="Note (optional)"
+        hint="The person can read their reviews."
+        multiline
+      />
+      <DateField control={form.control} name="date" label="Date" />
+    </FormScreen>
+  );
+}

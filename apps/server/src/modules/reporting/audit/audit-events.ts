@@ -1,0 +1,109 @@
+import { matchMemberScope, resolveBranchFilter } from '#modules/core/organisation';
+import { createNotFoundError, requirePermission } from '#platform/access.ts';
+import type { RequestContext } from '#platform/context.ts';
+import { matchValues } from '#platform/database/conditions.ts';
+import { fetchPage } from '#platform/database/pagination.ts';
+import {
+  AUDIT_ENTITIES,
+  AUDIT_ENTITY_NAMES,
+  listAuditLogEntities,
+  type AuditEntity,
+  type AuditEvent,
+  type AuditQuery,
+  type ListQuery,
+  type Page,
+} from '@company-manager/contract';
+import { addDays, hasPermission } from '@company-manager/domain';
+import { sql, type InferResult, type SqlBool } from 'kysely';
+import { ENTITY_REGISTRY, listEntityTables } from './entity-registry.ts';
+import { buildFieldChanges, listReferencedIds, type ColumnValues } from './field-changes.ts';
+import { attachJournalLines } from './journal-line-changes.ts';
+import { fetchRecordNames } from './record-names.ts';
+
+function selectEvents({ transaction, actor }: RequestContext, tables: string[]) {
+  return transaction
+    .selectFrom('auditEvents')
+    .leftJoin('members', 'members.id', 'auditEvents.actorId')
+    .select(['auditEvents.id', 'at', 'action', 'entity as table', 'entityId', 'actorId'])
+    .select([
+      'members.name as actorName',
+      'members.kind as actorKind',
+      sql<boolean>`coalesce(${matchMemberScope(actor)}, false)`.as('isActorReadable'),
+      sql<ColumnValues | null>`before`.as('before'),
+      sql<ColumnValues | null>`after`.as('after'),
+    ])
+    .where('entity', 'in', tables);
+}
+
+type EventRows = InferResult<ReturnType<typeof selectEvents>>;
+
+function getTableEntity(table: string): AuditEntity {
+  const entity = AUDIT_ENTITY_NAMES.find((candidate) => listEntityTables(candidate).includes(table));
+  if (!entity) {
+    throw new RangeError(`table must be in ENTITY_REGISTRY, received ${table}`);
+  }
+  return entity;
+}
+
+async function buildEvents(context: RequestContext, rows: EventRows): Promise<AuditEvent[]> {
+  const ids = rows.flatMap((row) => [row.entityId, ...listReferencedIds(row.before), ...listReferencedIds(row.after)]);
+  const nameById = await fetchRecordNames(context, ids);
+  const events = rows.map((row) => {
+    const entity = getTableEntity(row.table);
+    return {
+      ...row,
+      entity,
+      recordName: nameById.get(row.entityId) ?? null,
+      childLabel: ENTITY_REGISTRY[entity]?.childLabels?.[row.table] ?? null,
+      changes: buildFieldChanges(row, nameById),
+    };
+  });
+  return attachJournalLines(context, events);
+}
+
+export async function listRecordHistory(
+  context: RequestContext,
+  { entity, id }: { entity: AuditEntity; id: string },
+  query: ListQuery,
+): Promise<Page<AuditEvent>> {
+  const record = await ENTITY_REGISTRY[entity]?.getRecord(context, id);
+  if (!record) {
+    throw createNotFoundError();
+  }
+  const canReadChildRows = hasPermission(context.actor, AUDIT_ENTITIES[entity].permission);
+  const rows = selectEvents(context, canReadChildRows ? listEntityTables(entity) : [entity]).where('entityId', '=', id);
+  const page = await fetchPage(rows, query, { columns: ['auditEvents.id'], direction: 'desc' });
+
+  const events = (await buildEvents(context, page.items)).map((event) => ({
+    ...event,
+    // The caller chose `id` for some tables, so a name that was found by id alone could be another record's.
+    recordName: null,
+    changes: event.changes.filter(
+      ({ field, before, after }) => event.childLabel !== null || (field in record && before !== after),
+    ),
+  }));
+  return { ...page, items: events.filter((event) => event.action !== 'update' || event.changes.length > 0) };
+}
+
+export async function listAuditEvents(context: RequestContext, query: AuditQuery): Promise<Page<AuditEvent>> {
+  const { actor, company } = context;
+  requirePermission(actor, 'audit.read');
+  const entities = listAuditLogEntities(actor, company).filter((entity) => !query.entity || entity === query.entity);
+  if (entities.length === 0) {
+    return { items: [], nextCursor: null };
+  }
+
+  const selectDayStart = (date: string) => sql<string>`${date}::timestamp at time zone ${company.timeZone}`;
+  let rows = selectEvents(context, entities.flatMap(listEntityTables)).where(matchValues({ actorId: query.actorId }));
+  if (query.from) {
+    rows = rows.where('at', '>=', selectDayStart(query.from));
+  }
+  if (query.to) {
+    rows = rows.where('at', '<', selectDayStart(addDays(query.to, 1)));
+  }
+  if (query.branch) {
+    rows = rows.where(sql<SqlBool>`audit_events.branch_ids && ${await resolveBranchFilter(context, query.branch)}`);
+  }
+  const page = await fetchPage(rows, query, { columns: ['at', 'auditEvents.id'], direction: 'desc' });
+  return { ...page, items: await buildEvents(context, page.items) };
+}

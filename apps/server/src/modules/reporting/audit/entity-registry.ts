@@ -1,0 +1,52 @@
+import { getAccount, getJournalEntry } from '#modules/core/ledger';
+import { getBranch, getMember, getStaffGroup } from '#modules/core/organisation';
+import { getProduct } from '#modules/trade/catalogue';
+import { getContact } from '#modules/trade/contacts';
+import { getPosUnit, getWarehouse } from '#modules/trade/inventory';
+import { getStockDoc } from '#modules/trade/stock-docs';
+import { getShift } from '#modules/workforce/attendance';
+import { getCompEntry } from '#modules/workforce/compensation';
+import { getPerformanceReview } from '#modules/workforce/performance-reviews';
+import { createNotFoundError, requirePermission } from '#platform/access.ts';
+import type { RequestContext } from '#platform/context.ts';
+import type { AuditEntity, Company } from '@company-manager/contract';
+
+interface EntityDefinition {
+  /** The access check. A record's history shows only the fields that this returns to the viewer. */
+  getRecord: (context: RequestContext, id: string) => object | Promise<object>;
+  /** The column that names a record in the audit log and in references to it. */
+  nameColumn?: string;
+  /** The noun for a row of each table whose events carry this record's id. */
+  childLabels?: Record<string, string>;
+}
+
+function getAuditedCompany({ actor, company }: RequestContext, companyId: string): Company {
+  requirePermission(actor, 'audit.read');
+  if (companyId !== company.id) {
+    throw createNotFoundError();
+  }
+  return company;
+}
+
+export const ENTITY_REGISTRY: Partial<Record<AuditEntity, EntityDefinition>> = {
+  companies: { getRecord: getAuditedCompany, nameColumn: 'name' },
+  branches: { getRecord: getBranch, nameColumn: 'name' },
+  departments: { getRecord: (context, id) => getStaffGroup(context, 'departments', id), nameColumn: 'name' },
+  positions: { getRecord: (context, id) => getStaffGroup(context, 'positions', id), nameColumn: 'name' },
+  members: { getRecord: getMember, nameColumn: 'name' },
+  performance_reviews: { getRecord: getPerformanceReview },
+  shifts: { getRecord: getShift },
+  comp_entries: { getRecord: getCompEntry },
+  contacts: { getRecord: getContact, nameColumn: 'name' },
+  products: { getRecord: getProduct, nameColumn: 'name', childLabels: { bom_lines: 'Component' } },
+  warehouses: { getRecord: getWarehouse, nameColumn: 'name' },
+  pos_units: { getRecord: getPosUnit, nameColumn: 'name', childLabels: { pos_assignments: 'Seller' } },
+  stock_docs: { getRecord: getStockDoc, nameColumn: 'number', childLabels: { stock_doc_lines: 'Line' } },
+  accounts: { getRecord: getAccount, nameColumn: 'name' },
+  journal_entries: { getRecord: getJournalEntry, nameColumn: 'memo' },
+};
+
+/** Returns the tables whose events belong to the history of `entity`. */
+export function listEntityTables(entity: AuditEntity): string[] {
+  return [entity, ...Object.keys(ENTITY_REGISTRY[entity]?.childLabels ?? {})];
+}

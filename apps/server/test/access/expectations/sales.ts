@@ -1,0 +1,44 @@
+import { inviteMember } from '../../factories/companies.ts';
+import { buildCashSale, createContact, createPos, createProduct, postPurchase } from '../../factories/trade.ts';
+import { PRIVATE_MARKER } from '../scenario.ts';
+
+export async function createFixtures({ owner, branch, otherBranch }) {
+  const pos = await createPos(owner, { name: PRIVATE_MARKER, branchId: branch.id });
+  const otherPos = await createPos(owner, { branchId: otherBranch.id });
+  const product = await createProduct(owner);
+  await postPurchase(owner, { pos, product, qty: 5 });
+  await postPurchase(owner, { pos: otherPos, product, qty: 5 });
+  return {
+    pos,
+    warehouse: { id: pos.warehouseId },
+    sale: await owner.callRoute('createSale', buildCashSale({ pos, product })),
+    customer: await createContact(owner, { name: PRIVATE_MARKER, branchId: branch.id }),
+    agent: await inviteMember(owner, { name: PRIVATE_MARKER, branchIds: [branch.id] }),
+    shared: { product, otherPos },
+  };
+}
+
+/** A sale at the manager's own POS, with the fields from `buildFields`. */
+function buildManagerCase(name, status, buildFields) {
+  const buildInput = (fixtures) =>
+    buildCashSale({ pos: fixtures.otherPos, product: fixtures.product, ...buildFields(fixtures) });
+  return { name, caller: 'otherManager', status, buildInput };
+}
+
+export const expectations = {
+  createSale: {
+    otherOwner: 404,
+    otherManager: 404,
+    employee: 404,
+    accountant: 403,
+    buildInput: ({ pos, product }) => buildCashSale({ pos, product }),
+    extraCases: [
+      buildManagerCase('every id in scope', 200, () => ({})),
+      buildManagerCase('contactId out of scope', 404, ({ customer }) => ({ contactId: customer.id })),
+      buildManagerCase('agentId out of scope', 404, ({ agent }) => ({ agentId: agent.id })),
+      buildManagerCase('queued sale with posId out of scope', 404, ({ pos }) => ({ pos, isOffline: true })),
+      buildManagerCase("id of another branch's sale", 409, ({ sale }) => ({ id: sale.id })),
+    ],
+  },
+  getSaleDataChanges: { otherOwner: 200, otherManager: 200, employee: 200 },
+};
