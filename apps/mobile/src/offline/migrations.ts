@@ -16,6 +16,13 @@ export const MIGRATIONS = [
     rejectionMessage TEXT
   );
 
+  CREATE TABLE locationPoints (
+    memberId TEXT NOT NULL,
+    recordedAt TEXT NOT NULL,
+    content TEXT NOT NULL,
+    PRIMARY KEY (memberId, recordedAt)
+  );
+
   CREATE TABLE products (
     id TEXT PRIMARY KEY,
     generation INTEGER NOT NULL,

@@ -6,6 +6,7 @@ import { createConnectivityStore, type ConnectivityStore } from '../offline/conn
 import { LocalDatabase } from '../offline/local-database';
 import { SaleDataCache } from '../offline/sale-data-cache';
 import { createSynchroniser, type Synchroniser } from '../offline/synchroniser';
+import { ShiftClock } from './clock/shift-clock';
 
 /** The app's long-lived objects. None of them needs React, so a background task can use them too. */
 export interface AppServices {
@@ -17,6 +18,7 @@ export interface AppServices {
   commandQueue: CommandQueue;
   saleDataCache: SaleDataCache;
   synchroniser: Synchroniser;
+  shiftClock: ShiftClock;
 }
 
 async function createAppServices(adapters: DeviceAdapters): Promise<AppServices> {
@@ -36,7 +38,19 @@ async function createAppServices(adapters: DeviceAdapters): Promise<AppServices>
     connectivity,
     network: adapters.network,
   });
-  return { adapters, database, connectivity, session, api: session.api, commandQueue, saleDataCache, synchroniser };
+  const shiftClock = new ShiftClock({ adapters, database, session, commandQueue });
+  await shiftClock.storage.restoreState();
+  return {
+    adapters,
+    database,
+    connectivity,
+    session,
+    api: session.api,
+    commandQueue,
+    saleDataCache,
+    synchroniser,
+    shiftClock,
+  };
 }
 
 const servicesByAdapters = new WeakMap<DeviceAdapters, Promise<AppServices>>();

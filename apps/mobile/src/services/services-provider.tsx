@@ -3,6 +3,7 @@ import { useErrorBoundary } from 'react-error-boundary';
 import { LoadingState } from '../components/states';
 import type { DeviceAdapters } from '../device/adapters';
 import { getAppServices, type AppServices } from './app-services';
+import { startClockSchedule } from './clock/clock-schedule';
 import { ServicesContext } from './context';
 
 export function ServicesProvider({ adapters, children }: PropsWithChildren<{ adapters: DeviceAdapters }>) {
@@ -13,6 +14,7 @@ export function ServicesProvider({ adapters, children }: PropsWithChildren<{ ada
     getAppServices(adapters).then(setServices, showBoundary);
   }, [adapters, showBoundary]);
   useEffect(() => services?.synchroniser.startSchedule(), [services]);
+  useEffect(() => services && startClockSchedule(services), [services]);
 
   return services ? <ServicesContext value={services}>{children}</ServicesContext> : <LoadingState />;
 }

@@ -1,3 +1,117 @@
-export function ClockScreen() {
-  return null;
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useMembership } from '../../api/session-hooks';
+import { BottomBar } from '../../components/bottom-bar';
+import { Button } from '../../components/button';
+import { DetailHeader, ScrollScreen } from '../../components/detail-screen';
+import { Notice } from '../../components/notice';
+import { ListRow } from '../../components/rows';
+import { useCurrentTime } from '../../components/use-current-time';
+import { formatElapsedTime } from '../../formatting/durations';
+import { useFormatters } from '../../formatting/use-formatters';
+import { useAppNavigation } from '../../navigation/hooks';
+import { useQueuedCommands } from '../../offline/hooks';
+import { useClockState, useSharingStatus } from '../../services/clock/hooks';
+import { layout } from '../../theme';
+import { ConsentSheet } from '../location/consent-sheet';
+import { SHARING_DESCRIPTIONS } from '../location/sharing-text';
+import { getCommandStatus } from '../queue/command-status';
+import { PersonAttendanceSection } from './person-attendance-section';
+import { useClockActions } from './use-clock-actions';
+
+function RunningShiftHeader({ clockIn }: { clockIn: string }) {
+  const { formatDateTime } = useFormatters();
+  const nowMs = useCurrentTime(1000);
+  return (
+    <DetailHeader
+      title="On shift"
+      figure={formatElapsedTime(clockIn, nowMs)}
+      caption={`Since ${formatDateTime(clockIn)}`}
+    />
+  );
 }
+
+function SharingRow() {
+  const navigation = useAppNavigation();
+  const description = SHARING_DESCRIPTIONS[useSharingStatus()];
+  return (
+    <ListRow
+      icon="map-marker-outline"
+      title="Location sharing"
+      subtitle={description.explanation}
+      status={description}
+      onPress={() => navigation.navigate('LocationSharing')}
+    />
+  );
+}
+
+function UnsentClockEventRows() {
+  const navigation = useAppNavigation();
+  const { companyId } = useMembership();
+  const { formatDateTime } = useFormatters();
+  return useQueuedCommands()
+    .filter((command) => command.companyId === companyId && ['clockIn', 'clockOut'].includes(command.routeName))
+    .map((command) => (
+      <ListRow
+        key={command.id}
+        icon="clock-outline"
+        title={command.title}
+        subtitle={command.rejectionMessage ?? formatDateTime(command.createdAt)}
+        status={getCommandStatus(command)}
+        onPress={() => navigation.navigate('Queue')}
+      />
+    ));
+}
+
+export function ClockScreen() {
+  const { memberId, hasConsent } = useClockState();
+  const { shift, conflictingShiftId, errorMessage, isRunning, startShift, endShift } = useClockActions();
+  const [isAskingConsent, setIsAskingConsent] = useState(false);
+
+  function handleConsentDecision(isAgreed: boolean) {
+    setIsAskingConsent(false);
+    startShift({ givesConsent: isAgreed });
+  }
+
+  function handleMainPress() {
+    if (shift) {
+      endShift(shift.id);
+    } else if (hasConsent) {
+      startShift({ givesConsent: false });
+    } else {
+      setIsAskingConsent(true);
+    }
+  }
+
+  return (
+    <View style={layout.fill}>
+      <ScrollScreen>
+        {shift ? (
+          <RunningShiftHeader clockIn={shift.clockIn} />
+        ) : (
+          <DetailHeader title="Ready to start" figure="0:00:00" caption="No shift is running on this phone" />
+        )}
+        <SharingRow />
+        {!isRunning && <UnsentClockEventRows />}
+        <PersonAttendanceSection memberId={memberId} />
+      </ScrollScreen>
+      <BottomBar>
+        {errorMessage && <Notice tone="error" message={errorMessage} />}
+        {conflictingShiftId && (
+          <Button label="Clock out" variant="secondary" onPress={() => endShift(conflictingShiftId)} />
+        )}
+        <Button
+          label={shift ? 'Clock out' : 'Clock in'}
+          icon={shift ? 'stop' : 'play'}
+          variant={shift ? 'secondary' : 'primary'}
+          isLoading={isRunning}
+          onPress={handleMainPress}
+          style={styles.mainButton}
+        />
+      </BottomBar>
+      {isAskingConsent && <ConsentSheet onDecide={handleConsentDecision} onClose={() => setIsAskingConsent(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ mainButton: { minHeight: 80 } });

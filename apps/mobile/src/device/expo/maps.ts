@@ -1,3 +1,0 @@
-import type { MapsAdapter } from '../maps';
-
-export const maps: MapsAdapter = {};

@@ -1,0 +1,65 @@
+import { convertToInstant, convertToZonedTime, type ZonedTime } from '@company-manager/domain';
+import { useState } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { Keyboard, View } from 'react-native';
+import { useMembership } from '../../api/session-hooks';
+import { DateInput } from '../../components/form/date-input';
+import type { FieldProps } from '../../components/form/fields';
+import { SelectInput } from '../../components/form/select-input';
+import { useFormatters } from '../../formatting/use-formatters';
+import { useServices } from '../../services/context';
+import { layout } from '../../theme';
+
+/** Edits an instant as a date and a time in the company's time zone. */
+export function InstantField<Values extends FieldValues>({ control, name, label }: FieldProps<Values>) {
+  const { DateTimePicker } = useServices().adapters;
+  const { timeZone } = useMembership().company;
+  const { formatTime } = useFormatters();
+  const { field, fieldState } = useController({ control, name });
+  const [isPickingTime, setIsPickingTime] = useState(false);
+  const instant: string | undefined = field.value;
+  const zonedTime = convertToZonedTime(instant ? new Date(instant) : new Date(), timeZone);
+
+  function applyChange(change: Partial<ZonedTime>) {
+    field.onChange(convertToInstant({ ...zonedTime, ...change }, timeZone).toISOString());
+  }
+
+  function openTimePicker() {
+    Keyboard.dismiss();
+    setIsPickingTime(true);
+  }
+
+  // The native picker works in the phone's time zone, so only its hour and minute are used.
+  function confirmTime(value: Date) {
+    setIsPickingTime(false);
+    applyChange({ time: value.toTimeString().slice(0, 5) });
+  }
+
+  return (
+    <View style={layout.fieldRow}>
+      <DateInput
+        label={`${label} date`}
+        value={instant ? zonedTime.date : null}
+        onChange={(date) => applyChange({ date })}
+        style={layout.fill}
+      />
+      <SelectInput
+        label={`${label} time`}
+        icon="clock-outline"
+        valueText={instant && formatTime(instant)}
+        error={fieldState.error?.message}
+        onPress={openTimePicker}
+        style={layout.fill}
+      />
+      {isPickingTime && (
+        <DateTimePicker
+          label={`${label} time`}
+          mode="time"
+          value={new Date(`${zonedTime.date}T${zonedTime.time}:00`)}
+          onConfirm={confirmTime}
+          onDismiss={() => setIsPickingTime(false)}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,35 @@
+import { useRouteList } from '../../api/hooks';
+import { DetailHeader } from '../../components/detail-screen';
+import { ListScreen } from '../../components/list/list-screen';
+import { useFormatters } from '../../formatting/use-formatters';
+import { useAppNavigation } from '../../navigation/hooks';
+import type { ScreenProps } from '../../navigation/types';
+import { describeBalance } from './balance-text';
+import { CompEntryRow } from './comp-entry-row';
+import { useCompensation } from './queries';
+
+export function CompLedgerScreen({ route }: ScreenProps<'CompLedger'>) {
+  const { memberId } = route.params;
+  const navigation = useAppNavigation();
+  const { formatMoney } = useFormatters();
+  const { member, canManage, query } = useCompensation(memberId);
+  const header = member && query.data && (
+    <DetailHeader
+      title={member.name}
+      figure={formatMoney(query.data.balanceMinor)}
+      caption={describeBalance(query.data.balanceMinor)}
+    />
+  );
+  return (
+    <ListScreen
+      noun="entry"
+      pluralNoun="entries"
+      icon="wallet-outline"
+      emptyMessage="Salary, commission and bonuses raise the balance. Advances, payouts and deductions lower it."
+      query={useRouteList('getCompensation', { params: { id: memberId } })}
+      header={header}
+      onCreate={canManage ? () => navigation.navigate('CompEntryForm', { memberId }) : undefined}
+      renderItem={(entry) => <CompEntryRow entry={entry} />}
+    />
+  );
+}
