@@ -1,7 +1,7 @@
 import { resolveBranchFilter } from '#modules/core/organisation';
 import { createNotFoundError, matchBranches } from '#platform/access.ts';
 import type { Actor, RequestContext } from '#platform/context.ts';
-import { matchDateRange, matchSearch, matchValues } from '#platform/database/conditions.ts';
+import { matchDateRange, matchIds, matchSearch, matchValues } from '#platform/database/conditions.ts';
 import { selectName } from '#platform/database/names.ts';
 import { fetchPage } from '#platform/database/pagination.ts';
 import type { ListQuery, Page, Shift, ShiftFilter, ShiftTotals } from '@company-manager/contract';
@@ -28,26 +28,43 @@ export function selectShifts({ transaction, actor }: RequestContext) {
     .where(matchShiftScope(actor));
 }
 
-function selectMatchingShifts(context: RequestContext, filter: ShiftFilter, branchIds: string[] | null) {
-  const shifts = selectShifts(context)
-    .where(matchValues({ 'shifts.memberId': filter.memberId, flagged: filter.flagged }))
-    .where(matchDateRange('shifts.date', filter))
-    .where(matchBranches('shifts.branchId', branchIds))
-    .where(matchSearch('members.searchText', filter.search));
-  return filter.isOpen === undefined ? shifts : shifts.where('clockOut', filter.isOpen ? 'is' : 'is not', null);
+async function listMatchingMemberIds({ transaction }: RequestContext, search: string): Promise<string[]> {
+  const members = await transaction
+    .selectFrom('members')
+    .select('id')
+    .where(matchSearch('searchText', search))
+    .execute();
+  return members.map((member) => member.id);
+}
+
+async function buildFilterCondition(context: RequestContext, filter: ShiftFilter): Promise<Expression<SqlBool>> {
+  const conditions = [
+    matchValues({ 'shifts.memberId': filter.memberId, flagged: filter.flagged }),
+    matchDateRange('shifts.date', filter),
+  ];
+  if (filter.branch) {
+    conditions.push(matchBranches('shifts.branchId', await resolveBranchFilter(context, filter.branch)));
+  }
+  if (filter.search) {
+    // With a condition on the joined name, the planner scans every shift when few members match.
+    conditions.push(matchIds('shifts.memberId', await listMatchingMemberIds(context, filter.search)));
+  }
+  if (filter.isOpen !== undefined) {
+    conditions.push(filter.isOpen ? sql`clock_out is null` : sql`clock_out is not null`);
+  }
+  return sql`${sql.join(conditions, sql` and `)}`;
 }
 
 export async function listShifts(context: RequestContext, query: ListQuery & ShiftFilter): Promise<Page<Shift>> {
-  const branchIds = query.branch ? await resolveBranchFilter(context, query.branch) : null;
-  return fetchPage(selectMatchingShifts(context, query, branchIds), query, {
+  return fetchPage(selectShifts(context).where(await buildFilterCondition(context, query)), query, {
     columns: ['shifts.date', 'shifts.clockIn', 'shifts.id'],
     direction: 'desc',
   });
 }
 
 export async function getShiftTotals(context: RequestContext, filter: ShiftFilter): Promise<ShiftTotals> {
-  const branchIds = filter.branch ? await resolveBranchFilter(context, filter.branch) : null;
-  return selectMatchingShifts(context, filter, branchIds)
+  return selectShifts(context)
+    .where(await buildFilterCondition(context, filter))
     .clearSelect()
     .select([
       sql<number>`count(*)`.as('shiftCount'),
