@@ -30,6 +30,8 @@ CREATE TABLE journal_entries (
   source_id uuid NOT NULL,
   event text NOT NULL CHECK (event IN ('post', 'void')),
   memo text NOT NULL,
+  -- Set only for a manual entry.
+  request_hash bytea,
   search_text text NOT NULL GENERATED ALWAYS AS (normalize_search_text(memo)) STORED,
   PRIMARY KEY (id, company_id),
   UNIQUE NULLS NOT DISTINCT (source_id, source_type, event, branch_id, company_id),

@@ -52,6 +52,7 @@ CREATE TABLE price_rules (
 );
 CREATE INDEX ON price_rules (product_id, scope_id);
 CREATE INDEX ON price_rules (scope_id);
+CREATE INDEX ON price_rules (company_id, sequence_number);
 CALL enable_tenancy('price_rules');
 CALL enable_change_tracking('price_rules');
 CALL enable_audit('price_rules', omitted_columns => '{sequence_number}');

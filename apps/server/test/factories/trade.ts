@@ -17,14 +17,35 @@ export async function createPos(client, overrides = {}) {
   return client.callRoute('createPosUnit', { body: { name: 'Till', ...overrides, branchId } });
 }
 
+export async function postStockDoc(client, body) {
+  const draft = await client.callRoute('createStockDoc', { body });
+  return client.callRoute('postStockDoc', { params: { id: draft.id } });
+}
+
 /** Posts a purchase of one product into the warehouse of `pos`, from a new supplier unless `contactId` is given. */
 export async function postPurchase(client, { pos, product, qty, unitPriceMinor = 400, ...header }) {
   const contactId = header.contactId ?? (await createContact(client, { type: 'supplier', name: 'Andes' })).id;
   const lines = [{ productId: product.id, qty, unitPriceMinor }];
-  const draft = await client.callRoute('createStockDoc', {
-    body: { type: 'purchase', toWarehouseId: pos.warehouseId, lines, ...header, contactId },
-  });
-  return client.callRoute('postStockDoc', { params: { id: draft.id } });
+  return postStockDoc(client, { type: 'purchase', toWarehouseId: pos.warehouseId, lines, ...header, contactId });
+}
+
+export function voidStockDoc(client, doc, fields = {}) {
+  return client.callRoute('voidStockDoc', { params: { id: doc.id }, body: { reason: 'Entered in error', ...fields } });
+}
+
+/** Builds the input of `createReturn`. `quantities` are in the order of the document's lines. */
+export function buildReturn(doc, quantities, fields = {}) {
+  const lines = quantities.map((qty, index) => ({ lineId: doc.lines[index].id, qty }));
+  return { params: { id: doc.id }, body: { lines, ...fields } };
+}
+
+/** Records a payment, by default in cash from a customer. */
+export function createPayment(client, fields) {
+  return client.callRoute('createPayment', { body: { direction: 'in', method: 'cash', ...fields } });
+}
+
+export async function getContactBalance(client, contactId) {
+  return (await client.callRoute('getContact', { params: { id: contactId } })).balanceMinor;
 }
 
 /** Creates a POS and a product, and purchases `qty` of it at `unitCostMinor`. */

@@ -40,6 +40,11 @@ export const contactInputSchema = v.object({
 });
 export type ContactInput = v.InferOutput<typeof contactInputSchema>;
 
+const contactUpdateSchema = v.partial(
+  v.object({ ...v.omit(contactInputSchema, ['type']).entries, archived: v.boolean() }),
+);
+export type ContactUpdate = v.InferOutput<typeof contactUpdateSchema>;
+
 const contactQuerySchema = v.object({
   ...listQuerySchema.entries,
   type: v.optional(contactTypeSchema),
@@ -69,6 +74,16 @@ export const contactRoutes = {
     body: contactInputSchema,
     response: contactSchema,
   },
+  updateContact: {
+    method: 'PATCH',
+    path: '/contacts/:id',
+    summary: 'Edit, archive or restore a contact',
+    params: idParamsSchema,
+    body: contactUpdateSchema,
+    response: contactSchema,
+  },
 } satisfies RouteTable;
 
-export type ContactErrors = object;
+export interface ContactErrors {
+  statement_too_long: { maxRowCount: number };
+}

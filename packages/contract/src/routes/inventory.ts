@@ -8,6 +8,7 @@ import {
   queryBooleanSchema,
 } from '../fields.ts';
 import type { RouteTable } from '../route.ts';
+import { STOCK_DOC_TYPES } from './stock-docs.ts';
 
 export interface ShortLine {
   productId: string;
@@ -27,6 +28,13 @@ export type Warehouse = v.InferOutput<typeof warehouseSchema>;
 export const warehouseInputSchema = v.object({ branchId: idSchema, name: nameSchema });
 export type WarehouseInput = v.InferOutput<typeof warehouseInputSchema>;
 
+const transferTargetSchema = v.object({
+  id: v.string(),
+  name: v.string(),
+  branchName: v.nullable(v.pipe(v.string(), v.description("Null for a branch outside the caller's scope"))),
+});
+export type TransferTarget = v.InferOutput<typeof transferTargetSchema>;
+
 export const posUnitSchema = v.object({
   id: v.string(),
   name: v.string(),
@@ -35,6 +43,7 @@ export const posUnitSchema = v.object({
   branchName: v.string(),
   warehouseId: v.string(),
   warehouseName: v.string(),
+  sellers: v.array(v.object({ id: v.string(), name: v.string() })),
 });
 export type PosUnit = v.InferOutput<typeof posUnitSchema>;
 
@@ -42,8 +51,14 @@ export const posUnitInputSchema = v.object({
   branchId: idSchema,
   name: nameSchema,
   warehouseId: v.nullish(v.pipe(idSchema, v.description('If omitted, a warehouse is created for the POS'))),
+  memberIds: v.optional(v.pipe(v.array(idSchema), v.maxLength(1000, 'Choose at most 1,000 sellers'))),
 });
 export type PosUnitInput = v.InferOutput<typeof posUnitInputSchema>;
+
+const posUnitUpdateSchema = v.partial(
+  v.object({ ...v.pick(posUnitInputSchema, ['name', 'memberIds']).entries, active: v.boolean() }),
+);
+export type PosUnitUpdate = v.InferOutput<typeof posUnitUpdateSchema>;
 
 const posUnitQuerySchema = v.object({ ...listQuerySchema.entries, active: v.optional(queryBooleanSchema) });
 export type PosUnitQuery = v.InferOutput<typeof posUnitQuerySchema>;
@@ -67,6 +82,23 @@ const stockLevelQuerySchema = v.object({
 });
 export type StockLevelQuery = v.InferOutput<typeof stockLevelQuerySchema>;
 
+const stockMovementSchema = v.object({
+  id: v.number(),
+  date: v.string(),
+  event: v.picklist(['post', 'void']),
+  docId: v.string(),
+  docType: v.picklist(STOCK_DOC_TYPES),
+  docNumber: v.nullable(v.string()),
+  warehouseId: v.string(),
+  warehouseName: v.string(),
+  qty: v.number(),
+  valueMinor: v.number(),
+});
+export type ProductMovement = v.InferOutput<typeof stockMovementSchema>;
+
+const stockMovementQuerySchema = v.omit(stockLevelQuerySchema, ['productId', 'search']);
+export type StockMovementQuery = v.InferOutput<typeof stockMovementQuerySchema>;
+
 export const inventoryRoutes = {
   listWarehouses: {
     method: 'GET',
@@ -89,6 +121,28 @@ export const inventoryRoutes = {
     body: warehouseInputSchema,
     response: warehouseSchema,
   },
+  updateWarehouse: {
+    method: 'PATCH',
+    path: '/warehouses/:id',
+    summary: 'Rename a warehouse',
+    params: idParamsSchema,
+    body: v.object({ name: v.optional(nameSchema) }),
+    response: warehouseSchema,
+  },
+  listTransferTargets: {
+    method: 'GET',
+    path: '/transfer-targets',
+    summary: 'List the names of all warehouses that can receive a transfer',
+    query: listQuerySchema,
+    response: createPageSchema(transferTargetSchema),
+  },
+  getTransferTarget: {
+    method: 'GET',
+    path: '/transfer-targets/:id',
+    summary: 'Read the name of a warehouse that can receive a transfer',
+    params: idParamsSchema,
+    response: transferTargetSchema,
+  },
   listPosUnits: {
     method: 'GET',
     path: '/pos-units',
@@ -109,6 +163,22 @@ export const inventoryRoutes = {
     summary: 'Create a point of sale',
     body: posUnitInputSchema,
     response: posUnitSchema,
+  },
+  updatePosUnit: {
+    method: 'PATCH',
+    path: '/pos-units/:id',
+    summary: 'Rename, deactivate or activate a point of sale, or replace its sellers',
+    params: idParamsSchema,
+    body: posUnitUpdateSchema,
+    response: posUnitSchema,
+  },
+  listStockMovements: {
+    method: 'GET',
+    path: '/products/:id/movements',
+    summary: 'List the stock movements of a product, latest posting first',
+    params: idParamsSchema,
+    query: stockMovementQuerySchema,
+    response: createPageSchema(stockMovementSchema),
   },
   listStockLevels: {
     method: 'GET',

@@ -1,10 +1,23 @@
 import * as v from 'valibot';
-import { createPageSchema, idParamsSchema, idSchema, listQuerySchema, reportQuerySchema } from '../fields.ts';
+import {
+  amountSchema,
+  createLinesSchema,
+  createPageSchema,
+  dateSchema,
+  idParamsSchema,
+  idSchema,
+  listQuerySchema,
+  noteSchema,
+  reportQuerySchema,
+} from '../fields.ts';
 import type { RouteTable } from '../route.ts';
 import { STOCK_DOC_TYPES } from './stock-docs.ts';
 
 export interface LedgerErrors {
   financial_mode_off: object;
+  unbalanced_entry: { debitMinor: number; creditMinor: number };
+  account_restricted: { name: string };
+  account_archived: { name: string };
 }
 
 export const accountTypeSchema = v.picklist(['asset', 'liability', 'equity', 'income', 'expense'], 'Choose a type');
@@ -53,6 +66,23 @@ const journalEntrySchema = v.object({
 });
 export type JournalEntry = v.InferOutput<typeof journalEntrySchema>;
 
+const journalLineInputSchema = v.pipe(
+  v.object({ accountId: idSchema, debitMinor: v.optional(amountSchema, 0), creditMinor: v.optional(amountSchema, 0) }),
+  v.forward(
+    v.check((line) => (line.debitMinor === 0) !== (line.creditMinor === 0), 'Enter either a debit or a credit'),
+    ['debitMinor'],
+  ),
+);
+
+export const journalEntryInputSchema = v.object({
+  id: v.optional(idSchema),
+  date: dateSchema,
+  branchId: v.nullish(idSchema),
+  memo: noteSchema,
+  lines: v.pipe(createLinesSchema(journalLineInputSchema), v.minLength(2, 'Add at least two lines')),
+});
+export type JournalEntryInput = v.InferOutput<typeof journalEntryInputSchema>;
+
 const journalQuerySchema = v.object({
   ...listQuerySchema.entries,
   ...reportQuerySchema.entries,
@@ -81,6 +111,14 @@ export const ledgerRoutes = {
     path: '/journal-entries/:id',
     summary: 'Read a journal entry',
     params: idParamsSchema,
+    response: journalEntrySchema,
+  },
+  createJournalEntry: {
+    method: 'POST',
+    path: '/journal-entries',
+    summary: 'Post a manual journal entry',
+    isIdempotent: true,
+    body: journalEntryInputSchema,
     response: journalEntrySchema,
   },
 } satisfies RouteTable;

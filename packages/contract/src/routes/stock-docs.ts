@@ -1,23 +1,34 @@
 import { PRICE_SOURCES } from '@company-manager/domain';
 import * as v from 'valibot';
 import {
-  amountSchema,
-  createLinesSchema,
   createPageSchema,
-  dateSchema,
+  emptyResponseSchema,
   idParamsSchema,
   idSchema,
   listQuerySchema,
-  noteSchema,
-  qtySchema,
   queryBooleanSchema,
   reportQuerySchema,
 } from '../fields.ts';
 import type { RouteTable } from '../route.ts';
 import { paymentDirectionSchema, paymentMethodSchema, paymentStatusSchema } from './payments.ts';
+import {
+  manufacturePreviewInputSchema,
+  stockDocInputSchema,
+  stockDocUpdateSchema,
+  stockDocVoidSchema,
+  stockReturnInputSchema,
+} from './stock-doc-inputs.ts';
+
+export * from './stock-doc-inputs.ts';
 
 export interface StockDocErrors {
   not_a_draft: object;
+  not_posted: object;
+  sale_not_editable: object;
+  not_returnable: object;
+  has_returns: object;
+  return_exceeds_remaining: { lineId: string; remainingQty: number };
+  warehouse_unavailable: object;
 }
 
 export const STOCK_DOC_TYPES = [
@@ -68,6 +79,8 @@ const stockDocSummarySchema = v.object({
   contactId: v.nullable(v.string()),
   contactName: v.nullable(v.string()),
   posId: v.nullable(v.string()),
+  fromWarehouseName: v.nullable(v.string()),
+  toWarehouseName: v.nullable(v.string()),
   totalMinor: v.number(),
   reviewReasons: v.array(reviewReasonSchema),
   needsReview: v.boolean(),
@@ -97,13 +110,16 @@ export const stockDocSchema = v.object({
   branchId: v.string(),
   posName: v.nullable(v.string()),
   fromWarehouseId: v.nullable(v.string()),
-  fromWarehouseName: v.nullable(v.string()),
   toWarehouseId: v.nullable(v.string()),
-  toWarehouseName: v.nullable(v.string()),
+  originalDocId: v.nullable(v.string()),
+  isOpening: v.boolean(),
   agentId: v.nullable(v.string()),
   agentName: v.nullable(v.string()),
   createdBy: v.string(),
   postedAt: v.nullable(v.string()),
+  voidDate: v.nullable(v.string()),
+  voidReason: v.nullable(v.string()),
+  canManage: v.pipe(v.boolean(), v.description('Whether the caller may edit, post, void or return it')),
   pricesIncludeTax: v.boolean(),
   netMinor: v.number(),
   taxMinor: v.number(),
@@ -123,16 +139,24 @@ export const stockDocSchema = v.object({
 });
 export type StockDoc = v.InferOutput<typeof stockDocSchema>;
 
-export const stockDocInputSchema = v.object({
-  id: v.optional(idSchema),
-  type: v.literal('purchase'),
-  date: v.optional(dateSchema),
-  toWarehouseId: idSchema,
-  contactId: idSchema,
-  note: v.nullish(noteSchema),
-  lines: createLinesSchema(v.object({ productId: idSchema, qty: qtySchema, unitPriceMinor: v.optional(amountSchema) })),
+const stockDocRemainderSchema = v.object({
+  dueMinor: v.pipe(v.number(), v.description('The total less returns and net payments. Negative if overpaid')),
+  lines: v.array(v.object({ lineId: v.string(), qty: v.number(), totalMinor: v.number() })),
 });
-export type StockDocInput = v.InferOutput<typeof stockDocInputSchema>;
+export type StockDocRemainder = v.InferOutput<typeof stockDocRemainderSchema>;
+
+const manufacturePreviewSchema = v.object({
+  components: v.array(
+    v.object({
+      productId: v.string(),
+      name: v.string(),
+      unit: v.string(),
+      requiredQty: v.number(),
+      availableQty: v.number(),
+    }),
+  ),
+});
+export type ManufacturePreview = v.InferOutput<typeof manufacturePreviewSchema>;
 
 const stockDocQuerySchema = v.object({
   ...listQuerySchema.entries,
@@ -141,6 +165,7 @@ const stockDocQuerySchema = v.object({
   status: v.optional(stockDocStatusSchema),
   posId: v.optional(idSchema),
   contactId: v.optional(idSchema),
+  originalDocId: v.optional(idSchema),
   needsReview: v.optional(queryBooleanSchema),
 });
 export type StockDocQuery = v.InferOutput<typeof stockDocQuerySchema>;
@@ -175,5 +200,61 @@ export const stockDocRoutes = {
     isIdempotent: true,
     params: idParamsSchema,
     response: stockDocSchema,
+  },
+  updateStockDoc: {
+    method: 'PATCH',
+    path: '/stock-docs/:id',
+    summary: 'Edit a draft',
+    isIdempotent: true,
+    params: idParamsSchema,
+    body: stockDocUpdateSchema,
+    response: stockDocSchema,
+  },
+  discardStockDoc: {
+    method: 'DELETE',
+    path: '/stock-docs/:id',
+    summary: 'Discard a draft',
+    params: idParamsSchema,
+    response: emptyResponseSchema,
+  },
+  voidStockDoc: {
+    method: 'POST',
+    path: '/stock-docs/:id/void',
+    summary: 'Void a document and reverse its effects, dated today',
+    params: idParamsSchema,
+    body: stockDocVoidSchema,
+    response: stockDocSchema,
+  },
+  acceptSale: {
+    method: 'POST',
+    path: '/stock-docs/:id/accept',
+    summary: 'Accept a posted sale that needs review',
+    isIdempotent: true,
+    params: idParamsSchema,
+    response: stockDocSchema,
+  },
+  createReturn: {
+    method: 'POST',
+    path: '/stock-docs/:id/returns',
+    summary: 'Post a return of a sale or purchase',
+    isIdempotent: true,
+    params: idParamsSchema,
+    body: stockReturnInputSchema,
+    response: stockDocSchema,
+  },
+  getStockDocRemainder: {
+    method: 'GET',
+    path: '/stock-docs/:id/remainder',
+    summary: 'Read what can still be paid and returned on a sale or purchase',
+    params: idParamsSchema,
+    response: stockDocRemainderSchema,
+  },
+  previewManufacture: {
+    method: 'POST',
+    path: '/stock-docs/manufacture-preview',
+    summary: 'Compare the components that a manufacture needs with the stock',
+    isIdempotent: true,
+    body: manufacturePreviewInputSchema,
+    response: manufacturePreviewSchema,
   },
 } satisfies RouteTable;

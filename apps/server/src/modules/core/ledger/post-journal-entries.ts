@@ -15,6 +15,8 @@ export interface JournalEntryDraft {
   sourceId: string;
   event: 'post' | 'void';
   memo: string;
+  /** Set only for a manual entry. */
+  requestHashHex?: string;
   lines: JournalLineDraft[];
 }
 
@@ -24,6 +26,27 @@ export function debitAccount(systemKey: SystemKey, amountMinor: number): Journal
 
 export function creditAccount(systemKey: SystemKey, amountMinor: number): JournalLineDraft {
   return { systemKey, amountMinor: -amountMinor };
+}
+
+function negateLines(lines: JournalLineDraft[]): JournalLineDraft[] {
+  return lines.map((line) => ({ ...line, amountMinor: -line.amountMinor }));
+}
+
+/** Builds the void event of the source of `entry`: the opposite lines, on `voidDate`. */
+export function buildReversalEntry(entry: JournalEntryDraft, voidDate: string | null): JournalEntryDraft {
+  const { branchId, sourceType, sourceId, memo, lines } = entry;
+  if (voidDate === null) {
+    throw new TypeError(`voidDate of ${sourceType} ${sourceId} must not be null`);
+  }
+  return {
+    date: voidDate,
+    branchId,
+    sourceType,
+    sourceId,
+    event: 'void',
+    memo: `Void: ${memo}`,
+    lines: negateLines(lines),
+  };
 }
 
 /**
@@ -45,10 +68,11 @@ export async function postJournalEntries(context: CompanyContext, drafts: Journa
   await sql`
     with entries as (
       select * from jsonb_to_recordset(${JSON.stringify(entries)}) as entry (
-        id uuid, date date, "branchId" uuid, "sourceType" text, "sourceId" uuid, event text, memo text, lines jsonb)
+        id uuid, date date, "branchId" uuid, "sourceType" text, "sourceId" uuid, event text, memo text, lines jsonb,
+        "requestHashHex" text)
     ), inserted_entries as (
-      insert into journal_entries (id, date, branch_id, source_type, source_id, event, memo)
-      select id, date, "branchId", "sourceType", "sourceId", event, memo from entries
+      insert into journal_entries (id, date, branch_id, source_type, source_id, event, memo, request_hash)
+      select id, date, "branchId", "sourceType", "sourceId", event, memo, decode("requestHashHex", 'hex') from entries
     )
     insert into journal_lines (entry_id, date, branch_id, source_type, account_id, debit_minor, credit_minor)
     select entries.id, date, "branchId", "sourceType",

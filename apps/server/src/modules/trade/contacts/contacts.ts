@@ -1,3 +1,4 @@
+import { getBranch } from '#modules/core/organisation';
 import { createNotFoundError, requirePermission } from '#platform/access.ts';
 import type { RequestContext } from '#platform/context.ts';
 import { matchSearch, matchValues } from '#platform/database/conditions.ts';
@@ -8,11 +9,14 @@ import {
   type ContactInput,
   type ContactQuery,
   type ContactType,
+  type ContactUpdate,
   type Page,
 } from '@company-manager/contract';
 import { sql } from 'kysely';
 import { buildBalanceExpression } from './balances.ts';
 import { matchContactScope, matchTradeBranches } from './scope.ts';
+
+export type ContactRecord = Omit<Contact, 'balanceMinor'>;
 
 function selectContacts({ transaction, actor }: RequestContext) {
   return transaction.selectFrom('contacts').selectAll().where(matchContactScope(actor));
@@ -34,12 +38,23 @@ export function getContact(context: RequestContext, contactId: string): Promise<
   return selectContactsWithBalance(context).where('id', '=', contactId).executeTakeFirstOrThrow(createNotFoundError);
 }
 
+/** Checks access to a contact without computing its balance. */
+export function getContactInScope(
+  context: RequestContext,
+  contactId: string,
+  type?: ContactType,
+): Promise<ContactRecord> {
+  return selectContacts(context)
+    .where(matchValues({ id: contactId, type }))
+    .executeTakeFirstOrThrow(createNotFoundError);
+}
+
 /** Locks the contact, so that its balance cannot change between a check and the commit. */
 export function getContactForUpdate(
   context: RequestContext,
   contactId: string,
   type?: ContactType,
-): Promise<Omit<Contact, 'balanceMinor'>> {
+): Promise<ContactRecord> {
   return selectContacts(context)
     .where(matchValues({ id: contactId, type }))
     .forNoKeyUpdate()
@@ -77,4 +92,28 @@ export async function createContact(context: RequestContext, input: ContactInput
     .returningAll()
     .executeTakeFirstOrThrow();
   return { ...contact, balanceMinor: 0 };
+}
+
+export async function updateContact(
+  context: RequestContext,
+  contactId: string,
+  input: ContactUpdate,
+): Promise<Contact> {
+  requirePermission(context.actor, 'contacts.manage');
+  const contact = await getContactForUpdate(context, contactId);
+
+  const { branchId = contact.branchId } = input;
+  // Sharing a contact, or ending that, changes what other branches see.
+  if ((branchId === null) !== (contact.branchId === null)) {
+    requirePermission(context.actor, 'company.manage');
+  }
+  if (branchId !== null && branchId !== contact.branchId) {
+    await getBranch(context, branchId);
+  }
+  await context.transaction
+    .updateTable('contacts')
+    .set({ ...input, branchId })
+    .where('id', '=', contactId)
+    .execute();
+  return getContact(context, contactId);
 }

@@ -1,4 +1,6 @@
+export { buildAgeingQuery } from './ageing.ts';
 export { getContactBalance } from './balances.ts';
-export { getContact, getContactForUpdate } from './contacts.ts';
+export { getContact, getContactForUpdate, getContactInScope, type ContactRecord } from './contacts.ts';
 export { contactsModule } from './routes.ts';
-export { matchContactScope } from './scope.ts';
+export { matchContactScope, matchTradeBranches } from './scope.ts';
+export { matchContactSearch } from './search.ts';

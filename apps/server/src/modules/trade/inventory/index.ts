@@ -6,4 +6,5 @@ export {
   type MovementRequest,
   type StockMovement,
 } from './stock-movements.ts';
+export { getTransferTarget } from './transfer-targets.ts';
 export { getWarehouse } from './warehouses.ts';

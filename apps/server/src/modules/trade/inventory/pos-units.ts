@@ -1,4 +1,4 @@
-import { getBranch, incrementCounter } from '#modules/core/organisation';
+import { getBranch, incrementCounter, matchMemberScope } from '#modules/core/organisation';
 import { createNotFoundError, matchBranches, requirePermission } from '#platform/access.ts';
 import type { Actor, RequestContext } from '#platform/context.ts';
 import { matchSearch, matchValues } from '#platform/database/conditions.ts';
@@ -9,9 +9,12 @@ import {
   type PosUnit,
   type PosUnitInput,
   type PosUnitQuery,
+  type PosUnitUpdate,
 } from '@company-manager/contract';
 import { hasPermission } from '@company-manager/domain';
 import { sql, type Expression, type SqlBool } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { replaceSellers } from './pos-assignments.ts';
 import { createWarehouse, getWarehouse } from './warehouses.ts';
 
 /** SQL condition: the row of `pos_units` is in the actor's branches or, for a seller, assigned to them. */
@@ -31,20 +34,38 @@ export function selectPosUnits({ transaction, actor }: RequestContext) {
     .where(matchPosScope(actor));
 }
 
+function selectPosUnitsWithSellers(context: RequestContext) {
+  return selectPosUnits(context).select((builder) =>
+    jsonArrayFrom(
+      builder
+        .selectFrom('posAssignments')
+        .innerJoin('members', 'members.id', 'posAssignments.memberId')
+        .select(['members.id', 'members.name'])
+        .whereRef('posId', '=', 'posUnits.id')
+        .where('posAssignments.active', '=', true)
+        .where('members.status', '<>', 'left')
+        .where(matchMemberScope(context.actor))
+        .orderBy('members.searchText'),
+    ).as('sellers'),
+  );
+}
+
 export function listPosUnits(context: RequestContext, query: PosUnitQuery): Promise<Page<PosUnit>> {
-  const posUnits = selectPosUnits(context)
+  const posUnits = selectPosUnitsWithSellers(context)
     .where(matchValues({ 'posUnits.active': query.active }))
     .where(matchSearch('posUnits.searchText', query.search));
   return fetchPage(posUnits, query, sortByName('posUnits'));
 }
 
 export function getPosUnit(context: RequestContext, posId: string): Promise<PosUnit> {
-  return selectPosUnits(context).where('posUnits.id', '=', posId).executeTakeFirstOrThrow(createNotFoundError);
+  return selectPosUnitsWithSellers(context)
+    .where('posUnits.id', '=', posId)
+    .executeTakeFirstOrThrow(createNotFoundError);
 }
 
 export async function createPosUnit(
   context: RequestContext,
-  { branchId, name, warehouseId }: PosUnitInput,
+  { branchId, name, warehouseId, memberIds = [] }: PosUnitInput,
 ): Promise<PosUnit> {
   requirePermission(context.actor, 'stock.manage');
   const branch = await getBranch(context, branchId);
@@ -61,5 +82,22 @@ export async function createPosUnit(
     .values({ branchId, name, warehouseId: warehouse.id, numberPrefix })
     .returning('id')
     .executeTakeFirstOrThrow();
+  await replaceSellers(context, id, memberIds);
   return getPosUnit(context, id);
+}
+
+export async function updatePosUnit(context: RequestContext, posId: string, input: PosUnitUpdate): Promise<PosUnit> {
+  requirePermission(context.actor, 'stock.manage');
+  const { memberIds, ...changes } = input;
+  await context.transaction
+    .updateTable('posUnits')
+    .set((builder) => ({ name: builder.ref('name'), ...changes }))
+    .where('id', '=', posId)
+    .where(matchPosScope(context.actor))
+    .returning('id')
+    .executeTakeFirstOrThrow(createNotFoundError);
+  if (memberIds) {
+    await replaceSellers(context, posId, memberIds);
+  }
+  return getPosUnit(context, posId);
 }

@@ -38,3 +38,15 @@ export async function createWarehouse(context: RequestContext, input: WarehouseI
     .executeTakeFirstOrThrow();
   return { ...warehouse, branchName: branch.name };
 }
+
+export async function updateWarehouse(
+  context: RequestContext,
+  warehouseId: string,
+  input: { name?: string },
+): Promise<Warehouse> {
+  requirePermission(context.actor, 'stock.manage');
+  const warehouse = await getWarehouse(context, warehouseId);
+  const { name = warehouse.name } = input;
+  await context.transaction.updateTable('warehouses').set({ name }).where('id', '=', warehouseId).execute();
+  return { ...warehouse, name };
+}

@@ -1,3 +1,6 @@
-export { buildPaymentEntry } from './journal-entries.ts';
-export { insertPayments, type PaymentRecord } from './payments.ts';
+export { getBalanceAdjustment } from './balance-adjustments.ts';
+export { getDocSettlement, lockOriginalDoc } from './doc-settlement.ts';
+export { buildBalanceAdjustmentEntry, buildPaymentEntry } from './journal-entries.ts';
+export { getPayment, insertPayments, type PaymentRecord } from './payments.ts';
 export { paymentsModule } from './routes.ts';
+export { voidPayments } from './void-payment.ts';

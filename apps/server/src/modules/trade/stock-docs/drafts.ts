@@ -1,36 +1,23 @@
 import type { PostingContext } from '#modules/core/organisation';
 import type { StockDocLines, StockDocs } from '#platform/database/schema.ts';
-import { acquireAdvisoryLock } from '#platform/database/transactions.ts';
-import { requireSameRequest } from '#platform/idempotency.ts';
+import { isRepeatedRequest } from '#platform/repeated-requests.ts';
 import type { StockDoc } from '@company-manager/contract';
 import { sumLineAmounts } from '@company-manager/domain';
 import type { Insertable } from 'kysely';
 import { getStockDoc } from './read-stock-docs.ts';
 import type { StockDocRecord } from './records.ts';
 
-type DraftHeader = Omit<Insertable<StockDocs>, 'netMinor' | 'taxMinor' | 'totalMinor' | 'createdBy'>;
+export type DraftHeader = Omit<Insertable<StockDocs>, 'netMinor' | 'taxMinor' | 'totalMinor' | 'createdBy'>;
 export type DraftLine = Omit<Insertable<StockDocLines>, 'docId' | 'lineIndex'>;
 
-/**
- * Locks the client's id and returns the document that an earlier copy of the request created, if any. Call it before
- * validation: a retry must succeed even if a price or a setting has changed since.
- */
+/** Locks the client's id and returns the document that an earlier copy of the request created, if any. */
 export async function findRepeatedDoc(
   context: PostingContext,
   docId: string,
   requestHash: Buffer,
 ): Promise<StockDoc | undefined> {
-  await acquireAdvisoryLock(context, `stock-doc:${context.company.id}:${docId}`);
-  const storedDoc = await context.transaction
-    .selectFrom('stockDocs')
-    .select('requestHash')
-    .where('id', '=', docId)
-    .executeTakeFirst();
-  if (!storedDoc) {
-    return undefined;
-  }
-  requireSameRequest(storedDoc.requestHash, requestHash);
-  return getStockDoc(context, docId);
+  const isRepeated = await isRepeatedRequest(context, 'stockDocs', docId, requestHash);
+  return isRepeated ? getStockDoc(context, docId) : undefined;
 }
 
 export async function insertDraft(
@@ -49,4 +36,41 @@ export async function insertDraft(
     .returningAll()
     .execute();
   return { ...doc, lines };
+}
+
+/** Lines are updated in place by index, so that the audit log shows what changed in each. */
+export async function replaceDraft(
+  { transaction }: PostingContext,
+  draft: StockDocRecord,
+  header: Partial<DraftHeader>,
+  draftLines: DraftLine[],
+): Promise<void> {
+  await transaction
+    .updateTable('stockDocs')
+    .set({ ...header, ...sumLineAmounts(draftLines) })
+    .where('id', '=', draft.id)
+    .execute();
+  await transaction
+    .deleteFrom('stockDocLines')
+    .where('docId', '=', draft.id)
+    .where('lineIndex', '>=', draftLines.length)
+    .execute();
+  await transaction
+    .insertInto('stockDocLines')
+    .values(
+      draftLines.map((line, lineIndex) => ({ ...line, id: draft.lines[lineIndex]?.id, docId: draft.id, lineIndex })),
+    )
+    .onConflict((conflict) =>
+      conflict.columns(['docId', 'id']).doUpdateSet((builder) => ({
+        productId: builder.ref('excluded.productId'),
+        qty: builder.ref('excluded.qty'),
+        unitPriceMinor: builder.ref('excluded.unitPriceMinor'),
+        taxRatePercent: builder.ref('excluded.taxRatePercent'),
+        netMinor: builder.ref('excluded.netMinor'),
+        taxMinor: builder.ref('excluded.taxMinor'),
+        totalMinor: builder.ref('excluded.totalMinor'),
+        reason: builder.ref('excluded.reason'),
+      })),
+    )
+    .execute();
 }

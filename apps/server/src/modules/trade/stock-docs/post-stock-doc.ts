@@ -4,19 +4,19 @@ import { applyStockMovements, type StockMovement } from '#modules/trade/inventor
 import { requirePermission } from '#platform/access.ts';
 import type { RequestContext } from '#platform/context.ts';
 import { ApiError, type StockDoc } from '@company-manager/contract';
-import { sumMinor } from '@company-manager/domain';
+import { addDays, sumMinor } from '@company-manager/domain';
 import { buildPostingEntries, type DocPosting } from './journal-entries.ts';
 import { buildMovementRequests } from './movement-requests.ts';
 import { allocateDocNumber } from './numbers.ts';
 import { getStockDoc } from './read-stock-docs.ts';
-import { getStockDocForUpdate, type StockDocRecord } from './records.ts';
+import { getStockDocForUpdate, requireExistingBranches, type StockDocRecord } from './records.ts';
 
 /** First step of posting a draft. It throws `insufficient_stock` without changing the draft or a stock level. */
-export function moveStock(context: PostingContext, draft: StockDocRecord): Promise<StockMovement[]> {
+export async function moveStock(context: PostingContext, draft: StockDocRecord): Promise<StockMovement[]> {
   return applyStockMovements(
     context,
     { docId: draft.id, event: 'post', date: draft.date },
-    buildMovementRequests(draft),
+    await buildMovementRequests(context, draft),
   );
 }
 
@@ -29,10 +29,11 @@ function calculateCost(movements: StockMovement[]): number {
 export async function completePosting(
   context: PostingContext,
   draft: StockDocRecord,
-  effects: Omit<DocPosting, 'doc'>,
+  effects: { movements: StockMovement[]; salePayments: DocPosting['salePayments'] },
 ): Promise<void> {
   const changes = {
     status: 'posted' as const,
+    date: draft.date,
     number: await allocateDocNumber(context, draft),
     postedAt: context.now.toISOString(),
     costMinor: calculateCost(effects.movements),
@@ -41,6 +42,11 @@ export async function completePosting(
   };
   await context.transaction.updateTable('stockDocs').set(changes).where('id', '=', draft.id).execute();
   await postJournalEntries(context, buildPostingEntries({ doc: { ...draft, ...changes }, ...effects }));
+}
+
+/** A held sale cannot be edited, so it moves to the first open date if its own date has been locked. */
+function resolvePostingDate({ company: { lockDate } }: PostingContext, draft: StockDocRecord): string {
+  return draft.type === 'sale' && lockDate !== null && draft.date <= lockDate ? addDays(lockDate, 1) : draft.date;
 }
 
 export async function postStockDoc(requestContext: RequestContext, docId: string): Promise<StockDoc> {
@@ -52,8 +58,10 @@ export async function postStockDoc(requestContext: RequestContext, docId: string
     throw new ApiError('not_a_draft');
   }
   if (doc.status === 'draft') {
-    requireOpenDate(context, doc.date);
-    await completePosting(context, doc, { movements: await moveStock(context, doc), salePayments: [] });
+    const draft = { ...doc, date: resolvePostingDate(context, doc) };
+    requireOpenDate(context, draft.date);
+    await requireExistingBranches(context, draft);
+    await completePosting(context, draft, { movements: await moveStock(context, draft), salePayments: [] });
   }
   return getStockDoc(context, docId);
 }

@@ -1,7 +1,8 @@
 import { resolveBranchFilter } from '#modules/core/organisation';
-import { createNotFoundError, matchBranches } from '#platform/access.ts';
+import { matchContactSearch } from '#modules/trade/contacts';
+import { createNotFoundError, isBranchInScope, matchBranches } from '#platform/access.ts';
 import type { Actor, RequestContext } from '#platform/context.ts';
-import { matchDateRange, matchSearch, matchValues } from '#platform/database/conditions.ts';
+import { matchDateRange, matchValues } from '#platform/database/conditions.ts';
 import { selectName } from '#platform/database/names.ts';
 import { fetchPage } from '#platform/database/pagination.ts';
 import type { Page, StockDoc, StockDocQuery, StockDocSummary } from '@company-manager/contract';
@@ -25,21 +26,25 @@ function selectStockDocs({ transaction, actor }: RequestContext) {
   return transaction
     .selectFrom('stockDocs')
     .selectAll()
-    .select(selectName('contacts', 'stockDocs.contactId').as('contactName'))
+    .select([
+      selectName('contacts', 'stockDocs.contactId').as('contactName'),
+      selectName('warehouses', 'stockDocs.fromWarehouseId').as('fromWarehouseName'),
+      selectName('warehouses', 'stockDocs.toWarehouseId').as('toWarehouseName'),
+    ])
     .where(matchDocScope(actor));
 }
 
 export async function listStockDocs(context: RequestContext, query: StockDocQuery): Promise<Page<StockDocSummary>> {
-  const { type, status, posId, contactId, needsReview, branch, search } = query;
+  const { type, status, posId, contactId, originalDocId, needsReview, branch, search } = query;
   let docs = selectStockDocs(context)
-    .where(matchValues({ type, status, posId, contactId, needsReview }))
+    .where(matchValues({ type, status, posId, contactId, originalDocId, needsReview }))
     .where(matchDateRange('date', query));
   if (branch) {
     docs = docs.where(matchEitherBranch(await resolveBranchFilter(context, branch)));
   }
   if (search) {
     docs = docs.where(sql<SqlBool>`(starts_with(number, upper(${search}))
-      or contact_id = any(array(select id from contacts where ${matchSearch('searchText', search)})))`);
+      or ${matchContactSearch(search)})`);
   }
   return fetchPage(docs, query, { columns: ['date', 'occurredAt', 'id'], direction: 'desc' });
 }
@@ -48,8 +53,6 @@ export async function getStockDoc(context: RequestContext, docId: string): Promi
   const { costMinor, ...doc } = await selectStockDocs(context)
     .select((builder) => [
       selectName('posUnits', 'stockDocs.posId').as('posName'),
-      selectName('warehouses', 'stockDocs.fromWarehouseId').as('fromWarehouseName'),
-      selectName('warehouses', 'stockDocs.toWarehouseId').as('toWarehouseName'),
       selectName('members', 'stockDocs.agentId').as('agentName'),
       jsonArrayFrom(
         builder
@@ -70,5 +73,10 @@ export async function getStockDoc(context: RequestContext, docId: string): Promi
     ])
     .where('id', '=', docId)
     .executeTakeFirstOrThrow(createNotFoundError);
-  return hasPermission(context.actor, 'stock.read') ? { ...doc, costMinor } : doc;
+  const { actor } = context;
+  return {
+    ...doc,
+    costMinor: hasPermission(actor, 'stock.read') ? costMinor : undefined,
+    canManage: hasPermission(actor, 'stock.manage') && isBranchInScope(actor, doc.branchId),
+  };
 }
