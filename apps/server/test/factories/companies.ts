@@ -32,6 +32,11 @@ export async function createTestCompany(server, { financialMode = false, currenc
   return { owner, company };
 }
 
+/** Returns the Owner's client of a `company` from `createTestCompany`. */
+export function getOwnerClient(company) {
+  return ownerByCompanyId.get(company.id);
+}
+
 export function createBranch(client, overrides = {}) {
   return client.callRoute('createBranch', { body: { name: 'North', ...overrides } });
 }
@@ -44,7 +49,7 @@ export function inviteMember(client, overrides = {}) {
 
 /** Adds an active member to a `company` from `createTestCompany`, and returns their client. */
 export async function createMember(server, company, { role, branchIds = [], name = 'Sam' }) {
-  const member = await inviteMember(ownerByCompanyId.get(company.id), { name, role, branchIds });
+  const member = await inviteMember(getOwnerClient(company), { name, role, branchIds });
   const client = await signInUser(server, member.email);
   await client.callRoute('acceptInvitation', { params: { memberId: member.id } });
   return { client, member: { ...member, companyId: company.id, status: 'active' } };

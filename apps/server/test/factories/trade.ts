@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createBranch, createMember, createTestCompany } from './companies.ts';
+import { createBranch, createMember, createTestCompany, getOwnerClient } from './companies.ts';
 
 export function createProduct(client, overrides = {}) {
   return client.callRoute('createProduct', {
@@ -65,10 +65,11 @@ export async function createTestShop(server, { settings = {}, ...stock } = {}) {
 /** Adds an agent who is assigned to `pos`. */
 export async function createSeller(server, company, pos) {
   const seller = await createMember(server, company, { role: 'agent', branchIds: [pos.branchId] });
-  await server.database
-    .insertInto('posAssignments')
-    .values({ companyId: company.id, posId: pos.id, memberId: seller.member.id })
-    .execute();
+  const owner = getOwnerClient(company);
+  const params = { id: pos.id };
+  const { sellers } = await owner.callRoute('getPosUnit', { params });
+  const memberIds = [...sellers, seller.member].map((member) => member.id);
+  await owner.callRoute('updatePosUnit', { params, body: { memberIds } });
   return seller;
 }
 

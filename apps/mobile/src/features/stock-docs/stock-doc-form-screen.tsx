@@ -1,4 +1,4 @@
-import { stockDocInputSchema, type StockDocInput } from '@company-manager/contract';
+import { stockDocInputSchema, type StockDocInput, type StockDocUpdate } from '@company-manager/contract';
 import { useState } from 'react';
 import { useFieldArray, useFormContext, useFormState } from 'react-hook-form';
 import { View } from 'react-native';
@@ -40,7 +40,7 @@ function LineFields({ index, productId, onRemove }: { index: number; productId: 
 }
 
 function LineEditor() {
-  const { fields, append, remove } = useFieldArray<StockDocInput>({ name: 'lines' });
+  const { fields, append, remove } = useFieldArray<StockDocUpdate>({ name: 'lines' });
   const { errors } = useFormState<StockDocInput>({ name: 'lines' });
   const picker = usePicker({
     source: productSource,

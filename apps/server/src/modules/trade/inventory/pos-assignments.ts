@@ -2,6 +2,7 @@ import { matchMemberScope } from '#modules/core/organisation';
 import { createNotFoundError } from '#platform/access.ts';
 import type { RequestContext } from '#platform/context.ts';
 import { matchIds } from '#platform/database/conditions.ts';
+import { createFieldError } from '@company-manager/contract';
 import { hasPermission } from '@company-manager/domain';
 import { sql } from 'kysely';
 
