@@ -12,3 +12,10 @@ export const productSource: PickerSource<Product> = {
     openForm: (navigation) => navigation.push('ProductForm'),
   },
 };
+
+export const manufacturedProductSource: PickerSource<Product> = {
+  ...productSource,
+  ...bindListRoute('listProducts', { query: { isManufactured: true } }),
+  noun: 'product with components',
+  creation: undefined,
+};

@@ -2,19 +2,29 @@ import { productInputSchema } from '@company-manager/contract';
 import { View } from 'react-native';
 import { useRouteMutation } from '../../api/hooks';
 import { useMembership } from '../../api/session-hooks';
-import { DecimalField, MoneyField, TextField } from '../../components/form/fields';
+import { DecimalField, MoneyField, SwitchField, TextField } from '../../components/form/fields';
 import { FormScreen } from '../../components/form/form-screen';
 import { useSchemaForm } from '../../components/form/use-schema-form';
+import { useScreenTitle } from '../../navigation/hooks';
+import type { ScreenProps } from '../../navigation/types';
 import { layout } from '../../theme';
 
-export function ProductFormScreen() {
+export function ProductFormScreen({ route }: ScreenProps<'ProductForm'>) {
+  const product = route.params?.product;
   const { pricesIncludeTax } = useMembership().company;
-  const form = useSchemaForm(productInputSchema, { unit: 'piece', costMinor: 0, taxRatePercent: 0 });
+  const form = useSchemaForm(productInputSchema, product ?? { unit: 'piece', costMinor: 0, taxRatePercent: 0 });
   const createProduct = useRouteMutation('createProduct');
+  const updateProduct = useRouteMutation('updateProduct');
   const { control } = form;
+  useScreenTitle(product && 'Edit product');
 
   return (
-    <FormScreen form={form} onSubmit={(body) => createProduct.mutateAsync({ body })}>
+    <FormScreen
+      form={form}
+      onSubmit={(body) =>
+        product ? updateProduct.mutateAsync({ params: { id: product.id }, body }) : createProduct.mutateAsync({ body })
+      }
+    >
       <TextField control={control} name="name" label="Product name" />
       <View style={layout.fieldRow}>
         <TextField
@@ -53,6 +63,7 @@ export function ProductFormScreen() {
         autoCapitalize="none"
         autoCorrect={false}
       />
+      {product?.isManufactured && <SwitchField control={control} name="isManufactured" label="Made from components" />}
     </FormScreen>
   );
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useRouteList } from '../../api/hooks';
 import { usePermission } from '../../api/session-hooks';
+import { Chip } from '../../components/chip';
 import { ListScreen } from '../../components/list/list-screen';
 import { ListRow } from '../../components/rows';
 import { joinDetails } from '../../formatting/text';
@@ -11,6 +12,7 @@ export function ProductListScreen() {
   const navigation = useAppNavigation();
   const { formatMoney } = useFormatters();
   const [search, setSearch] = useState('');
+  const [archived, setArchived] = useState(false);
   const canCreate = usePermission('products.add');
 
   return (
@@ -18,15 +20,17 @@ export function ProductListScreen() {
       noun="product"
       icon="tag-outline"
       emptyMessage="Products are shared by all branches."
-      query={useRouteList('listProducts', { query: { search } })}
+      query={useRouteList('listProducts', { query: { search, archived } })}
       onSearch={setSearch}
-      isFiltered={search !== ''}
+      isFiltered={search !== '' || archived}
+      filters={<Chip label="Archived" isSelected={archived} onPress={() => setArchived(!archived)} />}
       onCreate={canCreate ? () => navigation.navigate('ProductForm') : undefined}
       renderItem={(product) => (
         <ListRow
           title={product.name}
           subtitle={joinDetails(product.sku, `per ${product.unit}`)}
           value={formatMoney(product.basePriceMinor)}
+          onPress={() => navigation.push('ProductDetail', { id: product.id })}
         />
       )}
     />

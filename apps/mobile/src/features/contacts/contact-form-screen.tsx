@@ -3,20 +3,29 @@ import { useRouteMutation } from '../../api/hooks';
 import { usePermission } from '../../api/session-hooks';
 import { MoneyField, TextField } from '../../components/form/fields';
 import { FormScreen } from '../../components/form/form-screen';
+import { PickerField } from '../../components/form/picker-field';
 import { EMAIL_INPUT_PROPS } from '../../components/form/text-input';
 import { useSchemaForm } from '../../components/form/use-schema-form';
 import { useScreenTitle } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
+import { branchSource } from '../organisation/picker-sources';
 
 export function ContactFormScreen({ route }: ScreenProps<'ContactForm'>) {
-  const { type } = route.params;
-  const form = useSchemaForm(contactInputSchema, { type });
+  const { type, contact } = route.params;
+  const form = useSchemaForm(contactInputSchema, contact ?? { type });
   const createContact = useRouteMutation('createContact');
+  const updateContact = useRouteMutation('updateContact');
+  const canShare = usePermission('company.manage');
   const canSetCreditLimit = usePermission('contacts.manage') && type === 'customer';
-  useScreenTitle(`New ${type}`);
+  useScreenTitle(`${contact ? 'Edit' : 'New'} ${type}`);
 
   return (
-    <FormScreen form={form} onSubmit={(body) => createContact.mutateAsync({ body })}>
+    <FormScreen
+      form={form}
+      onSubmit={(body) =>
+        contact ? updateContact.mutateAsync({ params: { id: contact.id }, body }) : createContact.mutateAsync({ body })
+      }
+    >
       <TextField control={form.control} name="name" label="Name" autoCapitalize="words" />
       <TextField control={form.control} name="phone" label="Phone (optional)" keyboardType="phone-pad" />
       <TextField control={form.control} name="email" label="Email (optional)" {...EMAIL_INPUT_PROPS} />
@@ -33,6 +42,15 @@ export function ContactFormScreen({ route }: ScreenProps<'ContactForm'>) {
           name="creditLimitMinor"
           label="Credit limit"
           hint="Leave empty for no limit. Enter 0 for no credit."
+        />
+      )}
+      {canShare && (
+        <PickerField
+          control={form.control}
+          name="branchId"
+          label="Branch"
+          source={branchSource}
+          emptyLabel="Shared by all branches"
         />
       )}
     </FormScreen>

@@ -2,7 +2,7 @@ import type { ContactType } from '@company-manager/contract';
 import { useState } from 'react';
 import { useRouteList } from '../../api/hooks';
 import { usePermission } from '../../api/session-hooks';
-import { ChipGroup, createOptions } from '../../components/chip';
+import { Chip, ChipGroup, createOptions } from '../../components/chip';
 import { ListScreen } from '../../components/list/list-screen';
 import { ListRow } from '../../components/rows';
 import { joinDetails } from '../../formatting/text';
@@ -16,6 +16,7 @@ export function ContactListScreen() {
   const { formatMoney } = useFormatters();
   const [type, setType] = useState<ContactType>('customer');
   const [search, setSearch] = useState('');
+  const [archived, setArchived] = useState(false);
   const canReadSuppliers = usePermission('contacts.read');
   const canCreate = usePermission(type === 'customer' ? 'customers.add' : 'contacts.manage');
 
@@ -23,16 +24,22 @@ export function ContactListScreen() {
     <ListScreen
       noun={type}
       icon="account-box-outline"
-      query={useRouteList('listContacts', { query: { type, search } })}
+      query={useRouteList('listContacts', { query: { type, search, archived } })}
       onSearch={setSearch}
-      isFiltered={search !== ''}
-      filters={canReadSuppliers && <ChipGroup options={TYPE_OPTIONS} value={type} onChange={setType} />}
+      isFiltered={search !== '' || archived}
+      filters={
+        <>
+          {canReadSuppliers && <ChipGroup options={TYPE_OPTIONS} value={type} onChange={setType} />}
+          <Chip label="Archived" isSelected={archived} onPress={() => setArchived(!archived)} />
+        </>
+      }
       onCreate={canCreate ? () => navigation.navigate('ContactForm', { type }) : undefined}
       renderItem={(contact) => (
         <ListRow
           title={contact.name}
           subtitle={joinDetails(contact.phone, contact.email)}
           value={formatMoney(contact.balanceMinor)}
+          onPress={() => navigation.navigate('ContactDetail', { id: contact.id })}
         />
       )}
     />

@@ -33,7 +33,7 @@ const STEPS: {
     key: 'hasStock',
     title: 'Receive stock',
     hint: 'What you have on hand today',
-    openScreen: (navigation) => navigation.navigate('StockDocForm', { type: 'purchase' }),
+    openScreen: (navigation) => navigation.navigate('StockDocForm', { type: 'adjustment', isOpening: true }),
   },
   {
     key: 'hasSale',

@@ -1,4 +1,4 @@
-import type { Warehouse } from '@company-manager/contract';
+import type { TransferTarget, Warehouse } from '@company-manager/contract';
 import { bindListRoute, type PickerSource } from '../../components/picker/picker-source';
 
 export const warehouseSource: PickerSource<Warehouse> = {
@@ -11,4 +11,12 @@ export const warehouseSource: PickerSource<Warehouse> = {
     routeName: 'createWarehouse',
     openForm: (navigation) => navigation.push('WarehouseForm'),
   },
+};
+
+export const transferTargetSource: PickerSource<TransferTarget> = {
+  noun: 'warehouse',
+  ...bindListRoute('listTransferTargets', {}),
+  fetchItem: ({ api }, id) => api.callRoute('getTransferTarget', { params: { id } }),
+  getSubtitle: (warehouse) => warehouse.branchName,
+  creation: warehouseSource.creation,
 };

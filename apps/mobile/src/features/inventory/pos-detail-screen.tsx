@@ -1,50 +1,95 @@
-import { useRouteList, useRouteQuery } from '../../api/hooks';
+import { type PosUnit } from '@company-manager/contract';
+import { View } from 'react-native';
+import { useRouteList, useRouteMutation, useRouteQuery } from '../../api/hooks';
 import { usePermission } from '../../api/session-hooks';
-import { DetailHeader } from '../../components/detail-screen';
-import { PagedList } from '../../components/list/paged-list';
-import { DetailRow } from '../../components/rows';
+import { ActionButton } from '../../components/action-button';
+import { Button } from '../../components/button';
+import { DetailHeader, ScrollScreen } from '../../components/detail-screen';
+import { PagedRows } from '../../components/list/paged-rows';
+import { DetailRow, ListRow } from '../../components/rows';
 import { Section } from '../../components/section';
-import { EmptyState } from '../../components/states';
 import { useAppNavigation } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
+import { layout } from '../../theme';
+import { HistorySection } from '../history/history-section';
 import { UnsentSaleRows } from '../sales/unsent-sale-rows';
 import { StockDocRow } from '../stock-docs/stock-doc-row';
 
-/** Renders nothing until the POS is loaded, so that unsent sales are visible offline without it. */
-function PosSummary({ posId }: { posId: string }) {
+function PosSummary({ pos }: { pos: PosUnit }) {
   const navigation = useAppNavigation();
   const canOpenWarehouse = usePermission('stock.read');
-  const { data: pos } = useRouteQuery('getPosUnit', { params: { id: posId } });
   return (
-    pos && (
-      <>
-        <DetailHeader title={pos.name} caption={pos.branchName} />
-        <DetailRow
-          label="Warehouse"
-          value={pos.warehouseName}
-          onPress={canOpenWarehouse ? () => navigation.push('WarehouseDetail', { id: pos.warehouseId }) : undefined}
-        />
-      </>
-    )
+    <>
+      <DetailHeader
+        title={pos.name}
+        caption={pos.branchName}
+        status={pos.active ? undefined : { label: 'Inactive', tone: 'neutral' }}
+      />
+      <DetailRow
+        label="Warehouse"
+        value={pos.warehouseName}
+        onPress={canOpenWarehouse ? () => navigation.push('WarehouseDetail', { id: pos.warehouseId }) : undefined}
+      />
+      {pos.sellers.map(({ id, name }) => (
+        <DetailRow key={id} label="Seller" value={name} onPress={() => navigation.push('PersonDetail', { id })} />
+      ))}
+      <ListRow
+        icon="calendar-today"
+        title="Daily summary"
+        onPress={() => navigation.push('DailySummary', { posId: pos.id })}
+      />
+    </>
   );
 }
 
-export function PosDetailScreen({ route }: ScreenProps<'PosDetail'>) {
-  const posId = route.params.id;
-  const historyQuery = useRouteList('listStockDocs', { query: { posId } });
+function ManagementActions({ pos }: { pos: PosUnit }) {
+  const navigation = useAppNavigation();
+  const updatePosUnit = useRouteMutation('updatePosUnit');
+  const setActive = (active: boolean) => updatePosUnit.mutateAsync({ params: { id: pos.id }, body: { active } });
   return (
-    <PagedList
-      query={historyQuery}
-      header={
-        <>
-          <PosSummary posId={posId} />
-          <Section title="Sales history">
-            <UnsentSaleRows posId={posId} storedDocs={historyQuery.data} />
-          </Section>
-        </>
-      }
-      emptyState={<EmptyState icon="receipt-text-outline" title="No posted sales yet" />}
-      renderItem={(doc) => <StockDocRow doc={doc} />}
-    />
+    <View style={layout.paddedStack}>
+      <Button label="Edit name and sellers" variant="secondary" onPress={() => navigation.push('PosForm', { pos })} />
+      {pos.active ? (
+        <ActionButton
+          label="Deactivate"
+          variant="destructive"
+          confirmation={{
+            title: `Deactivate ${pos.name}?`,
+            message: 'No one can sell here until you activate it again. Unsent sales still arrive, marked for review.',
+            confirmLabel: 'Deactivate',
+          }}
+          onPress={() => setActive(false)}
+        />
+      ) : (
+        <ActionButton label="Activate" variant="secondary" onPress={() => setActive(true)} />
+      )}
+    </View>
+  );
+}
+
+/** Unlike other detail screens it renders without its record, so that unsent sales are visible offline. */
+export function PosDetailScreen({ route: { params } }: ScreenProps<'PosDetail'>) {
+  const posId = params.id;
+  const navigation = useAppNavigation();
+  const canManage = usePermission('stock.manage');
+  const { data: pos } = useRouteQuery('getPosUnit', { params });
+  const salesQuery = useRouteList('listStockDocs', { query: { posId, limit: 10 } });
+  return (
+    <ScrollScreen>
+      {pos && <PosSummary pos={pos} />}
+      <Section
+        title="Sales history"
+        action={{ label: 'Search', onPress: () => navigation.push('SaleList', { posId }) }}
+      >
+        <UnsentSaleRows posId={posId} storedDocs={salesQuery.data} />
+        <PagedRows
+          query={salesQuery}
+          emptyMessage="No posted sales yet"
+          renderItem={(doc) => <StockDocRow key={doc.id} doc={doc} />}
+        />
+      </Section>
+      {pos && canManage && <ManagementActions pos={pos} />}
+      {pos && <HistorySection entity="pos_units" id={posId} />}
+    </ScrollScreen>
   );
 }

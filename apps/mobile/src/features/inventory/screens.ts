@@ -1,7 +1,9 @@
+import type { PosUnit, Product, Warehouse } from '@company-manager/contract';
 import type { Feature } from '../../navigation/types';
 import { PosDetailScreen } from './pos-detail-screen';
 import { PosFormScreen } from './pos-form-screen';
 import { PosListScreen } from './pos-list-screen';
+import { StockMovementsScreen } from './stock-movements-screen';
 import { WarehouseDetailScreen } from './warehouse-detail-screen';
 import { WarehouseFormScreen } from './warehouse-form-screen';
 import { WarehouseListScreen } from './warehouse-list-screen';
@@ -9,10 +11,11 @@ import { WarehouseListScreen } from './warehouse-list-screen';
 export type InventoryParamList = {
   PosList: undefined;
   PosDetail: { id: string };
-  PosForm: undefined;
+  PosForm: { pos: PosUnit } | undefined;
   WarehouseList: undefined;
   WarehouseDetail: { id: string };
-  WarehouseForm: undefined;
+  WarehouseForm: { warehouse: Warehouse } | undefined;
+  StockMovements: { product: Product; warehouseId?: string };
 };
 
 export const inventoryFeature: Feature<InventoryParamList> = {
@@ -23,6 +26,7 @@ export const inventoryFeature: Feature<InventoryParamList> = {
     WarehouseList: { title: 'Warehouses', component: WarehouseListScreen },
     WarehouseDetail: { title: 'Warehouse', component: WarehouseDetailScreen },
     WarehouseForm: { title: 'New warehouse', component: WarehouseFormScreen },
+    StockMovements: { title: 'Movements', component: StockMovementsScreen },
   },
   menuItems: [
     {

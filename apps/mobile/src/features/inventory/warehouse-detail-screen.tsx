@@ -1,34 +1,70 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 import { useRouteList, useRouteQuery } from '../../api/hooks';
-import { ListScreen } from '../../components/list/list-screen';
+import { usePermission } from '../../api/session-hooks';
+import { Button } from '../../components/button';
+import { DetailHeader, DetailScreen } from '../../components/detail-screen';
+import { Toolbar } from '../../components/list/filters';
+import { PagedRows } from '../../components/list/paged-rows';
+import { SearchField } from '../../components/list/search-field';
 import { ListRow } from '../../components/rows';
+import { Section } from '../../components/section';
 import { joinDetails } from '../../formatting/text';
 import { useFormatters } from '../../formatting/use-formatters';
-import { useScreenTitle } from '../../navigation/hooks';
+import { useAppNavigation } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
+import { layout } from '../../theme';
+import { HistorySection } from '../history/history-section';
 
-export function WarehouseDetailScreen({ route }: ScreenProps<'WarehouseDetail'>) {
+function StockSection({ warehouseId }: { warehouseId: string }) {
+  const navigation = useAppNavigation();
   const { formatMoney, formatQty } = useFormatters();
   const [search, setSearch] = useState('');
-  const { data: warehouse } = useRouteQuery('getWarehouse', { params: route.params });
-  useScreenTitle(warehouse?.name);
-
   return (
-    <ListScreen
-      noun="stock"
-      pluralNoun="stock"
-      icon="package-variant"
-      emptyMessage="Post a purchase or an adjustment to add stock."
-      query={useRouteList('listStockLevels', { query: { warehouseId: route.params.id, search } })}
-      onSearch={setSearch}
-      isFiltered={search !== ''}
-      renderItem={(level) => (
-        <ListRow
-          title={level.productName}
-          subtitle={joinDetails(level.sku, `worth ${formatMoney(level.valueMinor)}`)}
-          value={formatQty(level.qty, level.unit)}
+    <>
+      <Toolbar>
+        <SearchField label="Search stock" onSearch={setSearch} />
+      </Toolbar>
+      <Section title="Stock">
+        <PagedRows
+          query={useRouteList('listStockLevels', { query: { warehouseId, search, limit: 25 } })}
+          emptyMessage={search ? 'No matching products.' : 'Post a purchase or an adjustment to add stock.'}
+          renderItem={(level) => (
+            <ListRow
+              key={level.productId}
+              title={level.productName}
+              subtitle={joinDetails(level.sku, `worth ${formatMoney(level.valueMinor)}`)}
+              value={formatQty(level.qty, level.unit)}
+              onPress={() => navigation.push('ProductDetail', { id: level.productId })}
+            />
+          )}
         />
+      </Section>
+    </>
+  );
+}
+
+export function WarehouseDetailScreen({ route: { params } }: ScreenProps<'WarehouseDetail'>) {
+  const navigation = useAppNavigation();
+  const canManage = usePermission('stock.manage');
+  return (
+    <DetailScreen query={useRouteQuery('getWarehouse', { params })}>
+      {(warehouse) => (
+        <>
+          <DetailHeader title={warehouse.name} caption={warehouse.branchName} />
+          <StockSection warehouseId={warehouse.id} />
+          {canManage && (
+            <View style={layout.paddedStack}>
+              <Button
+                label="Rename warehouse"
+                variant="secondary"
+                onPress={() => navigation.push('WarehouseForm', { warehouse })}
+              />
+            </View>
+          )}
+          <HistorySection entity="warehouses" id={warehouse.id} />
+        </>
       )}
-    />
+    </DetailScreen>
   );
 }

@@ -1,71 +1,146 @@
-import { STOCK_DOC_TYPE_LABELS } from '@company-manager/contract';
-import { View } from 'react-native';
+import { STOCK_DOC_TYPE_LABELS, type ShortLine, type StockDoc } from '@company-manager/contract';
 import { useRouteMutation, useRouteQuery } from '../../api/hooks';
 import { usePermission } from '../../api/session-hooks';
-import { ActionButton } from '../../components/action-button';
 import { DetailHeader, DetailScreen } from '../../components/detail-screen';
 import { DetailRow, ListRow } from '../../components/rows';
 import { Section } from '../../components/section';
-import { PAYMENT_METHOD_LABELS } from '../../formatting/text';
+import { joinDetails } from '../../formatting/text';
 import { useFormatters } from '../../formatting/use-formatters';
-import { useScreenTitle } from '../../navigation/hooks';
+import { useAppNavigation, useScreenTitle } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
-import { layout } from '../../theme';
+import { ContactRow } from '../contacts/contact-row';
+import { HistorySection } from '../history/history-section';
+import { VoidRows } from '../payments/void-rows';
+import { ComponentSection } from './component-section';
+import { DraftActions, PostedActions } from './doc-actions';
+import { CONTACT_TYPE_BY_DOC_TYPE } from './doc-types';
 import { describeLine, TotalRows } from './line-sections';
+import { ReviewPanel } from './review-panel';
+import { buildSaleReceipt } from './sale-receipt';
+import { PaymentSection, ReturnSection } from './settlement-sections';
+import { describeShortage, listShortLines } from './short-lines';
 import { getDocStatus, getDocTitle } from './stock-doc-row';
 
-export function StockDocDetailScreen({ route: { params } }: ScreenProps<'StockDocDetail'>) {
+interface LinkRowProps {
+  label: string;
+  name: string | null;
+  id: string | null;
+  screen: 'PosDetail' | 'WarehouseDetail' | 'PersonDetail' | 'StockDocDetail';
+}
+
+function LinkRow({ label, name, id, screen }: LinkRowProps) {
+  const navigation = useAppNavigation();
+  return id !== null && <DetailRow label={label} value={name} onPress={() => navigation.push(screen, { id })} />;
+}
+
+function SummaryRows({ doc }: { doc: StockDoc }) {
+  const navigation = useAppNavigation();
+  const contactType = CONTACT_TYPE_BY_DOC_TYPE[doc.type];
+  return (
+    <>
+      <VoidRows record={doc} />
+      {contactType && <ContactRow type={contactType} id={doc.contactId} name={doc.contactName} />}
+      <LinkRow
+        label="Return of"
+        name={contactType === 'customer' ? 'Original sale' : 'Original purchase'}
+        id={doc.originalDocId}
+        screen="StockDocDetail"
+      />
+      <LinkRow label="Point of sale" name={doc.posName} id={doc.posId} screen="PosDetail" />
+      {doc.posId === null && (
+        <>
+          <LinkRow label="From" name={doc.fromWarehouseName} id={doc.fromWarehouseId} screen="WarehouseDetail" />
+          <LinkRow
+            label={doc.fromWarehouseId ? 'To' : 'Warehouse'}
+            name={doc.toWarehouseName}
+            id={doc.toWarehouseId}
+            screen="WarehouseDetail"
+          />
+        </>
+      )}
+      <LinkRow label="Sold by" name={doc.agentName} id={doc.agentId} screen="PersonDetail" />
+      <DetailRow label="Note" value={doc.note} />
+      {doc.type === 'sale' && doc.status !== 'voided' && (
+        <ListRow
+          icon="receipt-text-outline"
+          title="Receipt"
+          onPress={() => navigation.push('Receipt', { receipt: buildSaleReceipt(doc) })}
+        />
+      )}
+    </>
+  );
+}
+
+function LineSection({ doc, shortLines }: { doc: StockDoc; shortLines: ShortLine[] }) {
+  const navigation = useAppNavigation();
   const formatters = useFormatters();
-  const { formatDate, formatMoney } = formatters;
+  const canOpenProduct = usePermission('catalogue.read');
+  const hasAmounts = doc.type in CONTACT_TYPE_BY_DOC_TYPE;
+  return (
+    <Section title="Lines">
+      {doc.lines.map((line) => {
+        const shortage = describeShortage(shortLines, line.productId, formatters);
+        return (
+          <ListRow
+            key={line.id}
+            title={line.productName}
+            subtitle={joinDetails(describeLine(line, formatters), line.reason)}
+            value={hasAmounts ? formatters.formatMoney(line.totalMinor) : undefined}
+            status={shortage ? { label: shortage, tone: 'error' } : undefined}
+            onPress={canOpenProduct ? () => navigation.push('ProductDetail', { id: line.productId }) : undefined}
+          />
+        );
+      })}
+      {hasAmounts && <TotalRows amounts={doc} />}
+    </Section>
+  );
+}
+
+function DocHeader({ doc }: { doc: StockDoc }) {
+  const { formatDate, formatMoney } = useFormatters();
+  const hasAmounts = doc.type in CONTACT_TYPE_BY_DOC_TYPE;
+  // The cost of an adjustment that has a loss covers only its losses.
+  const costLabel = doc.lines.some((line) => line.qty < 0) ? 'Losses worth' : 'Worth';
+  const costText = !hasAmounts && doc.costMinor ? `${costLabel} ${formatMoney(doc.costMinor)}` : null;
+  return (
+    <DetailHeader
+      title={getDocTitle(doc)}
+      figure={hasAmounts ? formatMoney(doc.totalMinor) : undefined}
+      caption={joinDetails(formatDate(doc.date), costText)}
+      status={getDocStatus(doc)}
+    />
+  );
+}
+
+export function StockDocDetailScreen({ route: { params } }: ScreenProps<'StockDocDetail'>) {
   const query = useRouteQuery('getStockDoc', { params });
   const postStockDoc = useRouteMutation('postStockDoc');
-  const canManage = usePermission('stock.manage');
+  const postDraft = () => postStockDoc.mutateAsync({ params });
   useScreenTitle(query.data && STOCK_DOC_TYPE_LABELS[query.data.type]);
 
   return (
     <DetailScreen query={query}>
-      {(doc) => (
-        <>
-          <DetailHeader
-            title={getDocTitle(doc)}
-            figure={formatMoney(doc.totalMinor)}
-            caption={formatDate(doc.date)}
-            status={getDocStatus(doc)}
-          />
-          <DetailRow label={doc.type === 'sale' ? 'Customer' : 'Supplier'} value={doc.contactName} />
-          <DetailRow label="Point of sale" value={doc.posName} />
-          <DetailRow label="Warehouse" value={doc.toWarehouseName} />
-          <DetailRow label="Sold by" value={doc.agentName} />
-          <Section title="Lines">
-            {doc.lines.map((line) => (
-              <ListRow
-                key={line.id}
-                title={line.productName}
-                subtitle={describeLine(line, formatters)}
-                value={formatMoney(line.totalMinor)}
-              />
-            ))}
-            <TotalRows amounts={doc} />
-          </Section>
-          {doc.payments.length > 0 && (
-            <Section title="Payments">
-              {doc.payments.map((payment) => (
-                <ListRow
-                  key={payment.id}
-                  title={PAYMENT_METHOD_LABELS[payment.method]}
-                  subtitle={formatDate(payment.date)}
-                  value={formatMoney(payment.amountMinor)}
-                />
-              ))}
-            </Section>
-          )}
-          {canManage && doc.status === 'draft' && (
-            <View style={layout.paddedStack}>
-              <ActionButton label="Post" onPress={() => postStockDoc.mutateAsync({ params })} />
-            </View>
-          )}
-        </>
-      )}
+      {(doc) => {
+        const contactType = CONTACT_TYPE_BY_DOC_TYPE[doc.type];
+        const { fromWarehouseId, lines } = doc;
+        const isEditableDraft = doc.status === 'draft' && !doc.needsReview;
+        return (
+          <>
+            <DocHeader doc={doc} />
+            {doc.canManage && doc.needsReview && <ReviewPanel sale={doc} onPost={postDraft} />}
+            <SummaryRows doc={doc} />
+            <LineSection doc={doc} shortLines={listShortLines(postStockDoc.error)} />
+            {isEditableDraft && doc.type === 'manufacture' && fromWarehouseId !== null && (
+              <ComponentSection input={{ fromWarehouseId, lines }} />
+            )}
+            {contactType && !isEditableDraft && <PaymentSection doc={doc} contactType={contactType} />}
+            {contactType && doc.originalDocId === null && <ReturnSection docId={doc.id} />}
+            {doc.canManage && isEditableDraft && <DraftActions draft={doc} onPost={postDraft} />}
+            {doc.canManage && doc.status === 'posted' && <PostedActions doc={doc} />}
+            <HistorySection entity="stock_docs" id={doc.id} />
+          </>
+        );
+      }}
     </DetailScreen>
   );
 }

@@ -1,72 +1,113 @@
-import { stockDocInputSchema, type StockDocInput, type StockDocUpdate } from '@company-manager/contract';
+import {
+  isApiError,
+  manufacturePreviewInputSchema,
+  STOCK_DOC_TYPE_LABELS,
+  stockDocInputSchema,
+  type StockDoc,
+  type StockDocInput,
+  type StockDocUpdate,
+  type StockOperationType,
+} from '@company-manager/contract';
 import { useState } from 'react';
-import { useFieldArray, useFormContext, useFormState } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { Text } from 'react-native-paper';
-import { useRouteMutation, useRouteQuery } from '../../api/hooks';
-import { Button, IconButton } from '../../components/button';
-import { FieldFrame } from '../../components/form/field-frame';
-import { DateField, DecimalField, MoneyField } from '../../components/form/fields';
+import * as v from 'valibot';
+import { useRouteMutation } from '../../api/hooks';
+import { DateField, SwitchField, TextField } from '../../components/form/fields';
 import { FormScreen } from '../../components/form/form-screen';
 import { PickerField } from '../../components/form/picker-field';
 import { useSchemaForm } from '../../components/form/use-schema-form';
-import { usePicker } from '../../components/picker/use-picker';
+import { Notice } from '../../components/notice';
 import { useFormatters } from '../../formatting/use-formatters';
-import { useAppNavigation } from '../../navigation/hooks';
+import { useAppNavigation, useScreenTitle } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { useServices } from '../../services/context';
-import { layout, spacing } from '../../theme';
-import { productSource } from '../catalogue/picker-sources';
+import { spacing } from '../../theme';
 import { supplierSource } from '../contacts/picker-sources';
-import { warehouseSource } from '../inventory/picker-sources';
+import { transferTargetSource, warehouseSource } from '../inventory/picker-sources';
+import { ComponentSection } from './component-section';
+import { LineEditor } from './line-editor';
+import { listShortLines } from './short-lines';
+import { useSaveDraft } from './use-save-draft';
 
-function LineFields({ index, productId, onRemove }: { index: number; productId: string; onRemove: () => void }) {
-  const { control } = useFormContext<StockDocInput>();
-  const { data: product } = useRouteQuery('getProduct', { params: { id: productId } });
+function PartyFields({ type }: { type: StockOperationType }) {
+  const { control } = useFormContext<StockDocUpdate>();
+  switch (type) {
+    case 'purchase':
+      return (
+        <>
+          <PickerField control={control} name="contactId" label="Supplier" source={supplierSource} />
+          <PickerField control={control} name="toWarehouseId" label="Warehouse" source={warehouseSource} />
+        </>
+      );
+    case 'transfer':
+      return (
+        <>
+          <PickerField control={control} name="fromWarehouseId" label="From" source={warehouseSource} />
+          <PickerField control={control} name="toWarehouseId" label="To" source={transferTargetSource} />
+        </>
+      );
+    case 'adjustment':
+      return (
+        <>
+          <PickerField control={control} name="toWarehouseId" label="Warehouse" source={warehouseSource} />
+          <SwitchField
+            control={control}
+            name="isOpening"
+            label="Opening stock"
+            hint="Stock you already had. It does not count as profit."
+          />
+        </>
+      );
+    case 'manufacture':
+      return (
+        <>
+          <PickerField control={control} name="fromWarehouseId" label="Components from" source={warehouseSource} />
+          <PickerField control={control} name="toWarehouseId" label="Finished products to" source={warehouseSource} />
+        </>
+      );
+  }
+}
+
+function ManufacturePreview() {
+  const result = v.safeParse(manufacturePreviewInputSchema, useWatch());
   return (
-    <View style={{ marginBottom: spacing.md }}>
-      <View style={layout.row}>
-        <Text variant="titleMedium" style={layout.fill}>
-          {product?.name}
-        </Text>
-        <IconButton label="Remove line" icon="delete-outline" onPress={onRemove} />
+    result.success && (
+      <View style={{ marginHorizontal: -spacing.lg }}>
+        <ComponentSection input={result.output} />
       </View>
-      <View style={layout.fieldRow}>
-        <DecimalField control={control} name={`lines.${index}.qty`} label="Quantity" style={layout.fill} />
-        <MoneyField control={control} name={`lines.${index}.unitPriceMinor`} label="Unit cost" style={layout.fill} />
-      </View>
-    </View>
+    )
   );
 }
 
-function LineEditor() {
-  const { fields, append, remove } = useFieldArray<StockDocUpdate>({ name: 'lines' });
-  const { errors } = useFormState<StockDocInput>({ name: 'lines' });
-  const picker = usePicker({
-    source: productSource,
-    onSelect: (product) => append({ productId: product.id, qty: 1, unitPriceMinor: product.costMinor }),
-  });
-  return (
-    <FieldFrame label="Lines" error={errors.lines?.message ?? errors.lines?.root?.message}>
-      {fields.map((line, index) => (
-        <LineFields key={line.id} index={index} productId={line.productId} onRemove={() => remove(index)} />
-      ))}
-      <Button label="Add product" icon="plus" variant="secondary" onPress={picker.openPicker} />
-      {picker.sheet}
-    </FieldFrame>
-  );
+function getDraftValues({ date, note, isOpening, lines, ...draft }: StockDoc) {
+  return {
+    date,
+    note,
+    isOpening,
+    contactId: draft.contactId ?? undefined,
+    fromWarehouseId: draft.fromWarehouseId ?? undefined,
+    toWarehouseId: draft.toWarehouseId ?? undefined,
+    lines: lines.map(({ productId, qty, unitPriceMinor, reason }) => ({
+      productId,
+      qty,
+      unitPriceMinor,
+      reason: reason ?? undefined,
+    })),
+  };
 }
 
 export function StockDocFormScreen({ route }: ScreenProps<'StockDocForm'>) {
+  const { type, isOpening, draft } = route.params;
   const navigation = useAppNavigation();
   const { adapters } = useServices();
   const { getToday } = useFormatters();
-  const [id] = useState(() => adapters.createUuid());
-  const form = useSchemaForm(stockDocInputSchema, { id, type: route.params.type, date: getToday(), lines: [] });
-  const createStockDoc = useRouteMutation('createStockDoc');
+  const [id] = useState(() => draft?.id ?? adapters.createUuid());
+  const initialValues = draft ? getDraftValues(draft) : { date: getToday(), isOpening, lines: [] };
+  const form = useSchemaForm(stockDocInputSchema, { ...initialValues, type });
+  const saveDraft = useSaveDraft(id, draft !== undefined);
   const postStockDoc = useRouteMutation('postStockDoc');
-
-  const saveDraft = (body: StockDocInput) => createStockDoc.mutateAsync({ body });
+  useScreenTitle(`${draft ? 'Edit' : 'New'} ${STOCK_DOC_TYPE_LABELS[type].toLowerCase()}`);
 
   async function saveAndPost(body: StockDocInput) {
     await saveDraft(body);
@@ -79,12 +120,16 @@ export function StockDocFormScreen({ route }: ScreenProps<'StockDocForm'>) {
       submitLabel="Post"
       onSubmit={saveAndPost}
       alternative={{ label: 'Save draft', onSubmit: saveDraft }}
-      onSaved={() => navigation.replace('StockDocDetail', { id })}
+      onSaved={draft ? undefined : () => navigation.replace('StockDocDetail', { id })}
     >
-      <PickerField control={form.control} name="contactId" label="Supplier" source={supplierSource} />
-      <PickerField control={form.control} name="toWarehouseId" label="Warehouse" source={warehouseSource} />
+      {isApiError(postStockDoc.error) && (
+        <Notice tone="info" message="This is saved as a draft, and has not been posted." />
+      )}
+      <PartyFields type={type} />
+      <LineEditor type={type} shortLines={listShortLines(postStockDoc.error)} />
+      {type === 'manufacture' && <ManufacturePreview />}
       <DateField control={form.control} name="date" label="Date" />
-      <LineEditor />
+      <TextField control={form.control} name="note" label="Note (optional)" />
     </FormScreen>
   );
 }

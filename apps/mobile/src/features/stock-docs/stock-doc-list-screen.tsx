@@ -1,24 +1,83 @@
+import { STOCK_DOC_TYPE_LABELS, type StockDoc, type StockDocType } from '@company-manager/contract';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { useRouteList } from '../../api/hooks';
 import { usePermission } from '../../api/session-hooks';
+import { Chip, createOptions } from '../../components/chip';
+import { ALL_DATES } from '../../components/list/date-range-filter';
+import { FilterRow, OptionFilter, Toolbar } from '../../components/list/filters';
 import { ListScreen } from '../../components/list/list-screen';
 import { useAppNavigation } from '../../navigation/hooks';
+import type { ScreenProps } from '../../navigation/types';
+import { layout } from '../../theme';
+import { useReportFilters } from '../organisation/use-report-filters';
+import { isOperationType } from './doc-types';
 import { StockDocRow } from './stock-doc-row';
 
-export function StockDocListScreen() {
+const STATUS_OPTIONS = createOptions({ draft: 'Draft', posted: 'Posted', voided: 'Voided' });
+
+const EMPTY_MESSAGES: Record<StockDocType, string> = {
+  purchase: 'A purchase brings stock into a warehouse.',
+  transfer: 'A transfer moves stock from one warehouse to another.',
+  adjustment: 'An adjustment records opening stock, a loss or a recount.',
+  manufacture: 'A manufacture turns components into a finished product.',
+  purchase_return: 'Open a purchase to return some of its items.',
+  sale: 'Sales are recorded on the Sell tab.',
+  sale_return: 'A return starts from the sale that it belongs to.',
+};
+
+function DocList({ types, posId }: { types: [StockDocType, ...StockDocType[]]; posId?: string }) {
   const navigation = useAppNavigation();
+  const canManage = usePermission('stock.manage');
+  const [type, setType] = useState(types[0]);
+  const [status, setStatus] = useState<StockDoc['status']>();
   const [search, setSearch] = useState('');
-  const canCreate = usePermission('stock.manage');
+  const filters = useReportFilters({ period: ALL_DATES });
+
   return (
-    <ListScreen
-      noun="purchase"
-      icon="truck-delivery-outline"
-      emptyMessage="A purchase brings stock into a warehouse."
-      query={useRouteList('listStockDocs', { query: { type: 'purchase', search } })}
-      onSearch={setSearch}
-      isFiltered={search !== ''}
-      onCreate={canCreate ? () => navigation.navigate('StockDocForm', { type: 'purchase' }) : undefined}
-      renderItem={(doc) => <StockDocRow doc={doc} />}
-    />
+    <View style={layout.fill}>
+      <Toolbar>
+        <FilterRow>
+          {types.map((option) => (
+            <Chip
+              key={option}
+              label={`${STOCK_DOC_TYPE_LABELS[option]}s`}
+              isSelected={option === type}
+              onPress={() => setType(option)}
+            />
+          ))}
+        </FilterRow>
+      </Toolbar>
+      <ListScreen
+        noun={STOCK_DOC_TYPE_LABELS[type].toLowerCase()}
+        icon="package-variant"
+        emptyMessage={EMPTY_MESSAGES[type]}
+        query={useRouteList('listStockDocs', { query: { ...filters.query, type, status, posId, search } })}
+        onSearch={setSearch}
+        isFiltered={search !== '' || status !== undefined || filters.isFiltered}
+        filters={
+          <>
+            <OptionFilter
+              title="Status"
+              allLabel="Any status"
+              options={STATUS_OPTIONS}
+              value={status}
+              onChange={setStatus}
+            />
+            {filters.chips}
+          </>
+        }
+        onCreate={canManage && isOperationType(type) ? () => navigation.push('StockDocForm', { type }) : undefined}
+        renderItem={(doc) => <StockDocRow doc={doc} />}
+      />
+    </View>
   );
+}
+
+export function StockDocListScreen() {
+  return <DocList types={['purchase', 'transfer', 'adjustment', 'manufacture', 'purchase_return']} />;
+}
+
+export function SaleListScreen({ route }: ScreenProps<'SaleList'>) {
+  return <DocList types={['sale', 'sale_return']} posId={route.params?.posId} />;
 }

@@ -4,6 +4,7 @@ import type { Status } from '../../components/status-chip';
 import { joinDetails } from '../../formatting/text';
 import { useFormatters } from '../../formatting/use-formatters';
 import { useAppNavigation } from '../../navigation/hooks';
+import { CONTACT_TYPE_BY_DOC_TYPE } from './doc-types';
 
 const STATUSES: Record<StockDocSummary['status'], Status> = {
   draft: { label: 'Draft', tone: 'neutral' },
@@ -15,18 +16,20 @@ export function getDocStatus(doc: StockDocSummary): Status {
   return doc.needsReview ? { label: 'Needs review', tone: 'warning' } : STATUSES[doc.status];
 }
 
-export function getDocTitle({ type, number }: StockDocSummary): string {
+export function getDocTitle({ type, number }: Pick<StockDocSummary, 'type' | 'number'>): string {
   return number ? `${STOCK_DOC_TYPE_LABELS[type]} ${number}` : STOCK_DOC_TYPE_LABELS[type];
 }
 
 export function StockDocRow({ doc }: { doc: StockDocSummary }) {
   const navigation = useAppNavigation();
   const { formatDate, formatMoney } = useFormatters();
+  const hasAmounts = doc.type in CONTACT_TYPE_BY_DOC_TYPE;
+  const warehouseNames = [...new Set([doc.fromWarehouseName, doc.toWarehouseName])].filter(Boolean).join(' → ');
   return (
     <ListRow
       title={getDocTitle(doc)}
-      subtitle={joinDetails(formatDate(doc.date), doc.contactName)}
-      value={formatMoney(doc.totalMinor)}
+      subtitle={joinDetails(formatDate(doc.date), hasAmounts ? doc.contactName : warehouseNames)}
+      value={hasAmounts ? formatMoney(doc.totalMinor) : undefined}
       status={getDocStatus(doc)}
       onPress={() => navigation.push('StockDocDetail', { id: doc.id })}
     />

@@ -1,0 +1,79 @@
+import { priceRuleInputSchema, type PriceRule } from '@company-manager/contract';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { Text } from 'react-native-paper';
+import { useRouteMutation } from '../../api/hooks';
+import { useMembership } from '../../api/session-hooks';
+import { ChipGroup, createOptions } from '../../components/chip';
+import { FieldFrame } from '../../components/form/field-frame';
+import { DateField, MoneyField } from '../../components/form/fields';
+import { FormScreen } from '../../components/form/form-screen';
+import { PickerField } from '../../components/form/picker-field';
+import { useSchemaForm } from '../../components/form/use-schema-form';
+import { joinDetails } from '../../formatting/text';
+import { useFormatters } from '../../formatting/use-formatters';
+import { useScreenTitle } from '../../navigation/hooks';
+import type { ScreenProps } from '../../navigation/types';
+import { customerSource } from '../contacts/picker-sources';
+import { memberSource } from '../people/picker-sources';
+import { productSource } from './picker-sources';
+
+const SCOPE_OPTIONS = createOptions({ customer: 'A customer', agent: 'An agent' });
+
+function ScopeFields() {
+  const { control, setValue } = useFormContext<Pick<PriceRule, 'scope' | 'scopeId'>>();
+  const scope = useWatch({ control, name: 'scope' });
+
+  function changeScope(nextScope: PriceRule['scope']) {
+    setValue('scope', nextScope);
+    setValue('scopeId', '');
+  }
+
+  return (
+    <>
+      <FieldFrame label="Price for">
+        <ChipGroup options={SCOPE_OPTIONS} value={scope} onChange={changeScope} />
+      </FieldFrame>
+      {scope === 'customer' && (
+        <PickerField control={control} name="scopeId" label="Customer" source={customerSource} />
+      )}
+      {scope === 'agent' && <PickerField control={control} name="scopeId" label="Agent" source={memberSource} />}
+    </>
+  );
+}
+
+export function PriceRuleFormScreen({ route }: ScreenProps<'PriceRuleForm'>) {
+  const { productId, customerId, rule } = route.params;
+  const { pricesIncludeTax } = useMembership().company;
+  const { getToday } = useFormatters();
+  const form = useSchemaForm(
+    priceRuleInputSchema,
+    rule ?? { productId, scope: 'customer', scopeId: customerId, validFrom: getToday() },
+  );
+  const { control } = form;
+  const createRule = useRouteMutation('createPriceRule');
+  const updateRule = useRouteMutation('updatePriceRule');
+  useScreenTitle(rule && 'Edit price rule');
+
+  return (
+    <FormScreen
+      form={form}
+      onSubmit={(body) =>
+        rule ? updateRule.mutateAsync({ params: { id: rule.id }, body }) : createRule.mutateAsync({ body })
+      }
+    >
+      {rule && <Text variant="titleMedium">{joinDetails(rule.productName, rule.scopeName)}</Text>}
+      {customerId !== undefined && (
+        <PickerField control={control} name="productId" label="Product" source={productSource} />
+      )}
+      {productId !== undefined && <ScopeFields />}
+      <MoneyField
+        control={control}
+        name="priceMinor"
+        label="Price"
+        hint={pricesIncludeTax ? 'Including tax' : 'Excluding tax'}
+      />
+      <DateField control={control} name="validFrom" label="First day" />
+      <DateField control={control} name="validTo" label="Last day" emptyLabel="No end" />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,82 @@
+import { type ContactStatement } from '@company-manager/contract';
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useRouteQuery } from '../../api/hooks';
+import { useMembership } from '../../api/session-hooks';
+import { ActionButton } from '../../components/action-button';
+import { BottomBar } from '../../components/bottom-bar';
+import { DateRangeFilter, usePeriodPresets, type Period } from '../../components/list/date-range-filter';
+import { FilterRow, Toolbar } from '../../components/list/filters';
+import { DetailRow, ListRow } from '../../components/rows';
+import { QueryView } from '../../components/states';
+import { joinDetails } from '../../formatting/text';
+import { useFormatters } from '../../formatting/use-formatters';
+import { useAppNavigation, useScreenTitle } from '../../navigation/hooks';
+import type { ScreenProps } from '../../navigation/types';
+import { useServices } from '../../services/context';
+import { layout } from '../../theme';
+import { openTransaction } from './open-transaction';
+import { getStatementRowTitle, renderStatementHtml } from './statement-html';
+
+function StatementRows({ statement }: { statement: ContactStatement }) {
+  const navigation = useAppNavigation();
+  const { formatDate, formatMoney } = useFormatters();
+  return (
+    <FlashList
+      data={statement.rows}
+      ListHeaderComponent={<DetailRow label="Brought forward" value={formatMoney(statement.openingMinor)} />}
+      renderItem={({ item: row }) => (
+        <ListRow
+          title={getStatementRowTitle(row)}
+          subtitle={joinDetails(formatDate(row.date), `Balance ${formatMoney(row.balanceMinor)}`)}
+          value={formatMoney(row.amountMinor)}
+          onPress={() => openTransaction(navigation, row)}
+        />
+      )}
+    />
+  );
+}
+
+export function StatementScreen({ route }: ScreenProps<'ContactStatement'>) {
+  const { contact } = route.params;
+  const { printer } = useServices().adapters;
+  const { company } = useMembership();
+  const formatters = useFormatters();
+  const [period, setPeriod] = useState<Period>(usePeriodPresets().last30Days);
+  const query = useRouteQuery('getContactStatement', {
+    params: { id: contact.id },
+    query: { from: period.from, to: period.to },
+  });
+  const title = `Statement for ${contact.name}`;
+  useScreenTitle(title);
+
+  const shareStatement = (statement: ContactStatement) =>
+    printer.sharePdf(renderStatementHtml(statement, { companyName: company.name, contact, period }, formatters), title);
+
+  return (
+    <View style={layout.fill}>
+      <Toolbar>
+        <FilterRow>
+          <DateRangeFilter value={period} onChange={setPeriod} allowsAllDates />
+        </FilterRow>
+      </Toolbar>
+      <QueryView query={query}>
+        {(statement) => (
+          <>
+            <StatementRows statement={statement} />
+            <DetailRow label="Closing balance" value={formatters.formatMoney(statement.closingMinor)} isTotal />
+            <BottomBar>
+              <ActionButton
+                label="Share as PDF"
+                icon="share-variant-outline"
+                worksOffline
+                onPress={() => shareStatement(statement)}
+              />
+            </BottomBar>
+          </>
+        )}
+      </QueryView>
+    </View>
+  );
+}

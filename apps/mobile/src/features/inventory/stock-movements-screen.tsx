@@ -1,0 +1,32 @@
+import { useRouteList } from '../../api/hooks';
+import { ListScreen } from '../../components/list/list-screen';
+import { ListRow } from '../../components/rows';
+import { joinDetails } from '../../formatting/text';
+import { useFormatters } from '../../formatting/use-formatters';
+import { useAppNavigation, useScreenTitle } from '../../navigation/hooks';
+import type { ScreenProps } from '../../navigation/types';
+import { getDocTitle } from '../stock-docs/stock-doc-row';
+
+export function StockMovementsScreen({ route }: ScreenProps<'StockMovements'>) {
+  const { product, warehouseId } = route.params;
+  const navigation = useAppNavigation();
+  const { formatDate, formatMoney, formatQty } = useFormatters();
+  useScreenTitle(`Movements of ${product.name}`);
+
+  return (
+    <ListScreen
+      noun="movement"
+      icon="swap-vertical"
+      emptyMessage="Every purchase, sale and stock operation of this product appears here."
+      query={useRouteList('listStockMovements', { params: { id: product.id }, query: { warehouseId } })}
+      renderItem={(movement) => (
+        <ListRow
+          title={`${movement.event === 'void' ? 'Void: ' : ''}${getDocTitle({ type: movement.docType, number: movement.docNumber })}`}
+          subtitle={joinDetails(formatDate(movement.date), movement.warehouseName, formatMoney(movement.valueMinor))}
+          value={`${movement.qty > 0 ? '+' : ''}${formatQty(movement.qty, product.unit)}`}
+          onPress={() => navigation.push('StockDocDetail', { id: movement.docId })}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,13 @@
+import { type Payment } from '@company-manager/contract';
+import { DetailRow } from '../../components/rows';
+import { useFormatters } from '../../formatting/use-formatters';
+
+export function VoidRows({ record }: { record: Pick<Payment, 'voidDate' | 'voidReason'> }) {
+  const { formatDate } = useFormatters();
+  return (
+    <>
+      <DetailRow label="Voided on" value={record.voidDate && formatDate(record.voidDate)} />
+      <DetailRow label="Reason" value={record.voidReason} />
+    </>
+  );
+}

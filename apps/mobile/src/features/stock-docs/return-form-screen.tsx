@@ -1,0 +1,98 @@
+import { qtySchema, stockReturnInputSchema, type StockDocRemainder } from '@company-manager/contract';
+import { useState } from 'react';
+import { useFormState } from 'react-hook-form';
+import * as v from 'valibot';
+import { useRouteMutation } from '../../api/hooks';
+import { FieldFrame } from '../../components/form/field-frame';
+import { ChoiceField, DecimalField, TextField } from '../../components/form/fields';
+import { FormScreen } from '../../components/form/form-screen';
+import { SwitchInput } from '../../components/form/switch-input';
+import { useSchemaForm } from '../../components/form/use-schema-form';
+import { useFormatters } from '../../formatting/use-formatters';
+import { useAppNavigation, useScreenTitle } from '../../navigation/hooks';
+import type { ScreenProps } from '../../navigation/types';
+import { useServices } from '../../services/context';
+import { PAYMENT_METHOD_OPTIONS } from '../payments/payment-text';
+
+/** The form lists every line of the original. A line whose quantity is empty or zero is not returned. */
+function createReturnFormSchema(remainder: StockDocRemainder) {
+  const remainingQtyByLineId = new Map(remainder.lines.map((line) => [line.lineId, line.qty]));
+  const lineSchema = v.pipe(
+    v.object({ lineId: v.string(), qty: v.union([v.literal(0), qtySchema], 'Enter a valid quantity') }),
+    v.forward(
+      v.check(({ lineId, qty }) => qty <= (remainingQtyByLineId.get(lineId) ?? 0), 'This is more than can be returned'),
+      ['qty'],
+    ),
+  );
+  return v.object({
+    ...stockReturnInputSchema.entries,
+    lines: v.pipe(
+      v.array(lineSchema),
+      v.filterItems((line) => line.qty > 0),
+      v.minLength(1, 'Enter a quantity for at least one item'),
+    ),
+  });
+}
+
+export function ReturnFormScreen({ route }: ScreenProps<'ReturnForm'>) {
+  const { doc, remainder } = route.params;
+  const navigation = useAppNavigation();
+  const { adapters } = useServices();
+  const { formatMoney, formatQty } = useFormatters();
+  const [id] = useState(() => adapters.createUuid());
+  const [isRefunded, setIsRefunded] = useState(remainder.dueMinor <= 0);
+  const returnableLines = remainder.lines.filter((line) => line.qty > 0);
+  const form = useSchemaForm(createReturnFormSchema(remainder), {
+    id,
+    refundMethod: doc.payments[0]?.method ?? 'cash',
+    lines: returnableLines.map(({ lineId }) => ({ lineId, qty: 0 })),
+  });
+  const { control } = form;
+  const { errors } = useFormState({ control });
+  const createReturn = useRouteMutation('createReturn');
+  useScreenTitle(`Return from ${doc.number}`);
+
+  return (
+    <FormScreen
+      form={form}
+      submitLabel="Post return"
+      onSubmit={(values) =>
+        createReturn.mutateAsync({
+          params: { id: doc.id },
+          body: { ...values, refundMethod: isRefunded ? values.refundMethod : null },
+        })
+      }
+      onSaved={() => navigation.replace('StockDocDetail', { id })}
+    >
+      <FieldFrame label="Enter the quantities to return" error={errors.lines?.message ?? errors.lines?.root?.message} />
+      {returnableLines.map(({ lineId, qty, totalMinor }, index) => {
+        const line = doc.lines.find((candidate) => candidate.id === lineId);
+        return (
+          line && (
+            <DecimalField
+              key={lineId}
+              control={control}
+              name={`lines.${index}.qty`}
+              label={line.productName}
+              hint={`Up to ${formatQty(qty, line.unit)}, for ${formatMoney(totalMinor)}`}
+              emptyValue={0}
+              placeholder="0"
+            />
+          )
+        );
+      })}
+      {doc.contactName !== null && (
+        <SwitchInput
+          label="Refund what was overpaid"
+          hint={`Otherwise it stays on the account of ${doc.contactName}.`}
+          value={isRefunded}
+          onChange={setIsRefunded}
+        />
+      )}
+      {isRefunded && (
+        <ChoiceField control={control} name="refundMethod" label="Refund by" options={PAYMENT_METHOD_OPTIONS} />
+      )}
+      <TextField control={control} name="note" label="Note (optional)" />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,70 @@
+import { PAYMENT_LABELS, SETTLING_DIRECTIONS, type ContactType, type StockDoc } from '@company-manager/contract';
+import { useRouteList, useRouteQuery } from '../../api/hooks';
+import { usePermission } from '../../api/session-hooks';
+import { PagedRows } from '../../components/list/paged-rows';
+import { DetailRow, ListRow } from '../../components/rows';
+import { Section } from '../../components/section';
+import { joinDetails, PAYMENT_METHOD_LABELS } from '../../formatting/text';
+import { useFormatters } from '../../formatting/use-formatters';
+import { useAppNavigation } from '../../navigation/hooks';
+import { getVoidStatus, REFUND_DIRECTIONS } from '../payments/payment-text';
+import { StockDocRow } from './stock-doc-row';
+
+export function PaymentSection({ doc, contactType }: { doc: StockDoc; contactType: ContactType }) {
+  const navigation = useAppNavigation();
+  const { formatDate, formatMoney } = useFormatters();
+  const canManage = usePermission('payments.manage');
+  const { data: remainder } = useRouteQuery('getStockDocRemainder', { params: { id: doc.id } });
+  const dueMinor = doc.status === 'posted' ? (remainder?.dueMinor ?? 0) : 0;
+  if (doc.payments.length === 0 && dueMinor === 0) {
+    return null;
+  }
+
+  const initialValues = {
+    contactId: doc.contactId ?? undefined,
+    docId: doc.id,
+    direction: (dueMinor > 0 ? SETTLING_DIRECTIONS : REFUND_DIRECTIONS)[contactType],
+    amountMinor: Math.abs(dueMinor),
+  };
+  const settleAction = {
+    label: dueMinor > 0 ? 'Record payment' : 'Record refund',
+    onPress: () => navigation.push('PaymentForm', { contactType, initialValues }),
+  };
+  return (
+    <Section title="Payments" action={canManage && dueMinor !== 0 ? settleAction : undefined}>
+      {doc.payments.map(({ id, direction, method, date, amountMinor, status }) => (
+        <ListRow
+          key={id}
+          title={PAYMENT_LABELS[contactType][direction]}
+          subtitle={joinDetails(formatDate(date), PAYMENT_METHOD_LABELS[method])}
+          value={formatMoney(amountMinor)}
+          status={getVoidStatus(status === 'voided')}
+          onPress={canManage ? () => navigation.push('PaymentDetail', { id }) : undefined}
+        />
+      ))}
+      {dueMinor !== 0 && (
+        <DetailRow
+          label={`${dueMinor > 0 ? 'Still due' : 'Overpaid'}${doc.originalDocId ? ' on the original' : ''}`}
+          value={formatMoney(Math.abs(dueMinor))}
+          isTotal
+        />
+      )}
+    </Section>
+  );
+}
+
+export function ReturnSection({ docId }: { docId: string }) {
+  const query = useRouteList('listStockDocs', { query: { originalDocId: docId } });
+  if (!query.data?.length) {
+    return null;
+  }
+  return (
+    <Section title="Returns">
+      <PagedRows
+        query={query}
+        emptyMessage="No returns."
+        renderItem={(doc) => <StockDocRow key={doc.id} doc={doc} />}
+      />
+    </Section>
+  );
+}
