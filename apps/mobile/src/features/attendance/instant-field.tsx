@@ -10,15 +10,25 @@ import { useFormatters } from '../../formatting/use-formatters';
 import { useServices } from '../../services/context';
 import { layout } from '../../theme';
 
+interface InstantFieldProps<Values extends FieldValues> extends FieldProps<Values> {
+  /** While the field is empty, supplies the date or time that the user does not choose. By default it is now. */
+  defaultInstant?: string;
+}
+
 /** Edits an instant as a date and a time in the company's time zone. */
-export function InstantField<Values extends FieldValues>({ control, name, label }: FieldProps<Values>) {
+export function InstantField<Values extends FieldValues>({
+  control,
+  name,
+  label,
+  defaultInstant,
+}: InstantFieldProps<Values>) {
   const { DateTimePicker } = useServices().adapters;
   const { timeZone } = useMembership().company;
   const { formatTime } = useFormatters();
   const { field, fieldState } = useController({ control, name });
   const [isPickingTime, setIsPickingTime] = useState(false);
   const instant: string | undefined = field.value;
-  const zonedTime = convertToZonedTime(instant ? new Date(instant) : new Date(), timeZone);
+  const zonedTime = convertToZonedTime(new Date(instant ?? defaultInstant ?? new Date()), timeZone);
 
   function applyChange(change: Partial<ZonedTime>) {
     field.onChange(convertToInstant({ ...zonedTime, ...change }, timeZone).toISOString());

@@ -17,7 +17,7 @@ function CorrectionForm({ shift }: { shift: Shift }) {
         <Notice tone="info" message={`${shift.memberName} is still clocked in. Choose an end to close the shift.`} />
       )}
       <InstantField control={form.control} name="clockIn" label="Start" />
-      <InstantField control={form.control} name="clockOut" label="End" />
+      <InstantField control={form.control} name="clockOut" label="End" defaultInstant={shift.clockIn} />
       <TextField
         control={form.control}
         name="reason"

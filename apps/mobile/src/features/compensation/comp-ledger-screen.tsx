@@ -1,6 +1,7 @@
 import { useRouteList } from '../../api/hooks';
 import { DetailHeader } from '../../components/detail-screen';
 import { ListScreen } from '../../components/list/list-screen';
+import { DetailRow } from '../../components/rows';
 import { useFormatters } from '../../formatting/use-formatters';
 import { useAppNavigation } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
@@ -14,11 +15,18 @@ export function CompLedgerScreen({ route }: ScreenProps<'CompLedger'>) {
   const { formatMoney } = useFormatters();
   const { member, canManage, query } = useCompensation(memberId);
   const header = member && query.data && (
-    <DetailHeader
-      title={member.name}
-      figure={formatMoney(query.data.balanceMinor)}
-      caption={describeBalance(query.data.balanceMinor)}
-    />
+    <>
+      <DetailHeader
+        title="Balance"
+        figure={formatMoney(query.data.balanceMinor)}
+        caption={describeBalance(query.data.balanceMinor)}
+      />
+      <DetailRow
+        label="Person"
+        value={member.name}
+        onPress={() => navigation.navigate('PersonDetail', { id: memberId })}
+      />
+    </>
   );
   return (
     <ListScreen
