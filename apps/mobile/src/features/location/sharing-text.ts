@@ -15,7 +15,7 @@ export const SHARING_DESCRIPTIONS: Record<SharingStatus, Status & { explanation:
   precise: { label: 'On', tone: 'success', explanation: 'Shared until you clock out' },
   approximate: { label: 'Approximate', tone: 'warning', explanation: 'Your phone gives only an approximate location' },
   off_shift: { label: 'Off', tone: 'neutral', explanation: 'Starts when you clock in' },
-  no_consent: { label: 'Off', tone: 'neutral', explanation: 'You have not agreed to share it' },
+  no_consent: { label: 'Off', tone: 'neutral', explanation: 'Needs your consent' },
   time_limit: { label: 'Stopped', tone: 'warning', explanation: 'Sharing ends after 16 hours. Remember to clock out' },
   permission_denied: { label: 'Off', tone: 'warning', explanation: 'This app has no location permission' },
   services_off: { label: 'Off', tone: 'warning', explanation: 'Turn on location in your phone’s settings' },
