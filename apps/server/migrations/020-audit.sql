@@ -8,7 +8,7 @@ CREATE TABLE audit_events (
   -- Id of the record whose history shows the event: the parent's id for a child row.
   entity_id uuid NOT NULL,
   action text NOT NULL CHECK (action IN ('create', 'update', 'delete')),
-  -- An update stores only the changed columns.
+  -- An update stores only the changed columns, and for a child row also the references that identify it.
   before jsonb,
   after jsonb,
   branch_ids uuid[] NOT NULL,
@@ -32,6 +32,7 @@ DECLARE
   current_row jsonb := to_jsonb(coalesce(NEW, OLD));
   before_values jsonb;
   after_values jsonb;
+  reference_values jsonb;
   branch_column text;
   branch_ids uuid[] := '{}';
 BEGIN
@@ -47,6 +48,14 @@ BEGIN
     IF after_values IS NULL THEN
       RETURN NULL;
     END IF;
+
+    IF id_column <> 'id' THEN
+      SELECT coalesce(jsonb_object_agg(key, value), '{}') INTO reference_values
+      FROM jsonb_each(current_row - omitted_columns)
+      WHERE key LIKE '%\_id';
+      before_values := reference_values || before_values;
+      after_values := reference_values || after_values;
+    END IF;
   END IF;
 
   FOREACH branch_column IN ARRAY branch_columns LOOP
@@ -54,6 +63,10 @@ BEGIN
       branch_ids := branch_ids || ARRAY(SELECT jsonb_array_elements_text(current_row -> branch_column)::uuid);
     ELSIF current_row ->> branch_column IS NOT NULL THEN
       branch_ids := branch_ids || (current_row ->> branch_column)::uuid;
+    END IF;
+    -- A move also belongs to the previous branches. The lax path matches a single value and an array's elements.
+    IF TG_OP = 'UPDATE' AND before_values ->> branch_column IS NOT NULL THEN
+      branch_ids := branch_ids || ARRAY(SELECT (jsonb_path_query(before_values -> branch_column, '$[*]') #>> '{}')::uuid);
     END IF;
   END LOOP;
 
@@ -81,5 +94,5 @@ BEGIN
   EXECUTE format(
     'CREATE TRIGGER audit AFTER %s ON %s FOR EACH ROW EXECUTE FUNCTION write_audit_event(%L, %L, %L)',
     operations, table_name, id_column, branch_columns,
-    omitted_columns || '{id,company_id,created_at,search_text,change_xid,request_hash}');
+    omitted_columns || id_column || '{id,company_id,created_at,search_text,change_xid,request_hash}');
 END $$;

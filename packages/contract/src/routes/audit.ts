@@ -9,7 +9,7 @@ export const AUDIT_ENTITIES = {
   branches: { label: 'Branch', permission: 'people.readNames' },
   departments: { label: 'Department', permission: 'people.readNames' },
   positions: { label: 'Position', permission: 'people.readNames' },
-  members: { label: 'Person or API key', permission: 'people.manage' },
+  members: { label: 'Member', permission: 'people.manage' },
   performance_reviews: { label: 'Performance review', permission: 'people.manage' },
   shifts: { label: 'Shift', permission: 'people.manage' },
   comp_entries: { label: 'Compensation entry', permission: 'compensation.manage' },

@@ -1,6 +1,6 @@
 import { AUDIT_ENTITIES, listAuditLogEntities, type AuditEntity, type AuditEvent } from '@company-manager/contract';
 import { useState } from 'react';
-import { useRouteList } from '../../api/hooks';
+import { useRouteList, useRouteQuery } from '../../api/hooks';
 import { useMembership } from '../../api/session-hooks';
 import { usePeriodPresets } from '../../components/list/date-range-filter';
 import { OptionFilter, RecordFilter } from '../../components/list/filters';
@@ -17,7 +17,12 @@ import { EventSheet } from './event-sheet';
 
 function RecordEventSheet({ event, onClose }: { event: AuditEvent; onClose: () => void }) {
   const navigation = useAppNavigation();
-  const detailScreen = event.action === 'delete' ? undefined : DETAIL_SCREEN_BY_ENTITY[event.entity];
+  // A deleted record and an API key have no detail screen, and so no history route either.
+  const { isSuccess: isReadable } = useRouteQuery('listRecordHistory', {
+    params: { entity: event.entity, id: event.entityId },
+    query: { limit: 1 },
+  });
+  const detailScreen = isReadable ? DETAIL_SCREEN_BY_ENTITY[event.entity] : undefined;
   const openRecord =
     detailScreen &&
     (() => {

@@ -1,4 +1,4 @@
-import { memberInputSchema, type Member } from '@company-manager/contract';
+import { memberInputSchema } from '@company-manager/contract';
 import { useRouteMutation } from '../../api/hooks';
 import { useMembership } from '../../api/session-hooks';
 import { TextField } from '../../components/form/fields';
@@ -6,7 +6,6 @@ import { FormScreen } from '../../components/form/form-screen';
 import { EMAIL_INPUT_PROPS } from '../../components/form/text-input';
 import { useSchemaForm } from '../../components/form/use-schema-form';
 import { QueryView } from '../../components/states';
-import { useToast } from '../../components/toast';
 import { useAppNavigation } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { useBranchTree } from '../organisation/queries';
@@ -15,24 +14,18 @@ import { JobFields } from './job-fields';
 
 function InviteForm({ defaultBranchId }: { defaultBranchId?: string }) {
   const navigation = useAppNavigation();
-  const showToast = useToast();
   const form = useSchemaForm(memberInputSchema, {
     role: 'employee',
     branchIds: defaultBranchId ? [defaultBranchId] : [],
   });
   const inviteMember = useRouteMutation('inviteMember');
 
-  function showPeople({ email }: Member) {
-    showToast(`The invitation is on its way to ${email}`);
-    navigation.popTo('PeopleList');
-  }
-
   return (
     <FormScreen
       form={form}
       submitLabel="Send invitation"
       onSubmit={(body) => inviteMember.mutateAsync({ body })}
-      onSaved={showPeople}
+      onSaved={() => navigation.popTo('PeopleList')}
     >
       <TextField control={form.control} name="name" label="Name" autoCapitalize="words" />
       <TextField

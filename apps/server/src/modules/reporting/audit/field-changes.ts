@@ -14,7 +14,7 @@ const UNRESOLVED_NAME = 'Not visible to you';
 const TYPE_PATTERNS: [RegExp, FieldChange['type']][] = [
   [/Minor$/, 'money'],
   [/Percent$/, 'percent'],
-  [/^date$|(Date|From|To)$/, 'date'],
+  [/^date$|(Date|From|To|Start)$/, 'date'],
   [/At$|^clock(In|Out)$/, 'instant'],
 ];
 
