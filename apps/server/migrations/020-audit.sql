@@ -12,11 +12,14 @@ CREATE TABLE audit_events (
   before jsonb,
   after jsonb,
   branch_ids uuid[] NOT NULL,
+  -- The only element of branch_ids, or company_id if it has several. Row-level security prevents an array index scan.
+  branch_key uuid GENERATED ALWAYS AS (CASE WHEN cardinality(branch_ids) > 1 THEN company_id ELSE branch_ids[1] END) STORED,
   at timestamptz NOT NULL DEFAULT now(),
   PRIMARY KEY (company_id, at, id)
 );
 CREATE INDEX ON audit_events (entity_id);
 CREATE INDEX ON audit_events (actor_id, at);
+CREATE INDEX ON audit_events (branch_key, at);
 -- The events that sales write are frequent enough to be found through the primary key.
 CREATE INDEX ON audit_events (company_id, entity, at, id) WHERE entity NOT IN ('stock_docs', 'payments', 'journal_entries');
 CALL enable_tenancy('audit_events');

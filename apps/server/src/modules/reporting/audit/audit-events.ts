@@ -1,7 +1,7 @@
 import { matchMemberScope, resolveBranchFilter } from '#modules/core/organisation';
 import { createNotFoundError, requirePermission } from '#platform/access.ts';
 import type { RequestContext } from '#platform/context.ts';
-import { matchValues } from '#platform/database/conditions.ts';
+import { matchIds, matchValues } from '#platform/database/conditions.ts';
 import { fetchPage } from '#platform/database/pagination.ts';
 import {
   AUDIT_ENTITIES,
@@ -102,7 +102,9 @@ export async function listAuditEvents(context: RequestContext, query: AuditQuery
     rows = rows.where('at', '<', selectDayStart(addDays(query.to, 1)));
   }
   if (query.branch) {
-    rows = rows.where(sql<SqlBool>`audit_events.branch_ids && ${await resolveBranchFilter(context, query.branch)}`);
+    const branchIds = (await resolveBranchFilter(context, query.branch)) ?? [];
+    // The first condition selects an index, and the second is exact.
+    rows = rows.where(matchIds('branchKey', [...branchIds, company.id])).where(sql<SqlBool>`audit_events.branch_ids && ${branchIds}`);
   }
   const page = await fetchPage(rows, query, { columns: ['at', 'auditEvents.id'], direction: 'desc' });
   return { ...page, items: await buildEvents(context, page.items) };
