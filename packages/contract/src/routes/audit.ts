@@ -14,6 +14,7 @@ export const AUDIT_ENTITIES = {
   shifts: { label: 'Shift', permission: 'people.manage' },
   comp_entries: { label: 'Compensation entry', permission: 'compensation.manage' },
   contacts: { label: 'Contact', permission: 'contacts.read' },
+  contact_notes: { label: 'Contact note', permission: 'contacts.read' },
   products: { label: 'Product', permission: 'catalogue.read' },
   price_rules: { label: 'Price rule', permission: 'catalogue.read' },
   warehouses: { label: 'Warehouse', permission: 'stock.read' },

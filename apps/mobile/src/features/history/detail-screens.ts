@@ -13,6 +13,8 @@ export const DETAIL_SCREEN_BY_ENTITY: Partial<Record<AuditEntity, Extract<keyof 
   price_rules: 'PriceRuleDetail',
   payments: 'PaymentDetail',
   balance_adjustments: 'BalanceAdjustmentDetail',
+  shifts: 'ShiftDetail',
+  comp_entries: 'CompEntryDetail',
   warehouses: 'WarehouseDetail',
   pos_units: 'PosDetail',
   stock_docs: 'StockDocDetail',

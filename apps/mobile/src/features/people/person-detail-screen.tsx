@@ -5,7 +5,10 @@ import { useMembership } from '../../api/session-hooks';
 import { DetailHeader, DetailScreen } from '../../components/detail-screen';
 import { ROLE_LABELS } from '../../formatting/text';
 import type { ScreenProps } from '../../navigation/types';
+import { PersonAttendanceSection } from '../attendance/person-attendance-section';
+import { PersonCompensationSection } from '../compensation/person-compensation-section';
 import { HistorySection } from '../history/history-section';
+import { PersonTrailSection } from '../location/person-trail-section';
 import { getMemberStatus } from './member-text';
 import { ProfileSection } from './profile-section';
 import { ReviewsSection } from './reviews-section';
@@ -20,6 +23,9 @@ function PersonDetail({ member }: { member: Member }) {
       <ProfileSection member={member} />
       <InvitationActions member={member} />
       {isOwnOrManaged && <ReviewsSection memberId={member.id} />}
+      <PersonAttendanceSection memberId={member.id} />
+      <PersonCompensationSection memberId={member.id} />
+      <PersonTrailSection memberId={member.id} />
       <OffboardingAction member={member} />
       <HistorySection entity="members" id={member.id} />
     </>

@@ -23,6 +23,11 @@ function ProfileSection() {
       />
       <ListRow icon="fingerprint" title="Passkeys" onPress={() => navigation.navigate('PasskeyList')} />
       <ListRow icon="cellphone" title="Signed-in devices" onPress={() => navigation.navigate('DeviceList')} />
+      <ListRow
+        icon="map-marker-outline"
+        title="Location sharing"
+        onPress={() => navigation.navigate('LocationSharing')}
+      />
     </Section>
   );
 }

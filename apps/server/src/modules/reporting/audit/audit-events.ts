@@ -54,7 +54,7 @@ async function buildEvents(context: RequestContext, rows: EventRows): Promise<Au
       ...row,
       entity,
       recordName: nameById.get(row.entityId) ?? null,
-      childLabel: ENTITY_REGISTRY[entity]?.childLabels?.[row.table] ?? null,
+      childLabel: ENTITY_REGISTRY[entity].childLabels?.[row.table] ?? null,
       changes: buildFieldChanges(row, nameById),
     };
   });
@@ -66,10 +66,11 @@ export async function listRecordHistory(
   { entity, id }: { entity: AuditEntity; id: string },
   query: ListQuery,
 ): Promise<Page<AuditEvent>> {
-  const record = await ENTITY_REGISTRY[entity]?.getRecord(context, id);
+  const record = await ENTITY_REGISTRY[entity].getRecord?.(context, id);
   if (!record) {
     throw createNotFoundError();
   }
+  const readableFields = Object.entries(record).flatMap(([field, value]) => (value === undefined ? [] : field));
   const canReadChildRows = hasPermission(context.actor, AUDIT_ENTITIES[entity].permission);
   const rows = selectEvents(context, canReadChildRows ? listEntityTables(entity) : [entity]).where('entityId', '=', id);
   const page = await fetchPage(rows, query, { columns: ['auditEvents.id'], direction: 'desc' });
@@ -79,7 +80,7 @@ export async function listRecordHistory(
     // The caller chose `id` for some tables, so a name that was found by id alone could be another record's.
     recordName: null,
     changes: event.changes.filter(
-      ({ field, before, after }) => event.childLabel !== null || (field in record && before !== after),
+      ({ field, before, after }) => event.childLabel !== null || (readableFields.includes(field) && before !== after),
     ),
   }));
   return { ...page, items: events.filter((event) => event.action !== 'update' || event.changes.length > 0) };
@@ -104,7 +105,9 @@ export async function listAuditEvents(context: RequestContext, query: AuditQuery
   if (query.branch) {
     const branchIds = (await resolveBranchFilter(context, query.branch)) ?? [];
     // The first condition selects an index, and the second is exact.
-    rows = rows.where(matchIds('branchKey', [...branchIds, company.id])).where(sql<SqlBool>`audit_events.branch_ids && ${branchIds}`);
+    rows = rows
+      .where(matchIds('branchKey', [...branchIds, company.id]))
+      .where(sql<SqlBool>`audit_events.branch_ids && ${branchIds}`);
   }
   const page = await fetchPage(rows, query, { columns: ['at', 'auditEvents.id'], direction: 'desc' });
   return { ...page, items: await buildEvents(context, page.items) };

@@ -1,8 +1,9 @@
 import { getAccount, getJournalEntry } from '#modules/core/ledger';
 import { getBranch, getMember, getStaffGroup } from '#modules/core/organisation';
-import { getProduct } from '#modules/trade/catalogue';
+import { getPriceRule, getProduct } from '#modules/trade/catalogue';
 import { getContact } from '#modules/trade/contacts';
 import { getPosUnit, getWarehouse } from '#modules/trade/inventory';
+import { getBalanceAdjustment, getPayment } from '#modules/trade/payments';
 import { getStockDoc } from '#modules/trade/stock-docs';
 import { getShift } from '#modules/workforce/attendance';
 import { getCompEntry } from '#modules/workforce/compensation';
@@ -12,8 +13,11 @@ import type { RequestContext } from '#platform/context.ts';
 import type { AuditEntity, Company } from '@company-manager/contract';
 
 interface EntityDefinition {
-  /** The access check. A record's history shows only the fields that this returns to the viewer. */
-  getRecord: (context: RequestContext, id: string) => object | Promise<object>;
+  /**
+   * The access check. A record's history shows only the fields that this returns to the viewer, so a hidden field must
+   * be undefined, not null. Without it, the entity appears only in the audit log.
+   */
+  getRecord?: (context: RequestContext, id: string) => object | Promise<object>;
   /** The column that names a record in the audit log and in references to it. */
   nameColumn?: string;
   /** The noun for a row of each table whose events carry this record's id. */
@@ -28,7 +32,7 @@ function getAuditedCompany({ actor, company }: RequestContext, companyId: string
   return company;
 }
 
-export const ENTITY_REGISTRY: Partial<Record<AuditEntity, EntityDefinition>> = {
+export const ENTITY_REGISTRY: Record<AuditEntity, EntityDefinition> = {
   companies: { getRecord: getAuditedCompany, nameColumn: 'name' },
   branches: { getRecord: getBranch, nameColumn: 'name' },
   departments: { getRecord: (context, id) => getStaffGroup(context, 'departments', id), nameColumn: 'name' },
@@ -38,15 +42,19 @@ export const ENTITY_REGISTRY: Partial<Record<AuditEntity, EntityDefinition>> = {
   shifts: { getRecord: getShift },
   comp_entries: { getRecord: getCompEntry },
   contacts: { getRecord: getContact, nameColumn: 'name' },
+  contact_notes: {},
   products: { getRecord: getProduct, nameColumn: 'name', childLabels: { bom_lines: 'Component' } },
+  price_rules: { getRecord: getPriceRule },
   warehouses: { getRecord: getWarehouse, nameColumn: 'name' },
   pos_units: { getRecord: getPosUnit, nameColumn: 'name', childLabels: { pos_assignments: 'Seller' } },
   stock_docs: { getRecord: getStockDoc, nameColumn: 'number', childLabels: { stock_doc_lines: 'Line' } },
+  payments: { getRecord: getPayment },
+  balance_adjustments: { getRecord: getBalanceAdjustment },
   accounts: { getRecord: getAccount, nameColumn: 'name' },
   journal_entries: { getRecord: getJournalEntry, nameColumn: 'memo' },
 };
 
 /** Returns the tables whose events belong to the history of `entity`. */
 export function listEntityTables(entity: AuditEntity): string[] {
-  return [entity, ...Object.keys(ENTITY_REGISTRY[entity]?.childLabels ?? {})];
+  return [entity, ...Object.keys(ENTITY_REGISTRY[entity].childLabels ?? {})];
 }

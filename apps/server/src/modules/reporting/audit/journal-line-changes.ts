@@ -13,6 +13,7 @@ export async function attachJournalLines(context: RequestContext, events: AuditE
     .innerJoin('accounts', 'accounts.id', 'journalLines.accountId')
     .select(['entryId', 'accounts.name', 'debitMinor', 'creditMinor'])
     .where(matchIds('entryId', entryIds))
+    .orderBy('debitMinor', 'desc')
     .orderBy('journalLines.id')
     .execute();
 

@@ -1,5 +1,7 @@
+import { AUDIT_ENTITY_NAMES } from '@company-manager/contract';
 import { addDays, getBusinessDate } from '@company-manager/domain';
 import { describe, expect, test } from 'vitest';
+import { listEntityTables } from '../../../../src/modules/reporting/audit/entity-registry.ts';
 import { createBranch, createTestCompany, inviteMember } from '../../../factories/companies.ts';
 import { buildCashSale, createSeller, createTestShop } from '../../../factories/trade.ts';
 import { createTestTeam } from '../../../factories/workforce.ts';
@@ -76,6 +78,14 @@ describe("a record's history", () => {
 });
 
 describe('the audit log', () => {
+  test('covers every audited table', async () => {
+    const { rows } = await server.pool.query(
+      "select tgrelid::regclass::text as name from pg_trigger where tgname = 'audit'",
+    );
+
+    expect(AUDIT_ENTITY_NAMES.flatMap(listEntityTables).sort()).toEqual(rows.map(({ name }) => name).sort());
+  });
+
   test('filters by branch, including descendants', async () => {
     const { owner } = await createTestTeam(server);
     const south = await createBranch(owner, { name: 'South' });
