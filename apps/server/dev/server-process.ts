@@ -53,8 +53,9 @@ export interface TemporaryInstallation {
   dispose(): Promise<void>;
 }
 
-export async function createTemporaryInstallation(): Promise<TemporaryInstallation> {
-  const databaseUrl = await createTemporaryDatabase('company_manager_temporary');
+/** `existingDatabaseUrl` names a database to use and keep, instead of a temporary one. */
+export async function createTemporaryInstallation(existingDatabaseUrl?: string): Promise<TemporaryInstallation> {
+  const databaseUrl = existingDatabaseUrl ?? (await createTemporaryDatabase('company_manager_temporary'));
   const mailer = new RecordingMailer();
   const smtpServer = createSmtpServer(mailer).listen(0, '127.0.0.1');
   await once(smtpServer, 'listening');
@@ -98,7 +99,9 @@ export async function createTemporaryInstallation(): Promise<TemporaryInstallati
         await once(childProcess, 'exit');
       }
       smtpServer.close();
-      await dropDatabase(databaseUrl);
+      if (!existingDatabaseUrl) {
+        await dropDatabase(databaseUrl);
+      }
       await rm(environment.STORAGE_DIRECTORY, { recursive: true });
     },
   };
