@@ -54,3 +54,12 @@ BEGIN
 END $$;
 REVOKE ALL ON FUNCTION enqueue_job FROM PUBLIC;
 GRANT EXECUTE ON FUNCTION enqueue_job TO pg_database_owner;
+
+-- Returns the request_hash of the row with client_id, if there is one. Copies of one request wait here for each other,
+-- and the query takes its snapshot after the wait.
+CREATE FUNCTION lock_client_id(table_name regclass, client_id uuid) RETURNS TABLE (request_hash bytea)
+LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM pg_advisory_xact_lock(hashtextextended(concat(table_name, get_current_company_id(), client_id), 0));
+  RETURN QUERY EXECUTE format('SELECT request_hash FROM %s WHERE id = $1', table_name) USING client_id;
+END $$;

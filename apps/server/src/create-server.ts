@@ -8,7 +8,7 @@ import { ApiError } from '@company-manager/contract';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
-import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
 import { serverModules } from './modules/index.ts';
 
@@ -16,17 +16,10 @@ const MAX_JSON_BYTES = 1024 * 1024;
 
 export async function createServer(dependencies: ServerDependencies): Promise<FastifyInstance> {
   const { config, logger } = dependencies.services;
-  // A URL can hold a signed token or search text, so the log has the route pattern instead.
-  const loggerInstance: FastifyBaseLogger = logger.child(
-    {},
-    {
-      serializers: {
-        req: ({ method, routeOptions, ip }: Fastify.FastifyRequest) => ({ method, route: routeOptions.url, ip }),
-      },
-    },
-  );
+  const loggerInstance: FastifyBaseLogger = logger;
   const server = Fastify({
     loggerInstance,
+    logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_JSON_BYTES,
     trustProxy: config.TRUSTED_PROXIES,
     frameworkErrors: handleError,
@@ -38,6 +31,10 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
   });
   server.addHook('onRequest', async (_request, reply) => {
     reply.header('Cache-Control', 'no-store');
+  });
+  // A URL can hold a signed token or search text, so the log has the route pattern instead.
+  server.addHook('onResponse', async ({ log, method, routeOptions, ip }, { statusCode, elapsedTime }) => {
+    log.info({ method, route: routeOptions.url, ip, statusCode, durationMs: Math.round(elapsedTime) }, 'request');
   });
   await server.register(helmet);
   // Requests carry a bearer token and no cookie, so another origin gains nothing from the user's browser.

@@ -1,4 +1,6 @@
+import type { Company } from '@company-manager/contract';
 import { getBusinessDate } from '@company-manager/domain';
+import type { Expression, RawBuilder } from 'kysely';
 import { sql, type IsolationLevel } from 'kysely';
 import { createNotFoundError } from '../access.ts';
 import type { CompanyContext, SystemContext } from '../context.ts';
@@ -16,19 +18,24 @@ export function runSystemTransaction<Result>(
     .execute((transaction) => callback({ transaction, services, now: services.getCurrentTime() }));
 }
 
-/** Restricts the rest of the transaction to one company. The audit log attributes its changes to `actorId`. */
+/** Selecting this restricts the rest of the transaction to one company, and sets the actor of its audit events. */
+export function buildCompanyEntry(companyId: Expression<unknown>, actorId: Expression<unknown>): RawBuilder<string> {
+  return sql`concat(set_config('app.company_id', ${companyId}::text, true),
+    set_config('app.actor_id', ${actorId}::text, true), set_config('role', 'pg_database_owner', true))`;
+}
+
+export function createCompanyContext(context: SystemContext, company: Company): CompanyContext {
+  return { ...context, company, today: getBusinessDate(context.now, company.timeZone) };
+}
+
 export async function enterCompany(context: SystemContext, companyId: string, actorId = ''): Promise<CompanyContext> {
   const company = await context.transaction
     .selectFrom('companies')
     .selectAll()
-    .select([
-      sql`set_config('app.company_id', id::text, true)`.as('companySetting'),
-      sql`set_config('app.actor_id', ${actorId}, true)`.as('actorSetting'),
-      sql`set_config('role', 'pg_database_owner', true)`.as('roleSetting'),
-    ])
+    .select(buildCompanyEntry(sql.ref('id'), sql.val(actorId)).as('entry'))
     .where('id', '=', companyId)
     .executeTakeFirstOrThrow(createNotFoundError);
-  return { ...context, company, today: getBusinessDate(context.now, company.timeZone) };
+  return createCompanyContext(context, company);
 }
 
 export interface CompanyTransactionOptions {

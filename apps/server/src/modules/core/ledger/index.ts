@@ -3,6 +3,7 @@ export { getAccount } from './accounts.ts';
 export { CASH_ACCOUNT_BY_METHOD, createDefaultAccounts, type SystemKey } from './default-accounts.ts';
 export { getJournalEntry } from './journal-entries.ts';
 export {
+  buildJournalStatements,
   buildReversalEntry,
   creditAccount,
   debitAccount,

@@ -2,8 +2,7 @@ import { lockCompany, requireOpenDate, resolveRecordBranchId } from '#modules/co
 import { createNotFoundError } from '#platform/access.ts';
 import type { RequestContext } from '#platform/context.ts';
 import { matchIds } from '#platform/database/conditions.ts';
-import { hashRequest } from '#platform/idempotency.ts';
-import { isRepeatedRequest } from '#platform/repeated-requests.ts';
+import { hashRequest, isRepeatedRequest } from '#platform/idempotency.ts';
 import { ApiError, type JournalEntry, type JournalEntryInput } from '@company-manager/contract';
 import { sumMinor } from '@company-manager/domain';
 import { randomUUID } from 'node:crypto';

@@ -1,4 +1,5 @@
 import type { CompanyContext } from '#platform/context.ts';
+import { executeStatements, type Statement } from '#platform/database/statements.ts';
 import type { SourceType } from '@company-manager/contract';
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
@@ -53,7 +54,7 @@ export function buildReversalEntry(entry: JournalEntryDraft, voidDate: string | 
  * The only writer of the journal. It writes nothing in operational mode, omits zero lines and skips an entry that has
  * no other line. The database rejects an unbalanced entry, and a second entry for one source, event and branch.
  */
-export async function postJournalEntries(context: CompanyContext, drafts: JournalEntryDraft[]): Promise<void> {
+export function buildJournalStatements({ company }: CompanyContext, drafts: JournalEntryDraft[]): Statement[] {
   const entries = drafts
     .map((draft) => ({
       ...draft,
@@ -61,23 +62,25 @@ export async function postJournalEntries(context: CompanyContext, drafts: Journa
       lines: draft.lines.filter((line) => line.amountMinor !== 0),
     }))
     .filter((entry) => entry.lines.length > 0);
-  if (!context.company.financialMode || entries.length === 0) {
-    return;
+  if (!company.financialMode || entries.length === 0) {
+    return [];
   }
 
-  await sql`
-    with entries as (
-      select * from jsonb_to_recordset(${JSON.stringify(entries)}) as entry (
-        id uuid, date date, "branchId" uuid, "sourceType" text, "sourceId" uuid, event text, memo text, lines jsonb,
-        "requestHashHex" text)
-    ), inserted_entries as (
-      insert into journal_entries (id, date, branch_id, source_type, source_id, event, memo, request_hash)
-      select id, date, "branchId", "sourceType", "sourceId", event, memo, decode("requestHashHex", 'hex') from entries
-    )
-    insert into journal_lines (entry_id, date, branch_id, source_type, account_id, debit_minor, credit_minor)
-    select entries.id, date, "branchId", "sourceType",
-      coalesce("accountId", (select id from accounts where system_key = "systemKey")),
-      greatest("amountMinor", 0), greatest(-"amountMinor", 0)
-    from entries, jsonb_to_recordset(lines) as line ("accountId" uuid, "systemKey" text, "amountMinor" bigint)
-  `.execute(context.transaction);
+  const entryRows = sql`json_to_recordset(${JSON.stringify(entries)}) as entry (
+    id uuid, date date, "branchId" uuid, "sourceType" text, "sourceId" uuid, event text, memo text, lines json,
+    "requestHashHex" text)`;
+  return [
+    sql`insert into journal_entries (id, date, branch_id, source_type, source_id, event, memo, request_hash)
+      select id, date, "branchId", "sourceType", "sourceId", event, memo, decode("requestHashHex", 'hex')
+      from ${entryRows}`,
+    sql`insert into journal_lines (entry_id, date, branch_id, source_type, account_id, debit_minor, credit_minor)
+      select entry.id, date, "branchId", "sourceType",
+        coalesce("accountId", (select id from accounts where system_key = "systemKey")),
+        greatest("amountMinor", 0), greatest(-"amountMinor", 0)
+      from ${entryRows}, json_to_recordset(lines) as line ("accountId" uuid, "systemKey" text, "amountMinor" bigint)`,
+  ];
+}
+
+export function postJournalEntries(context: CompanyContext, drafts: JournalEntryDraft[]): Promise<void> {
+  return executeStatements(context, buildJournalStatements(context, drafts));
 }

@@ -1,69 +1,59 @@
 import { verifySessionToken } from '#modules/core/auth';
 import type { Actor, CompanyContext, RequestContext, SystemContext } from '#platform/context.ts';
-import { enterCompany } from '#platform/database/transactions.ts';
+import { buildCompanyEntry, createCompanyContext } from '#platform/database/transactions.ts';
 import type { Credentials } from '#platform/http/register-route.ts';
-import { ApiError, createFieldError } from '@company-manager/contract';
-import { hasCompanyWideScope } from '@company-manager/domain';
-import { sql } from 'kysely';
-import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { ApiError, createFieldError, type Company } from '@company-manager/contract';
+import { hasCompanyWideScope, ROLES } from '@company-manager/domain';
+import { sql, type Expression } from 'kysely';
 import { API_KEY_PREFIX, hashApiKeySecret } from './api-keys.ts';
-import { listBranchSubtreeIds } from './branches.ts';
 
-type ActiveMember = Omit<Actor, 'scopeBranchIds'> & { companyId: string };
+const BRANCH_SCOPED_ROLES = ROLES.filter((role) => !hasCompanyWideScope({ role }));
 
-function selectActiveMembers({ transaction }: SystemContext) {
-  return transaction
-    .selectFrom('members')
-    .select(['members.id as memberId', 'companyId', 'role', 'branchIds'])
-    .where('status', '=', 'active');
+/**
+ * Returns a context for each active member that matches `condition`. Every request runs this, so one statement also
+ * reads the scope and enters the company. The transaction is usable only if exactly one member matches.
+ */
+async function enterCompanyAsMember(context: SystemContext, condition: Expression<unknown>): Promise<RequestContext[]> {
+  const { rows } = await sql<{ company: Company; actor: Actor }>`
+    select to_json(companies) as company, ${buildCompanyEntry(sql`companies.id`, sql`members.id`)},
+      json_build_object('member_id', members.id, 'role', role, 'branch_ids', branch_ids, 'scope_branch_ids',
+        case when role = any(${BRANCH_SCOPED_ROLES}) then list_branch_subtree_ids(company_id, branch_ids) end) as actor
+    from members join companies on companies.id = company_id
+    where status = 'active' and ${condition}
+  `.execute(context.transaction);
+  return rows.map(({ company, actor }) => ({ ...createCompanyContext(context, company), actor }));
 }
 
-function getApiKeyMember(context: SystemContext, secret: string): Promise<ActiveMember> {
-  return selectActiveMembers(context)
-    .where('secretHash', '=', hashApiKeySecret(secret))
-    .executeTakeFirstOrThrow(() => new ApiError('unauthenticated'));
-}
-
-async function listSessionMembers(context: SystemContext, token: string): Promise<ActiveMember[]> {
-  const members = selectActiveMembers(context).where('authSubject', '=', sql.ref<string>('sessions.userId'));
-  const session = await context.transaction
-    .selectFrom('sessions')
-    .select(jsonArrayFrom(members).as('members'))
-    .where('id', '=', await verifySessionToken(context, token))
-    .executeTakeFirstOrThrow(() => new ApiError('unauthenticated'));
-  return session.members;
-}
-
-async function enterCompanyAsMember(
-  context: SystemContext,
-  { companyId, ...member }: ActiveMember,
-): Promise<RequestContext> {
-  const companyContext = await enterCompany(context, companyId, member.memberId);
-  const scopeBranchIds = hasCompanyWideScope(member)
-    ? null
-    : await listBranchSubtreeIds(companyContext, member.branchIds);
-  return { ...companyContext, actor: { ...member, scopeBranchIds } };
+/** Returns the SQL conditions that the token is still valid, and that the row of `members` belongs to it. */
+async function buildTokenConditions(context: SystemContext, token: string) {
+  if (token.startsWith(API_KEY_PREFIX)) {
+    const isTokenMember = sql`secret_hash = ${hashApiKeySecret(token)}`;
+    return { isTokenMember, isValid: sql`exists (select from members where status = 'active' and ${isTokenMember})` };
+  }
+  const sessionUserId = sql`(select user_id from sessions where id = ${await verifySessionToken(context, token)})`;
+  return { isTokenMember: sql`auth_subject = ${sessionUserId}`, isValid: sql`exists ${sessionUserId}` };
 }
 
 /** Reads role, scope and status from the database, so a change applies to the member's next request. */
 export async function resolveActor(context: SystemContext, { token, companyId }: Credentials): Promise<RequestContext> {
-  const members = token.startsWith(API_KEY_PREFIX)
-    ? [await getApiKeyMember(context, token)]
-    : await listSessionMembers(context, token);
-  if (!companyId && members.length > 1) {
+  const { isTokenMember, isValid } = await buildTokenConditions(context, token);
+  const condition = companyId ? sql`${isTokenMember} and company_id::text = ${companyId}` : isTokenMember;
+  const [requestContext, secondContext] = await enterCompanyAsMember(context, condition);
+  if (secondContext) {
     throw createFieldError('X-Company-Id', 'This header is required for a user with several companies');
   }
-  const member = members.find((candidate) => !companyId || candidate.companyId === companyId);
-  if (!member) {
-    throw new ApiError('forbidden');
+  if (!requestContext) {
+    const { rows } = await sql`select where ${isValid}`.execute(context.transaction);
+    throw new ApiError(rows.length > 0 ? 'forbidden' : 'unauthenticated');
   }
-  return enterCompanyAsMember(context, member);
+  return requestContext;
 }
 
 /** Lets a job act as a member, with their current role and scope. Throws `forbidden` if the member is not active. */
 export async function resolveMemberContext(context: CompanyContext, memberId: string): Promise<RequestContext> {
-  const member = await selectActiveMembers(context)
-    .where('id', '=', memberId)
-    .executeTakeFirstOrThrow(() => new ApiError('forbidden'));
-  return enterCompanyAsMember(context, member);
+  const [requestContext] = await enterCompanyAsMember(context, sql`members.id = ${memberId}`);
+  if (!requestContext) {
+    throw new ApiError('forbidden');
+  }
+  return requestContext;
 }

@@ -1,8 +1,8 @@
 export { getPosUnit, matchPosScope, selectPosUnits } from './pos-units.ts';
 export { inventoryModule } from './routes.ts';
 export {
-  applyStockMovements,
   calculateAverageValue,
+  planStockMovements,
   type MovementRequest,
   type StockMovement,
 } from './stock-movements.ts';

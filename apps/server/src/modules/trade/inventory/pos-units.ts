@@ -76,7 +76,8 @@ export async function createPosUnit(
     throw createFieldError('warehouseId', `Choose a warehouse of ${branch.name}`);
   }
 
-  const numberPrefix = `S${await incrementCounter(context, 'pos_unit')}`;
+  const posCounter = await incrementCounter(context, 'pos_unit');
+  const numberPrefix = `S${posCounter.value}`;
   const { id } = await context.transaction
     .insertInto('posUnits')
     .values({ branchId, name, warehouseId: warehouse.id, numberPrefix })

@@ -1,5 +1,6 @@
 import type { PostingContext } from '#modules/core/organisation';
 import { attachProducts } from '#modules/trade/catalogue';
+import { buildInsert, type Statement } from '#platform/database/statements.ts';
 import { ApiError } from '@company-manager/contract';
 import { scaleMinor, sumMinor, sumQty } from '@company-manager/domain';
 import { sql } from 'kysely';
@@ -77,14 +78,14 @@ function findShortages(
 }
 
 /**
- * The only writer of stock. It costs `requests` in order, updates the levels and appends the movements. If a level
- * would become negative, it throws `insufficient_stock` with every short product and changes no level.
+ * The only writer of stock. It locks the levels, costs `requests` in order, and returns the statements that store the
+ * result. If a level would become negative, it throws `insufficient_stock` with every short product.
  */
-export async function applyStockMovements(
+export async function planStockMovements(
   context: PostingContext,
   source: { docId: string; event: 'post' | 'void'; date: string },
   requests: MovementRequest[],
-): Promise<StockMovement[]> {
+): Promise<{ movements: StockMovement[]; statements: Statement[] }> {
   const levels = await lockLevels(context, requests);
   const shortages = findShortages(levels, requests);
   if (shortages.length > 0) {
@@ -104,17 +105,11 @@ export async function applyStockMovements(
     level.valueMinor = sumMinor([level.valueMinor, valueMinor]);
   }
 
-  await sql`
-    with updated_levels as (
-      update stock_levels set qty = level.qty, value_minor = "valueMinor"
-      from jsonb_to_recordset(${JSON.stringify([...levels.values()])})
-        as level ("warehouseId" uuid, "productId" uuid, qty numeric, "valueMinor" bigint)
-      where warehouse_id = "warehouseId" and product_id = "productId"
-    )
-    insert into stock_movements (doc_id, event, date, line_id, warehouse_id, product_id, qty, value_minor)
-    select ${source.docId}, ${source.event}, ${source.date}, *
-    from jsonb_to_recordset(${JSON.stringify(movements)})
-      as movement ("lineId" uuid, "warehouseId" uuid, "productId" uuid, qty numeric, "valueMinor" bigint)
-  `.execute(context.transaction);
-  return movements;
+  const levelUpdate = sql`
+    update stock_levels set qty = level.qty, value_minor = "valueMinor"
+    from unnest(${[...levels.values()]}::jsonb[]) as item,
+      jsonb_to_record(item) as level ("warehouseId" uuid, "productId" uuid, qty numeric, "valueMinor" bigint)
+    where warehouse_id = "warehouseId" and product_id = "productId"`;
+  const movementRows = movements.map((movement) => ({ ...movement, ...source }));
+  return { movements, statements: [levelUpdate, ...buildInsert('stockMovements', movementRows)] };
 }

@@ -6,8 +6,7 @@ import { createNotFoundError, requirePermission } from '#platform/access.ts';
 import type { RequestContext } from '#platform/context.ts';
 import { matchValues } from '#platform/database/conditions.ts';
 import type { StockDocs } from '#platform/database/schema.ts';
-import { hashRequest } from '#platform/idempotency.ts';
-import { isRepeatedRequest } from '#platform/repeated-requests.ts';
+import { hashRequest, isRepeatedRequest } from '#platform/idempotency.ts';
 import {
   ApiError,
   createFieldError,

@@ -1,6 +1,6 @@
 export { getBalanceAdjustment } from './balance-adjustments.ts';
 export { getDocSettlement, lockOriginalDoc } from './doc-settlement.ts';
 export { buildBalanceAdjustmentEntry, buildPaymentEntry } from './journal-entries.ts';
-export { getPayment, insertPayments, type PaymentRecord } from './payments.ts';
+export { buildPaymentInserts, getPayment, insertPayments, type NewPayment, type PaymentRecord } from './payments.ts';
 export { paymentsModule } from './routes.ts';
 export { voidPayments } from './void-payment.ts';

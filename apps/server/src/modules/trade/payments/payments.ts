@@ -6,24 +6,28 @@ import { matchDateRange, matchValues } from '#platform/database/conditions.ts';
 import { selectName } from '#platform/database/names.ts';
 import { fetchPage } from '#platform/database/pagination.ts';
 import type { Payments } from '#platform/database/schema.ts';
+import { buildInsert, type Statement } from '#platform/database/statements.ts';
 import type { Page, Payment, PaymentQuery } from '@company-manager/contract';
 import { hasPermission } from '@company-manager/domain';
 import { type Expression, type Insertable, type Selectable, type SqlBool } from 'kysely';
 
 export type PaymentRecord = Selectable<Payments>;
-type NewPayment = Omit<Insertable<Payments>, 'createdBy' | 'createdAt'>;
+export type NewPayment = Omit<Insertable<Payments>, 'createdBy' | 'createdAt'>;
+
+function addCreator({ actor, now }: PostingContext, payments: NewPayment[]): Insertable<Payments>[] {
+  return payments.map((payment) => ({ ...payment, createdBy: actor.memberId, createdAt: now.toISOString() }));
+}
+
+export function buildPaymentInserts(context: PostingContext, payments: NewPayment[]): Statement[] {
+  return buildInsert('payments', addCreator(context, payments));
+}
 
 /** Stores payments that the caller has validated. The caller posts their journal entries. */
 export async function insertPayments(context: PostingContext, payments: NewPayment[]): Promise<PaymentRecord[]> {
   if (payments.length === 0) {
     return [];
   }
-  const creation = { createdBy: context.actor.memberId, createdAt: context.now.toISOString() };
-  return context.transaction
-    .insertInto('payments')
-    .values(payments.map((payment) => ({ ...payment, ...creation })))
-    .returningAll()
-    .execute();
+  return context.transaction.insertInto('payments').values(addCreator(context, payments)).returningAll().execute();
 }
 
 /** A seller reads only the payments that they recorded. */

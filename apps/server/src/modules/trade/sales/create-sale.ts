@@ -1,13 +1,12 @@
 import { postJournalEntries } from '#modules/core/ledger';
 import { lockCompany, type PostingContext } from '#modules/core/organisation';
-import { buildPaymentEntry, insertPayments, type PaymentRecord } from '#modules/trade/payments';
+import { buildPaymentEntry, insertPayments, type NewPayment } from '#modules/trade/payments';
 import {
-  completePosting,
+  buildDraft,
   findRepeatedDoc,
   getStockDoc,
-  holdForReview,
   insertDraft,
-  moveStock,
+  postNewDoc,
   type StockDocRecord,
 } from '#modules/trade/stock-docs';
 import { requirePermission } from '#platform/access.ts';
@@ -20,11 +19,7 @@ import { checkCustomer, resolveAgentId, resolveSalePos } from './sale-parties.ts
 import { resolveSaleTime } from './sale-time.ts';
 import { resolveViolations } from './violations.ts';
 
-async function createSaleDraft(
-  context: PostingContext,
-  input: SaleInput,
-  requestHash: Buffer,
-): Promise<StockDocRecord> {
+async function buildSaleDraft(context: PostingContext, input: SaleInput, requestHash: Buffer): Promise<StockDocRecord> {
   const { id, posId, contactId = null, isOffline = false } = input;
   const pos = await resolveSalePos(context, input);
   const agentId = await resolveAgentId(context, input);
@@ -42,7 +37,7 @@ async function createSaleDraft(
     throw new ApiError('payments_exceed_total', { totalMinor });
   }
 
-  return insertDraft(
+  return buildDraft(
     context,
     {
       id,
@@ -64,28 +59,21 @@ async function createSaleDraft(
   );
 }
 
-function recordPayments(
-  context: PostingContext,
-  sale: StockDocRecord,
-  input: SaleInput,
-  isPartOfSale: boolean,
-): Promise<PaymentRecord[]> {
-  const { id: docId, branchId, contactId, date } = sale;
-  return insertPayments(
-    context,
-    input.payments
-      .filter((payment) => payment.amountMinor > 0)
-      .map((payment) => ({
-        ...payment,
-        docId,
-        branchId,
-        contactId,
-        date,
-        isPartOfSale,
-        contactType: 'customer',
-        direction: 'in',
-      })),
-  );
+function buildSalePayments({ id: docId, branchId, contactId, date }: StockDocRecord, input: SaleInput): NewPayment[] {
+  return input.payments
+    .filter((payment) => payment.amountMinor > 0)
+    .map((payment) => ({ ...payment, docId, branchId, contactId, date, contactType: 'customer', direction: 'in' }));
+}
+
+/** A queued sale has already happened, so its money is recorded although its stock cannot be. */
+async function holdForReview(context: PostingContext, draft: StockDocRecord, payments: NewPayment[]): Promise<void> {
+  await insertDraft(context, {
+    ...draft,
+    needsReview: true,
+    reviewReasons: [...draft.reviewReasons, 'insufficient_stock'],
+  });
+  const storedPayments = await insertPayments(context, payments);
+  await postJournalEntries(context, storedPayments.map(buildPaymentEntry));
 }
 
 export async function createSale(requestContext: RequestContext, input: SaleInput): Promise<StockDoc> {
@@ -98,21 +86,19 @@ export async function createSale(requestContext: RequestContext, input: SaleInpu
     return repeatedSale;
   }
 
-  const draft = await createSaleDraft(context, input, requestHash);
+  const draft = await buildSaleDraft(context, input, requestHash);
+  const payments = buildSalePayments(draft, input);
   try {
-    const movements = await moveStock(context, draft);
-    await completePosting(context, draft, {
-      movements,
-      salePayments: await recordPayments(context, draft, input, true),
-    });
+    await postNewDoc(
+      context,
+      draft,
+      payments.map((payment) => ({ ...payment, isPartOfSale: true })),
+    );
   } catch (error) {
     if (!input.isOffline || !isApiError(error, 'insufficient_stock')) {
       throw error;
     }
-    // A queued sale has already happened, so its money is recorded although its stock cannot be.
-    await holdForReview(context, draft);
-    const payments = await recordPayments(context, draft, input, false);
-    await postJournalEntries(context, payments.map(buildPaymentEntry));
+    await holdForReview(context, draft, payments);
   }
   return getStockDoc(context, draft.id);
 }

@@ -1,9 +1,11 @@
 import type { PostingContext } from '#modules/core/organisation';
 import type { StockDocLines, StockDocs } from '#platform/database/schema.ts';
-import { isRepeatedRequest } from '#platform/repeated-requests.ts';
+import { buildInsert, executeStatements, type Statement } from '#platform/database/statements.ts';
+import { isRepeatedRequest } from '#platform/idempotency.ts';
 import type { StockDoc } from '@company-manager/contract';
 import { sumLineAmounts } from '@company-manager/domain';
 import type { Insertable } from 'kysely';
+import { randomUUID } from 'node:crypto';
 import { getStockDoc } from './read-stock-docs.ts';
 import type { StockDocRecord } from './records.ts';
 
@@ -20,22 +22,68 @@ export async function findRepeatedDoc(
   return isRepeated ? getStockDoc(context, docId) : undefined;
 }
 
-export async function insertDraft(
-  { transaction, actor }: PostingContext,
+const HEADER_DEFAULTS = {
+  status: 'draft',
+  number: null,
+  toBranchId: null,
+  posId: null,
+  fromWarehouseId: null,
+  toWarehouseId: null,
+  contactId: null,
+  agentId: null,
+  originalDocId: null,
+  isOpening: false,
+  isOffline: false,
+  pricesIncludeTax: false,
+  costMinor: 0,
+  note: null,
+  needsReview: false,
+  postedAt: null,
+  voidDate: null,
+  voidReason: null,
+} as const;
+
+const LINE_DEFAULTS = {
+  unitPriceMinor: null,
+  priceSource: null,
+  discountPercent: 0,
+  taxRatePercent: 0,
+  reason: null,
+  originalLineId: null,
+};
+
+/** Builds a draft in memory. `insertDraft` stores it as it is, and `postNewDoc` stores it as posted. */
+export function buildDraft(
+  { actor, company }: PostingContext,
   header: DraftHeader,
   draftLines: DraftLine[],
-): Promise<StockDocRecord> {
-  const doc = await transaction
-    .insertInto('stockDocs')
-    .values({ ...header, ...sumLineAmounts(draftLines), createdBy: actor.memberId })
-    .returningAll()
-    .executeTakeFirstOrThrow();
-  const lines = await transaction
-    .insertInto('stockDocLines')
-    .values(draftLines.map((line, lineIndex) => ({ ...line, docId: doc.id, lineIndex })))
-    .returningAll()
-    .execute();
-  return { ...doc, lines };
+): StockDocRecord {
+  const companyId = company.id;
+  const lines = draftLines.map((line, lineIndex) => ({
+    ...LINE_DEFAULTS,
+    ...line,
+    id: randomUUID(),
+    companyId,
+    docId: header.id,
+    lineIndex,
+  }));
+  return {
+    ...HEADER_DEFAULTS,
+    reviewReasons: [],
+    ...header,
+    ...sumLineAmounts(lines),
+    companyId,
+    createdBy: actor.memberId,
+    lines,
+  };
+}
+
+export function buildDocInserts({ lines, ...doc }: StockDocRecord): Statement[] {
+  return [...buildInsert('stockDocs', [doc]), ...buildInsert('stockDocLines', lines)];
+}
+
+export function insertDraft(context: PostingContext, draft: StockDocRecord): Promise<void> {
+  return executeStatements(context, buildDocInserts(draft));
 }
 
 /** Lines are updated in place by index, so that the audit log shows what changed in each. */

@@ -1,47 +1,57 @@
-import { postJournalEntries } from '#modules/core/ledger';
+import { buildJournalStatements } from '#modules/core/ledger';
 import { lockCompany, requireOpenDate, type PostingContext } from '#modules/core/organisation';
-import { applyStockMovements, type StockMovement } from '#modules/trade/inventory';
+import { planStockMovements, type StockMovement } from '#modules/trade/inventory';
+import { buildPaymentInserts, type NewPayment } from '#modules/trade/payments';
 import { requirePermission } from '#platform/access.ts';
 import type { RequestContext } from '#platform/context.ts';
+import { executeStatements } from '#platform/database/statements.ts';
 import { ApiError, type StockDoc } from '@company-manager/contract';
 import { addDays, sumMinor } from '@company-manager/domain';
-import { buildPostingEntries, type DocPosting } from './journal-entries.ts';
+import { buildDocInserts } from './drafts.ts';
+import { buildPostingEntries } from './journal-entries.ts';
 import { buildMovementRequests } from './movement-requests.ts';
 import { allocateDocNumber } from './numbers.ts';
 import { getStockDoc } from './read-stock-docs.ts';
 import { getStockDocForUpdate, requireExistingBranches, type StockDocRecord } from './records.ts';
-
-/** First step of posting a draft. It throws `insufficient_stock` without changing the draft or a stock level. */
-export async function moveStock(context: PostingContext, draft: StockDocRecord): Promise<StockMovement[]> {
-  return applyStockMovements(
-    context,
-    { docId: draft.id, event: 'post', date: draft.date },
-    await buildMovementRequests(context, draft),
-  );
-}
 
 function calculateCost(movements: StockMovement[]): number {
   const issues = movements.filter((movement) => movement.qty < 0);
   return Math.abs(sumMinor((issues.length > 0 ? issues : movements).map((movement) => movement.valueMinor)));
 }
 
-/** Second step of posting a draft: numbers it, marks it as posted and writes its journal entries. */
-export async function completePosting(
-  context: PostingContext,
-  draft: StockDocRecord,
-  effects: { movements: StockMovement[]; salePayments: DocPosting['salePayments'] },
-): Promise<void> {
+/** Costs and numbers `draft`. Returns its changed columns, and the statements that write its stock and journal. */
+async function planPosting(context: PostingContext, draft: StockDocRecord, salePayments: NewPayment[]) {
+  const source = { docId: draft.id, event: 'post', date: draft.date } as const;
+  const { movements, statements } = await planStockMovements(
+    context,
+    source,
+    await buildMovementRequests(context, draft),
+  );
   const changes = {
     status: 'posted' as const,
     date: draft.date,
     number: await allocateDocNumber(context, draft),
     postedAt: context.now.toISOString(),
-    costMinor: calculateCost(effects.movements),
+    costMinor: calculateCost(movements),
     // Posting a draft that was held for review resolves the review.
     needsReview: draft.needsReview && !draft.reviewReasons.includes('insufficient_stock'),
   };
-  await context.transaction.updateTable('stockDocs').set(changes).where('id', '=', draft.id).execute();
-  await postJournalEntries(context, buildPostingEntries({ doc: { ...draft, ...changes }, ...effects }));
+  const entries = buildPostingEntries({ doc: { ...draft, ...changes }, movements, salePayments });
+  return { changes, statements: [...statements, ...buildJournalStatements(context, entries)] };
+}
+
+/** Stores a draft from `buildDraft` as posted. If it throws `insufficient_stock`, it has stored nothing. */
+export async function postNewDoc(
+  context: PostingContext,
+  draft: StockDocRecord,
+  salePayments: NewPayment[] = [],
+): Promise<void> {
+  const { changes, statements } = await planPosting(context, draft, salePayments);
+  await executeStatements(context, [
+    ...buildDocInserts({ ...draft, ...changes }),
+    ...buildPaymentInserts(context, salePayments),
+    ...statements,
+  ]);
 }
 
 /** A held sale cannot be edited, so it moves to the first open date if its own date has been locked. */
@@ -61,7 +71,9 @@ export async function postStockDoc(requestContext: RequestContext, docId: string
     const draft = { ...doc, date: resolvePostingDate(context, doc) };
     requireOpenDate(context, draft.date);
     await requireExistingBranches(context, draft);
-    await completePosting(context, draft, { movements: await moveStock(context, draft), salePayments: [] });
+    const { changes, statements } = await planPosting(context, draft, []);
+    await context.transaction.updateTable('stockDocs').set(changes).where('id', '=', draft.id).execute();
+    await executeStatements(context, statements);
   }
   return getStockDoc(context, docId);
 }

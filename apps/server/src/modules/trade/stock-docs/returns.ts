@@ -7,8 +7,8 @@ import { hashRequest } from '#platform/idempotency.ts';
 import { ApiError, type PaymentMethod, type StockDoc, type StockReturnInput } from '@company-manager/contract';
 import { scaleMinor } from '@company-manager/domain';
 import { randomUUID } from 'node:crypto';
-import { findRepeatedDoc, insertDraft, type DraftLine } from './drafts.ts';
-import { completePosting, moveStock } from './post-stock-doc.ts';
+import { buildDraft, findRepeatedDoc, type DraftLine } from './drafts.ts';
+import { postNewDoc } from './post-stock-doc.ts';
 import { getStockDoc } from './read-stock-docs.ts';
 import { getStockDocForUpdate, requireExistingBranches, type StockDocRecord } from './records.ts';
 import { getLineRemainder, listLineRemainders, type LineRemainder } from './remainders.ts';
@@ -90,7 +90,7 @@ export async function createReturn(
   const remainders = await listLineRemainders(context, originalDocId);
 
   const { branchId, posId, contactId, agentId, pricesIncludeTax } = original;
-  const draft = await insertDraft(
+  const draft = buildDraft(
     context,
     {
       id,
@@ -110,7 +110,7 @@ export async function createReturn(
     },
     input.lines.map((line) => buildReturnLine(getLineRemainder(remainders, line.lineId), line.qty)),
   );
-  await completePosting(context, draft, { movements: await moveStock(context, draft), salePayments: [] });
+  await postNewDoc(context, draft);
 
   // Without a customer there is no account to hold a credit, so the sale is always refunded.
   const refundMethod =

@@ -13,7 +13,7 @@ import {
 import { randomUUID } from 'node:crypto';
 import * as v from 'valibot';
 import { buildDraftLines, resolveDraftParties } from './draft-content.ts';
-import { findRepeatedDoc, insertDraft, replaceDraft } from './drafts.ts';
+import { buildDraft, findRepeatedDoc, insertDraft, replaceDraft } from './drafts.ts';
 import { getStockDoc } from './read-stock-docs.ts';
 import { getStockDocForUpdate, type StockDocRecord } from './records.ts';
 
@@ -30,7 +30,7 @@ export async function createStockDoc(requestContext: RequestContext, input: Stoc
   requireOpenDate(context, date);
   const parties = await resolveDraftParties(context, input);
   const header = { ...parties, id, requestHash, type, date, note, occurredAt: context.now.toISOString() };
-  await insertDraft(context, header, await buildDraftLines(context, input));
+  await insertDraft(context, buildDraft(context, header, await buildDraftLines(context, input)));
   return getStockDoc(context, id);
 }
 

@@ -1,14 +1,15 @@
-import { postJournalEntries } from '#modules/core/ledger';
+import { buildJournalStatements } from '#modules/core/ledger';
 import { lockCompany, type PostingContext } from '#modules/core/organisation';
 import {
-  applyStockMovements,
   calculateAverageValue,
+  planStockMovements,
   type MovementRequest,
   type StockMovement,
 } from '#modules/trade/inventory';
 import { lockOriginalDoc, voidPayments } from '#modules/trade/payments';
 import { requirePermission } from '#platform/access.ts';
 import type { RequestContext } from '#platform/context.ts';
+import { executeStatements } from '#platform/database/statements.ts';
 import { ApiError, type StockDoc, type StockDocVoid } from '@company-manager/contract';
 import { buildVoidEntries } from './journal-entries.ts';
 import { getStockDoc } from './read-stock-docs.ts';
@@ -35,8 +36,9 @@ async function reversePosting(context: PostingContext, doc: StockDocRecord): Pro
     .orderBy('id', 'desc')
     .execute();
   const source = { docId: doc.id, event: 'void', date: context.today } as const;
-  const voidMovements = await applyStockMovements(context, source, movements.map(buildReversalRequest));
-  await postJournalEntries(context, buildVoidEntries({ doc, movements, voidMovements }));
+  const stockPlan = await planStockMovements(context, source, movements.map(buildReversalRequest));
+  const entries = buildVoidEntries({ doc, movements, voidMovements: stockPlan.movements });
+  await executeStatements(context, [...stockPlan.statements, ...buildJournalStatements(context, entries)]);
 }
 
 async function requireNoPostedReturn({ transaction }: PostingContext, docId: string): Promise<void> {

@@ -1,6 +1,6 @@
 import { getMemberInScope, resolveRecordBranchId } from '#modules/core/organisation';
 import type { CompanyContext, RequestContext } from '#platform/context.ts';
-import { hashRequest } from '#platform/idempotency.ts';
+import { hashRequest, isRepeatedRequest } from '#platform/idempotency.ts';
 import {
   ApiError,
   createFieldError,
@@ -11,13 +11,7 @@ import {
 } from '@company-manager/contract';
 import { DAY_MS, MINUTE_MS } from '@company-manager/domain';
 import { getShift } from './read-shifts.ts';
-import {
-  findOverlappingShift,
-  insertShift,
-  isRepeatedRequest,
-  lockMemberShifts,
-  updateShift,
-} from './shift-records.ts';
+import { findOverlappingShift, insertShift, lockMemberShifts, updateShift } from './shift-records.ts';
 
 const CLOCK_TOLERANCE_MS = 10 * MINUTE_MS;
 const MAX_PLAUSIBLE_QUEUE_AGE_MS = 60 * DAY_MS;
@@ -55,7 +49,7 @@ export async function recordClockIn(context: RequestContext, input: ClockInInput
     throw new ApiError('forbidden');
   }
   const requestHash = hashRequest(context.actor, { ...input, isOffline: undefined });
-  if (await isRepeatedRequest(context, input.id, requestHash)) {
+  if (await isRepeatedRequest(context, 'shifts', input.id, requestHash)) {
     return getShift(context, input.id);
   }
 

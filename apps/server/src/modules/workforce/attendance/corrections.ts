@@ -1,7 +1,7 @@
 import { getManagedMember, resolveRecordBranchId } from '#modules/core/organisation';
 import { requirePermission } from '#platform/access.ts';
 import type { RequestContext } from '#platform/context.ts';
-import { hashRequest } from '#platform/idempotency.ts';
+import { hashRequest, isRepeatedRequest } from '#platform/idempotency.ts';
 import {
   ApiError,
   createFieldError,
@@ -12,14 +12,7 @@ import {
 import { canManageMember } from '@company-manager/domain';
 import { randomUUID } from 'node:crypto';
 import { getShift } from './read-shifts.ts';
-import {
-  findOverlappingShift,
-  insertShift,
-  isRepeatedRequest,
-  lockMemberShifts,
-  updateShift,
-  type ShiftPeriod,
-} from './shift-records.ts';
+import { findOverlappingShift, insertShift, lockMemberShifts, updateShift, type ShiftPeriod } from './shift-records.ts';
 
 /** Returns `instant` in UTC with milliseconds, the form in which instants compare as strings. */
 function normalizeInstant(instant: string): string {
@@ -45,7 +38,7 @@ export async function createShift(context: RequestContext, input: ShiftInput): P
   await lockMemberShifts(context, member.id);
   const id = input.id ?? randomUUID();
   const requestHash = hashRequest(context.actor, input);
-  if (await isRepeatedRequest(context, id, requestHash)) {
+  if (await isRepeatedRequest(context, 'shifts', id, requestHash)) {
     return getShift(context, id);
   }
 

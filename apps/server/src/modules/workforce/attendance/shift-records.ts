@@ -1,8 +1,7 @@
 import type { CompanyContext } from '#platform/context.ts';
 import type { Shifts } from '#platform/database/schema.ts';
 import { acquireAdvisoryLock } from '#platform/database/transactions.ts';
-import { requireSameRequest } from '#platform/idempotency.ts';
-import { ApiError, type ShiftFlagReason } from '@company-manager/contract';
+import { type ShiftFlagReason } from '@company-manager/contract';
 import { calculateShiftCoverage, getBusinessDate, MAX_SHIFT_DURATION_MS } from '@company-manager/domain';
 import { sql, type Insertable, type Selectable, type SqlBool } from 'kysely';
 
@@ -13,23 +12,6 @@ type ShiftChanges = Partial<Pick<ShiftRecord, 'clockIn' | 'clockOut' | 'outLat' 
 /** Serialises the writes to one member's shifts and location points. Read the shift after taking this lock. */
 export function lockMemberShifts(context: CompanyContext, memberId: string): Promise<void> {
   return acquireAdvisoryLock(context, `shifts:${memberId}`);
-}
-
-/** Returns true if the same request has already created `shiftId`, and throws if a different one has. */
-export async function isRepeatedRequest(
-  { transaction }: CompanyContext,
-  shiftId: string,
-  requestHash: Buffer,
-): Promise<boolean> {
-  const shift = await transaction
-    .selectFrom('shifts')
-    .select('requestHash')
-    .where('id', '=', shiftId)
-    .executeTakeFirst();
-  if (shift) {
-    requireSameRequest(shift.requestHash, requestHash);
-  }
-  return shift !== undefined;
 }
 
 /** Returns the member's latest other shift that overlaps `period`. An open shift has no upper bound. */
@@ -61,10 +43,7 @@ export async function insertShift(
   await context.transaction
     .insertInto('shifts')
     .values({ ...shift, ...deriveDateAndFlags(context, shift, flagReasons) })
-    // The member's lock does not exclude a concurrent request with the same id for another member.
-    .onConflict((conflict) => conflict.columns(['id', 'companyId']).doNothing())
-    .returning('id')
-    .executeTakeFirstOrThrow(() => new ApiError('idempotency_conflict'));
+    .execute();
 }
 
 /** Applies `changes`, adds flags, and recalculates the coverage and distance from the shift's stored points. */

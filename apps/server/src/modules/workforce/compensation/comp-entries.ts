@@ -3,8 +3,7 @@ import { getMemberInScope, lockCompany, requireOpenDate, resolveRecordBranchId }
 import { createNotFoundError, requirePermission } from '#platform/access.ts';
 import type { RequestContext } from '#platform/context.ts';
 import { selectName } from '#platform/database/names.ts';
-import { acquireAdvisoryLock } from '#platform/database/transactions.ts';
-import { hashRequest, requireSameRequest } from '#platform/idempotency.ts';
+import { hashRequest, isRepeatedRequest } from '#platform/idempotency.ts';
 import { ApiError, type CompEntry, type CompEntryInput } from '@company-manager/contract';
 import { canManageCompensation, isPaymentKind } from '@company-manager/domain';
 import { randomUUID } from 'node:crypto';
@@ -38,14 +37,7 @@ export async function createCompEntry(requestContext: RequestContext, input: Com
 
   const id = input.id ?? randomUUID();
   const requestHash = hashRequest(actor, input);
-  await acquireAdvisoryLock(context, `comp-entry:${id}`);
-  const storedEntry = await transaction
-    .selectFrom('compEntries')
-    .select('requestHash')
-    .where('id', '=', id)
-    .executeTakeFirst();
-  if (storedEntry) {
-    requireSameRequest(storedEntry.requestHash, requestHash);
+  if (await isRepeatedRequest(context, 'compEntries', id, requestHash)) {
     return getCompEntry(context, id);
   }
 
