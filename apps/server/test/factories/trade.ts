@@ -99,3 +99,10 @@ export async function getStockLevel(client, { pos, product }) {
   });
   return { qty: items[0]?.qty ?? 0, valueMinor: items[0]?.valueMinor ?? 0 };
 }
+
+/** Creates a rule, by default a customer's price of 8.00 that has no end date. */
+export function createPriceRule(client, fields) {
+  return client.callRoute('createPriceRule', {
+    body: { scope: 'customer', priceMinor: 800, validFrom: '2026-01-01', ...fields },
+  });
+}

@@ -17,6 +17,7 @@ import { StockDocRow } from '../stock-docs/stock-doc-row';
 
 function PosSummary({ pos }: { pos: PosUnit }) {
   const navigation = useAppNavigation();
+  const canCollect = usePermission('sales.record') && pos.active;
   const canOpenWarehouse = usePermission('stock.read');
   return (
     <>
@@ -33,6 +34,13 @@ function PosSummary({ pos }: { pos: PosUnit }) {
       {pos.sellers.map(({ id, name }) => (
         <DetailRow key={id} label="Seller" value={name} onPress={() => navigation.push('PersonDetail', { id })} />
       ))}
+      {canCollect && (
+        <ListRow
+          icon="cash-plus"
+          title="Collect payment"
+          onPress={() => navigation.push('CollectPayment', { posId: pos.id })}
+        />
+      )}
       <ListRow
         icon="calendar-today"
         title="Daily summary"
