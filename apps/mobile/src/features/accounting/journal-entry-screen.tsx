@@ -8,6 +8,7 @@ import { formatDate } from '../../formatting/dates';
 import { joinDetails } from '../../formatting/text';
 import { useFormatters } from '../../formatting/use-formatters';
 import type { ScreenProps } from '../../navigation/types';
+import { HistorySection } from '../history/history-section';
 
 function EntrySide({ title, entry, side }: { title: string; entry: JournalEntry; side: 'debitMinor' | 'creditMinor' }) {
   const { formatMoney } = useFormatters();
@@ -37,6 +38,7 @@ export function JournalEntryScreen({ route: { params } }: ScreenProps<'JournalEn
           />
           <EntrySide title="Debits" entry={entry} side="debitMinor" />
           <EntrySide title="Credits" entry={entry} side="creditMinor" />
+          <HistorySection entity="journal_entries" id={entry.id} />
         </>
       )}
     </DetailScreen>

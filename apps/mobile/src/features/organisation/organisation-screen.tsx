@@ -10,29 +10,23 @@ export function OrganisationScreen() {
   const navigation = useAppNavigation();
   const canManage = usePermission('company.manage');
   return (
-    <ListScreen
-      noun="branch"
-      pluralNoun="branches"
-      icon="sitemap-outline"
-      emptyMessage={
-        canManage
-          ? 'A branch is a shop, depot or region with its own stock and staff.'
-          : 'Ask the Owner to assign you to a branch.'
-      }
-      query={useBranchTree()}
-      header={
-        <>
-          <ListRow icon="account-group-outline" title="People" onPress={() => navigation.navigate('PeopleList')} />
-          <ListRow
-            icon="account-plus-outline"
-            title="Invite a person"
-            onPress={() => navigation.navigate('InviteForm')}
-          />
-          <Section title="Branches" />
-        </>
-      }
-      onCreate={canManage ? () => navigation.navigate('BranchForm') : undefined}
-      renderItem={(branch) => <BranchRow branch={branch} depth={branch.depth} />}
-    />
+    <>
+      <ListRow icon="account-group-outline" title="People" onPress={() => navigation.navigate('PeopleList')} />
+      <ListRow icon="account-plus-outline" title="Invite a person" onPress={() => navigation.navigate('InviteForm')} />
+      <Section title="Branches" />
+      <ListScreen
+        noun="branch"
+        pluralNoun="branches"
+        icon="sitemap-outline"
+        emptyMessage={
+          canManage
+            ? 'A branch is a shop, depot or region with its own stock and staff.'
+            : 'Ask the Owner to assign you to a branch.'
+        }
+        query={useBranchTree()}
+        onCreate={canManage ? () => navigation.navigate('BranchForm') : undefined}
+        renderItem={(branch) => <BranchRow branch={branch} depth={branch.depth} />}
+      />
+    </>
   );
 }
