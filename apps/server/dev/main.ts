@@ -3,6 +3,7 @@ import { parseConfig } from '#platform/config.ts';
 import type { Services } from '#platform/context.ts';
 import type { Mailer } from '#platform/mailer.ts';
 import { exitOnStartupError, StartupError } from '#platform/startup-error.ts';
+import { openDiskFileStorage } from '#platform/storage/disk-file-storage.ts';
 import { concurrently } from 'concurrently';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
@@ -49,7 +50,7 @@ function readOrCreateSecret(): string {
   return readFileSync(secretPath, 'utf8');
 }
 
-function createDevelopmentServices(): Services {
+async function createDevelopmentServices(): Promise<Services> {
   const config = parseConfig({
     DATABASE_URL: DEVELOPMENT_DATABASE_URL,
     JWT_SECRET: readOrCreateSecret(),
@@ -61,7 +62,13 @@ function createDevelopmentServices(): Services {
     HOST: '0.0.0.0',
     PORT,
   });
-  return { config, logger: pino({ level: 'warn' }), mailer: terminalMailer, getCurrentTime: () => new Date() };
+  return {
+    config,
+    logger: pino({ level: 'warn' }),
+    mailer: terminalMailer,
+    fileStorage: await openDiskFileStorage(config.STORAGE_DIRECTORY),
+    getCurrentTime: () => new Date(),
+  };
 }
 
 /** Resolves when Ctrl-C or the exit of one bundler has stopped both. */
@@ -88,7 +95,7 @@ async function runDevelopmentServer(): Promise<void> {
   for (const [variableName, port] of Object.entries({ PORT, METRO_PORT, PREVIEW_PORT })) {
     await requireFreePort(variableName, port);
   }
-  const services = createDevelopmentServices();
+  const services = await createDevelopmentServices();
   await createDatabaseIfAbsent(DEVELOPMENT_DATABASE_URL);
   const server = await startServer(services);
   await seedDemoCompany(services);

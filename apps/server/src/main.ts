@@ -1,6 +1,7 @@
 import { parseConfig } from '#platform/config.ts';
 import { createSmtpMailer } from '#platform/mailer.ts';
 import { exitOnStartupError } from '#platform/startup-error.ts';
+import { openDiskFileStorage } from '#platform/storage/disk-file-storage.ts';
 import closeWithGrace from 'close-with-grace';
 import { pino } from 'pino';
 import { startServer } from './start-server.ts';
@@ -14,6 +15,7 @@ async function runProductionServer(): Promise<void> {
     config,
     logger,
     mailer: createSmtpMailer(config),
+    fileStorage: await openDiskFileStorage(config.STORAGE_DIRECTORY),
     getCurrentTime: () => new Date(),
   });
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ signal, err }) => {

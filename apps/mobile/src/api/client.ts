@@ -49,13 +49,18 @@ const fetchWithStandardErrors: typeof fetch = async (input, init) => {
   }
 };
 
-// An error page from a proxy or a captive portal is not the server's answer.
-function convertError(error: unknown, routeName: RouteName): Error {
-  if (isHTTPError(error) && v.is(errorBodySchema, error.data)) {
-    const { error: code, ...data } = error.data;
-    return new ApiError(code as ErrorCode, data);
+/** Returns null for a `body` that is not the server's, such as the error page of a proxy or a captive portal. */
+export function parseApiError(body: unknown): ApiError | null {
+  if (!v.is(errorBodySchema, body)) {
+    return null;
   }
-  return new ConnectionError(`route ${routeName} got no usable response`, { cause: error });
+  const { error: code, ...data } = body;
+  return new ApiError(code as ErrorCode, data);
+}
+
+function convertError(error: unknown, routeName: RouteName): Error {
+  const apiError = isHTTPError(error) ? parseApiError(error.data) : null;
+  return apiError ?? new ConnectionError(`route ${routeName} got no usable response`, { cause: error });
 }
 
 export function createApiClient(dependencies: {

@@ -4,12 +4,14 @@ import type { Logger } from 'pino';
 import type { Config } from './config.ts';
 import type { Transaction } from './database/connection.ts';
 import type { Mailer } from './mailer.ts';
+import type { FileStorage } from './storage/file-storage.ts';
 
 /** The server's dependencies, apart from the database. An entry point or a test supplies them. */
 export interface Services {
   config: Config;
   logger: Logger;
   mailer: Mailer;
+  fileStorage: FileStorage;
   getCurrentTime(): Date;
 }
 

@@ -11,6 +11,7 @@ import { RecordingMailer } from '../../dev/recording-mailer.ts';
 import { createServer } from '../../src/create-server.ts';
 import { serverJobs } from '../../src/modules/index.ts';
 import { FakeClock } from '../fakes/fake-clock.ts';
+import { InMemoryFileStorage } from '../fakes/in-memory-file-storage.ts';
 import { TEST_ENVIRONMENT } from './environment.ts';
 
 export const INITIAL_TIME = '2026-03-15T12:00:00.000Z';
@@ -22,6 +23,7 @@ async function createTestServer(environment) {
     config: parseConfig({ ...TEST_ENVIRONMENT, DATABASE_URL: databaseUrl, ...environment }),
     logger: pino({ level: 'error' }),
     mailer: new RecordingMailer(),
+    fileStorage: new InMemoryFileStorage(),
     getCurrentTime: () => clock.getTime(),
   };
   // For a test's own SQL. Dropping the database ends its connections.

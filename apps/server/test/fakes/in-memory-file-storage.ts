@@ -1,0 +1,23 @@
+import { FileExistsError } from '#platform/storage/file-storage.ts';
+import { Readable } from 'node:stream';
+import { buffer as readBuffer } from 'node:stream/consumers';
+
+export class InMemoryFileStorage {
+  bytesByKey = new Map();
+
+  async writeFile(key, chunks) {
+    const bytes = await readBuffer(chunks);
+    if (this.bytesByKey.has(key)) {
+      throw new FileExistsError(`key ${key} already has content`);
+    }
+    this.bytesByKey.set(key, bytes);
+  }
+
+  async openFile(key) {
+    return Readable.from(this.bytesByKey.get(key));
+  }
+
+  async deleteFile(key) {
+    this.bytesByKey.delete(key);
+  }
+}
