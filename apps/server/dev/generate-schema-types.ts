@@ -1,12 +1,13 @@
 // Writes src/platform/database/schema.ts from the migrations. With --verify it fails if that file is out of date.
 import { migrateDatabase } from '#platform/database/migrate.ts';
-import { sql, type Kysely } from 'kysely';
+import { Kysely, PostgresDialect as KyselyDialect, sql } from 'kysely';
 import { generate, PostgresDialect } from 'kysely-codegen';
 import { fileURLToPath } from 'node:url';
+import pg from 'pg';
 import { createTemporaryDatabase, dropDatabase } from './databases.ts';
 
 /** Maps each text column that a CHECK constraint limits to a list of values to the union of those values. */
-async function getUnionTypes<Tables>(database: Kysely<Tables>): Promise<Record<string, string>> {
+async function getUnionTypes(database: Kysely<unknown>): Promise<Record<string, string>> {
   const { rows } = await sql<{ column: string; definition: string }>`
     select conrelid::regclass || '.' || attname as column, pg_get_constraintdef(pg_constraint.oid) as definition
     from pg_constraint join pg_attribute on attrelid = conrelid and conkey = array[attnum]
@@ -21,7 +22,7 @@ async function getUnionTypes<Tables>(database: Kysely<Tables>): Promise<Record<s
 }
 
 /** An override replaces a column's whole type, so its nullability and default are added back. */
-async function getColumnOverrides<Tables>(database: Kysely<Tables>): Promise<Record<string, string>> {
+async function getColumnOverrides(database: Kysely<unknown>): Promise<Record<string, string>> {
   const unionTypes = await getUnionTypes(database);
   const overrides: Record<string, string> = {};
   for (const table of await database.introspection.getTables()) {
@@ -40,7 +41,9 @@ const databaseUrl = await createTemporaryDatabase('company_manager_types');
 try {
   await migrateDatabase(databaseUrl);
   const dialect = new PostgresDialect();
-  await using database = await dialect.introspector.connect({ connectionString: databaseUrl, dialect });
+  // Dropping the database can reach a connection that is still closing.
+  const pool = new pg.Pool({ connectionString: databaseUrl }).on('error', () => undefined);
+  await using database = new Kysely<unknown>({ dialect: new KyselyDialect({ pool }) });
   await generate({
     db: database,
     dialect,

@@ -67,8 +67,10 @@ export function createApiClient(dependencies: {
   connectivity: ConnectivityStore;
   getCredentials: () => Credentials;
   onTokenRefused: (token: string | null) => Promise<void>;
+  /** The member's role or status may have changed. */
+  onAccessRefused: () => void;
 }): ApiClient {
-  const { connectivity, getCredentials, onTokenRefused } = dependencies;
+  const { connectivity, getCredentials, onTokenRefused, onAccessRefused } = dependencies;
   return {
     async callRoute(
       routeName,
@@ -102,6 +104,9 @@ export function createApiClient(dependencies: {
         connectivity.setState({ isServerReachable: isApiError(error) });
         if (isApiError(error, 'unauthenticated')) {
           await onTokenRefused(token);
+        }
+        if (isApiError(error, 'forbidden')) {
+          onAccessRefused();
         }
         throw error;
       }

@@ -49,6 +49,7 @@ export class Session {
     this.api = createApiClient({
       connectivity,
       getCredentials: this.store.getState,
+      onAccessRefused: () => void Promise.allSettled([this.refreshSession()]),
       // A late 401 for an earlier token must not end the current session.
       onTokenRefused: async (token) => (token === this.store.getState().token ? this.clearSession() : undefined),
     });
