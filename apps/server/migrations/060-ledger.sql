@@ -38,6 +38,7 @@ CREATE TABLE journal_entries (
   FOREIGN KEY (branch_id, company_id) REFERENCES branches
 );
 CREATE INDEX ON journal_entries (company_id, date, sequence_number);
+CREATE INDEX ON journal_entries (company_id, source_type, date, sequence_number) WHERE source_type <> 'sale';
 CALL enable_tenancy('journal_entries');
 CALL enable_append_only('journal_entries');
 CALL enable_audit('journal_entries', branch_columns => '{branch_id}', omitted_columns => '{sequence_number}');
@@ -59,6 +60,7 @@ CREATE TABLE journal_lines (
   CHECK (least(debit_minor, credit_minor) = 0 AND greatest(debit_minor, credit_minor) > 0)
 );
 CREATE INDEX ON journal_lines (account_id, date, id);
+CREATE INDEX ON journal_lines (account_id, source_type, date, id) WHERE source_type <> 'sale';
 CALL enable_tenancy('journal_lines');
 COMMENT ON TABLE journal_lines IS 'Not audited: immutable, and shown with their entry.';
 CALL enable_append_only('journal_lines');
@@ -74,7 +76,7 @@ CREATE TABLE account_daily_totals (
   branch_id uuid,
   source_type text NOT NULL
 );
-CREATE INDEX ON account_daily_totals (company_id, date);
+CREATE INDEX ON account_daily_totals (company_id, account_id, date);
 CALL enable_tenancy('account_daily_totals');
 COMMENT ON TABLE account_daily_totals IS 'Not audited: derived from journal_lines.';
 

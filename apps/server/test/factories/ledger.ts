@@ -17,3 +17,32 @@ export async function listEntryAmounts(client, sourceId) {
       Object.fromEntries(entry.lines.map((line) => [line.systemKey, line.debitMinor - line.creditMinor])),
     );
 }
+
+export function setFinancialMode(client, financialMode) {
+  return client.callRoute('setFinancialMode', { body: { financialMode } });
+}
+
+/** Queues a backfill and runs its job. Throws unless it completes. */
+export async function runBackfill(server, client, startDate) {
+  const { id } = await client.callRoute('createBackfill', { body: { startDate } });
+  await server.runPendingJobs();
+  const backfill = await client.callRoute('getBackfill', { params: { id } });
+  if (backfill.status !== 'done') {
+    throw new Error(`status of the backfill from ${startDate} must be done, received ${backfill.status}`);
+  }
+  return backfill;
+}
+
+export async function findAccount(client, name) {
+  const { items } = await client.callRoute('listAccounts');
+  return items.find((account) => account.name === name);
+}
+
+/** Posts a manual entry between the accounts named `debit` and `credit`. */
+export async function postManualEntry(client, { debit = 'Rent', credit = 'Bank', amountMinor = 100, ...header } = {}) {
+  const lines = [
+    { accountId: (await findAccount(client, debit)).id, debitMinor: amountMinor },
+    { accountId: (await findAccount(client, credit)).id, creditMinor: amountMinor },
+  ];
+  return client.callRoute('createJournalEntry', { body: { date: '2026-03-01', memo: debit, lines, ...header } });
+}

@@ -10,7 +10,7 @@ import {
 } from '../fields.ts';
 import type { RouteTable } from '../route.ts';
 
-const contactAgeingSchema = v.object({
+export const contactAgeingSchema = v.object({
   days0To30Minor: v.number(),
   days31To60Minor: v.number(),
   days61To90Minor: v.number(),

@@ -11,37 +11,20 @@ import {
   reportQuerySchema,
 } from '../fields.ts';
 import type { RouteTable } from '../route.ts';
-import { STOCK_DOC_TYPES } from './stock-docs.ts';
+import { accountRoutes, sourceTypeSchema } from './accounts.ts';
+
+export * from './accounts.ts';
 
 export interface LedgerErrors {
   financial_mode_off: object;
   unbalanced_entry: { debitMinor: number; creditMinor: number };
   account_restricted: { name: string };
   account_archived: { name: string };
+  system_account: object;
+  account_has_entries: object;
+  entry_not_reversible: object;
+  already_reversed: object;
 }
-
-export const accountTypeSchema = v.picklist(['asset', 'liability', 'equity', 'income', 'expense'], 'Choose a type');
-export type AccountType = v.InferOutput<typeof accountTypeSchema>;
-
-export const accountSchema = v.object({
-  id: v.string(),
-  code: v.string(),
-  name: v.string(),
-  type: accountTypeSchema,
-  systemKey: v.nullable(v.string()),
-  archived: v.boolean(),
-});
-export type Account = v.InferOutput<typeof accountSchema>;
-
-export const sourceTypeSchema = v.picklist([
-  ...STOCK_DOC_TYPES,
-  'payment',
-  'balance_adjustment',
-  'compensation',
-  'opening',
-  'manual',
-]);
-export type SourceType = v.InferOutput<typeof sourceTypeSchema>;
 
 const journalEntrySchema = v.object({
   id: v.string(),
@@ -52,6 +35,7 @@ const journalEntrySchema = v.object({
   sourceType: sourceTypeSchema,
   sourceId: v.string(),
   event: v.picklist(['post', 'void']),
+  counterpartId: v.pipe(v.nullable(v.string()), v.description('The reversal of this entry, or the entry it reverses')),
   lines: v.array(
     v.object({
       id: v.number(),
@@ -83,6 +67,8 @@ export const journalEntryInputSchema = v.object({
 });
 export type JournalEntryInput = v.InferOutput<typeof journalEntryInputSchema>;
 
+export const journalReversalSchema = v.object({ date: v.optional(dateSchema) });
+
 const journalQuerySchema = v.object({
   ...listQuerySchema.entries,
   ...reportQuerySchema.entries,
@@ -92,13 +78,7 @@ const journalQuerySchema = v.object({
 export type JournalQuery = v.InferOutput<typeof journalQuerySchema>;
 
 export const ledgerRoutes = {
-  listAccounts: {
-    method: 'GET',
-    path: '/accounts',
-    summary: 'List the chart of accounts',
-    query: listQuerySchema,
-    response: createPageSchema(accountSchema),
-  },
+  ...accountRoutes,
   listJournalEntries: {
     method: 'GET',
     path: '/journal-entries',
@@ -119,6 +99,14 @@ export const ledgerRoutes = {
     summary: 'Post a manual journal entry',
     isIdempotent: true,
     body: journalEntryInputSchema,
+    response: journalEntrySchema,
+  },
+  reverseJournalEntry: {
+    method: 'POST',
+    path: '/journal-entries/:id/reverse',
+    summary: 'Post the opposite of a manual entry, by default dated today, and return the reversal',
+    params: idParamsSchema,
+    body: journalReversalSchema,
     response: journalEntrySchema,
   },
 } satisfies RouteTable;

@@ -1,17 +1,52 @@
 import { createNotFoundError } from '#platform/access.ts';
 import type { RequestContext } from '#platform/context.ts';
-import { matchSearch } from '#platform/database/conditions.ts';
+import { matchIds, matchSearch, matchValues } from '#platform/database/conditions.ts';
 import { fetchPage } from '#platform/database/pagination.ts';
-import type { Account, ListQuery, Page } from '@company-manager/contract';
+import {
+  ApiError,
+  CONTROL_ACCOUNT_KEYS,
+  type Account,
+  type AccountBalance,
+  type AccountInput,
+  type AccountQuery,
+  type AccountUpdate,
+  type Page,
+} from '@company-manager/contract';
+import { sql } from 'kysely';
 import { requireLedgerAccess } from './access.ts';
 
-export function listAccounts(context: RequestContext, query: ListQuery): Promise<Page<Account>> {
+async function getBalanceByAccountId(
+  { transaction }: RequestContext,
+  accountIds: string[],
+): Promise<Map<string, number>> {
+  const rows = await transaction
+    .selectFrom('accountDailyTotals')
+    .select(['accountId', sql<number>`sum(debit_minor - credit_minor)`.as('balanceMinor')])
+    .where(matchIds('accountId', accountIds))
+    .groupBy('accountId')
+    .execute();
+  return new Map(rows.map((row) => [row.accountId, row.balanceMinor]));
+}
+
+export async function listAccounts(context: RequestContext, query: AccountQuery): Promise<Page<AccountBalance>> {
   requireLedgerAccess(context);
-  const accounts = context.transaction
+  let accounts = context.transaction
     .selectFrom('accounts')
     .selectAll()
+    .where(matchValues({ type: query.type, archived: query.archived }))
     .where(matchSearch('searchText', query.search));
-  return fetchPage(accounts, query, { columns: ['code'], direction: 'asc' });
+  if (query.isControl !== undefined) {
+    accounts = accounts.where(sql`coalesce(system_key = any(${CONTROL_ACCOUNT_KEYS}), false)`, '=', query.isControl);
+  }
+  const { items, nextCursor } = await fetchPage(accounts, query, { columns: ['code'], direction: 'asc' });
+  const balanceById = await getBalanceByAccountId(
+    context,
+    items.map((account) => account.id),
+  );
+  return {
+    items: items.map((account) => ({ ...account, balanceMinor: balanceById.get(account.id) ?? 0 })),
+    nextCursor,
+  };
 }
 
 export function getAccount(context: RequestContext, accountId: string): Promise<Account> {
@@ -21,4 +56,41 @@ export function getAccount(context: RequestContext, accountId: string): Promise<
     .selectAll()
     .where('id', '=', accountId)
     .executeTakeFirstOrThrow(createNotFoundError);
+}
+
+export function createAccount(context: RequestContext, input: AccountInput): Promise<Account> {
+  requireLedgerAccess(context);
+  return context.transaction.insertInto('accounts').values(input).returningAll().executeTakeFirstOrThrow();
+}
+
+async function hasJournalLines({ transaction }: RequestContext, accountId: string): Promise<boolean> {
+  const total = await transaction
+    .selectFrom('accountDailyTotals')
+    .select('date')
+    .where('accountId', '=', accountId)
+    .limit(1)
+    .executeTakeFirst();
+  return total !== undefined;
+}
+
+export async function updateAccount(
+  context: RequestContext,
+  accountId: string,
+  changes: AccountUpdate,
+): Promise<Account> {
+  const account = await getAccount(context, accountId);
+  const isRetyped = changes.type !== undefined && changes.type !== account.type;
+  if (account.systemKey !== null && (isRetyped || changes.archived)) {
+    throw new ApiError('system_account');
+  }
+  // A new type would change the statements of past periods.
+  if (isRetyped && (await hasJournalLines(context, accountId))) {
+    throw new ApiError('account_has_entries');
+  }
+  return context.transaction
+    .updateTable('accounts')
+    .set({ name: account.name, ...changes })
+    .where('id', '=', accountId)
+    .returningAll()
+    .executeTakeFirstOrThrow();
 }

@@ -49,3 +49,11 @@ export async function createDefaultAccounts({ transaction }: CompanyContext): Pr
     await transaction.insertInto('accounts').values(DEFAULT_ACCOUNTS).execute();
   }
 }
+
+/** Returns the name of each system account, which is the default name until the chart has been created. */
+export async function getSystemAccountNames({ transaction }: CompanyContext): Promise<Map<SystemKey, string>> {
+  const storedAccounts = await transaction.selectFrom('accounts').select(['systemKey', 'name']).execute();
+  return new Map(
+    [...DEFAULT_ACCOUNTS, ...storedAccounts].flatMap(({ systemKey, name }) => (systemKey ? [[systemKey, name]] : [])),
+  );
+}

@@ -1,7 +1,13 @@
 export { requireLedgerAccess } from './access.ts';
 export { getAccount } from './accounts.ts';
-export { CASH_ACCOUNT_BY_METHOD, createDefaultAccounts, type SystemKey } from './default-accounts.ts';
-export { getJournalEntry } from './journal-entries.ts';
+export {
+  CASH_ACCOUNT_BY_METHOD,
+  createDefaultAccounts,
+  getSystemAccountNames,
+  type SystemKey,
+} from './default-accounts.ts';
+export { buildStoredReversal, getJournalEntry, selectJournalEntries } from './journal-entries.ts';
+export { selectPeriodAmounts } from './period-amounts.ts';
 export {
   buildJournalStatements,
   buildReversalEntry,

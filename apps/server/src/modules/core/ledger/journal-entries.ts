@@ -1,19 +1,29 @@
 import { resolveBranchFilter } from '#modules/core/organisation';
 import { createNotFoundError, matchBranches } from '#platform/access.ts';
-import type { RequestContext } from '#platform/context.ts';
-import { matchDateRange, matchSearch, matchValues } from '#platform/database/conditions.ts';
+import type { CompanyContext, RequestContext } from '#platform/context.ts';
+import { matchDateRange, matchValues } from '#platform/database/conditions.ts';
 import { fetchPage } from '#platform/database/pagination.ts';
 import type { JournalEntry, JournalQuery, Page } from '@company-manager/contract';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { requireLedgerAccess } from './access.ts';
+import { matchJournalSearch } from './journal-search.ts';
+import { buildReversalEntry, type JournalEntryDraft, type JournalLineDraft } from './post-journal-entries.ts';
 
-function selectJournalEntries({ transaction }: RequestContext) {
+export function selectJournalEntries({ transaction }: CompanyContext) {
   return transaction
     .selectFrom('journalEntries')
     .leftJoin('branches', 'branches.id', 'journalEntries.branchId')
     .selectAll('journalEntries')
     .select((builder) => [
       'branches.name as branchName',
+      builder
+        .selectFrom('journalEntries as counterpart')
+        .select('counterpart.id')
+        .whereRef('counterpart.sourceId', '=', 'journalEntries.sourceId')
+        .whereRef('counterpart.sourceType', '=', 'journalEntries.sourceType')
+        .whereRef('counterpart.event', '<>', 'journalEntries.event')
+        .whereRef('counterpart.branchId', 'is not distinct from', 'journalEntries.branchId')
+        .as('counterpartId'),
       jsonArrayFrom(
         builder
           .selectFrom('journalLines')
@@ -32,7 +42,7 @@ export async function listJournalEntries(context: RequestContext, query: Journal
     .where(matchBranches('branchId', await resolveBranchFilter(context, query.branch)))
     .where(matchDateRange('date', query))
     .where(matchValues({ sourceType: query.sourceType, sourceId: query.sourceId }))
-    .where(matchSearch('journalEntries.searchText', query.search));
+    .where(matchJournalSearch(query.search));
   return fetchPage(entries, query, { columns: ['date', 'sequenceNumber'], direction: 'desc' });
 }
 
@@ -41,4 +51,18 @@ export function getJournalEntry(context: RequestContext, entryId: string): Promi
   return selectJournalEntries(context)
     .where('journalEntries.id', '=', entryId)
     .executeTakeFirstOrThrow(createNotFoundError);
+}
+
+export function convertToLineDraft(line: {
+  accountId: string;
+  debitMinor: number;
+  creditMinor: number;
+}): JournalLineDraft {
+  return { accountId: line.accountId, amountMinor: line.debitMinor - line.creditMinor };
+}
+
+/** Builds the reversal of a manual or opening entry, whose lines no other record implies. */
+export function buildStoredReversal(entry: JournalEntry, date: string): JournalEntryDraft {
+  const reversal = buildReversalEntry({ ...entry, lines: entry.lines.map(convertToLineDraft) }, date);
+  return { ...reversal, memo: `Reversal: ${entry.memo}` };
 }

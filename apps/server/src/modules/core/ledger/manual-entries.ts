@@ -2,17 +2,20 @@ import { lockCompany, requireOpenDate, resolveRecordBranchId } from '#modules/co
 import { createNotFoundError } from '#platform/access.ts';
 import type { RequestContext } from '#platform/context.ts';
 import { matchIds } from '#platform/database/conditions.ts';
+import { acquireAdvisoryLock } from '#platform/database/transactions.ts';
 import { hashRequest, isRepeatedRequest } from '#platform/idempotency.ts';
-import { ApiError, type JournalEntry, type JournalEntryInput } from '@company-manager/contract';
+import {
+  ApiError,
+  createFieldError,
+  isControlAccount,
+  type JournalEntry,
+  type JournalEntryInput,
+} from '@company-manager/contract';
 import { sumMinor } from '@company-manager/domain';
 import { randomUUID } from 'node:crypto';
 import { requireLedgerAccess } from './access.ts';
-import type { SystemKey } from './default-accounts.ts';
-import { getJournalEntry } from './journal-entries.ts';
+import { buildStoredReversal, convertToLineDraft, getJournalEntry } from './journal-entries.ts';
 import { postJournalEntries } from './post-journal-entries.ts';
-
-// These accounts must equal their operational records, so only documents post to them.
-const RESTRICTED_SYSTEM_KEYS: SystemKey[] = ['inventory', 'receivable', 'payable', 'staff_payable', 'inter_branch'];
 
 async function requireManualAccounts({ transaction }: RequestContext, accountIds: string[]): Promise<void> {
   const accounts = await transaction.selectFrom('accounts').selectAll().where(matchIds('id', accountIds)).execute();
@@ -20,7 +23,7 @@ async function requireManualAccounts({ transaction }: RequestContext, accountIds
     throw createNotFoundError();
   }
   for (const { name, systemKey, archived } of accounts) {
-    if (systemKey && RESTRICTED_SYSTEM_KEYS.includes(systemKey)) {
+    if (isControlAccount({ systemKey })) {
       throw new ApiError('account_restricted', { name });
     }
     if (archived) {
@@ -62,8 +65,32 @@ export async function createJournalEntry(
       sourceId: id,
       event: 'post',
       requestHashHex: requestHash.toString('hex'),
-      lines: lines.map((line) => ({ accountId: line.accountId, amountMinor: line.debitMinor - line.creditMinor })),
+      lines: lines.map(convertToLineDraft),
     },
   ]);
+  return getJournalEntry(context, id);
+}
+
+export async function reverseJournalEntry(
+  requestContext: RequestContext,
+  entryId: string,
+  date = requestContext.today,
+): Promise<JournalEntry> {
+  const context = await lockCompany(requestContext);
+  await acquireAdvisoryLock(context, `journal-reversal:${context.company.id}:${entryId}`);
+  const entry = await getJournalEntry(context, entryId);
+  if (entry.sourceType !== 'manual' || entry.event !== 'post') {
+    throw new ApiError('entry_not_reversible');
+  }
+  if (entry.counterpartId !== null) {
+    throw new ApiError('already_reversed');
+  }
+  if (date < entry.date) {
+    throw createFieldError('date', "Choose the entry's date or a later one");
+  }
+  requireOpenDate(context, date);
+
+  const id = randomUUID();
+  await postJournalEntries(context, [{ ...buildStoredReversal(entry, date), id }]);
   return getJournalEntry(context, id);
 }

@@ -5,7 +5,13 @@ export { resolveRecordBranchId } from './default-branch.ts';
 export { inviteMember } from './invitations.ts';
 export { setLocationConsent } from './location-consent.ts';
 export { getManagedMember, getMemberInScope, matchMemberScope, type MemberRecord } from './member-scope.ts';
-export { lockCompany, requireOpenDate, updateLedgerSettings, type PostingContext } from './posting-lock.ts';
+export {
+  extendLedgerCompleteness,
+  lockCompany,
+  requireOpenDate,
+  updateLedgerSettings,
+  type PostingContext,
+} from './posting-lock.ts';
 export { getMember } from './read-members.ts';
 export { organisationModule } from './routes.ts';
 export { getStaffGroup } from './staff-groups.ts';

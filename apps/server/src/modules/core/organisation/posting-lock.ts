@@ -1,4 +1,4 @@
-import type { RequestContext } from '#platform/context.ts';
+import type { CompanyContext, RequestContext } from '#platform/context.ts';
 import { ApiError, type Company } from '@company-manager/contract';
 import { sql } from 'kysely';
 
@@ -43,4 +43,13 @@ export function updateLedgerSettings(
     .where('id', '=', company.id)
     .returningAll()
     .executeTakeFirstOrThrow();
+}
+
+/** Moves `ledgerCompleteFrom` back to `date`. No posting depends on it, so this needs no company lock. */
+export async function extendLedgerCompleteness({ transaction, company }: CompanyContext, date: string): Promise<void> {
+  await transaction
+    .updateTable('companies')
+    .set({ ledgerCompleteFrom: sql`least(ledger_complete_from, ${date})` })
+    .where('id', '=', company.id)
+    .execute();
 }

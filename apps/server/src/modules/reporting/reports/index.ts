@@ -1,1 +1,3 @@
+export { sumField } from './account-totals.ts';
+export { groupByBranch } from './branch-groups.ts';
 export { reportsModule } from './routes.ts';

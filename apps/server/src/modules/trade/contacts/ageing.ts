@@ -5,7 +5,7 @@ import type { ContactAgeing, ContactType } from '@company-manager/contract';
 import { sql, type RawBuilder } from 'kysely';
 import { getContactInScope } from './contacts.ts';
 
-const EMPTY_AGEING: ContactAgeing = {
+export const EMPTY_AGEING: ContactAgeing = {
   days0To30Minor: 0,
   days31To60Minor: 0,
   days61To90Minor: 0,

@@ -1,4 +1,4 @@
-export { buildAgeingQuery } from './ageing.ts';
+export { EMPTY_AGEING, buildAgeingQuery } from './ageing.ts';
 export { getContactBalance } from './balances.ts';
 export { getContact, getContactForUpdate, getContactInScope, type ContactRecord } from './contacts.ts';
 export { contactsModule } from './routes.ts';

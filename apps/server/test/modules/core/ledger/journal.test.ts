@@ -3,6 +3,7 @@ import { runCompanyTransaction } from '#platform/database/transactions.ts';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { createTestCompany } from '../../../factories/companies.ts';
+import { postManualEntry } from '../../../factories/ledger.ts';
 import { buildCashSale, createTestShop } from '../../../factories/trade.ts';
 import { setUpTestServer } from '../../../support/test-server.ts';
 
@@ -42,14 +43,22 @@ test('the database rejects an entry without lines', async () => {
   await expect(insertion).rejects.toThrow('has no lines');
 });
 
-test.each(['listAccounts', 'listJournalEntries', 'getTrialBalance'])(
-  '%s is refused in operational mode',
-  async (routeName) => {
-    const { owner } = await createTestCompany(server, { financialMode: false });
+test.each([
+  'listAccounts',
+  'listJournalEntries',
+  'getTrialBalance',
+  'getBalanceSheet',
+  'getProfitAndLoss',
+  'getAggregatedStatements',
+  'getCashFlow',
+  'getTaxSummary',
+  'getAgeingReport',
+  'getReconciliation',
+])('%s is refused in operational mode', async (routeName) => {
+  const { owner } = await createTestCompany(server, { financialMode: false });
 
-    expect((await owner.sendRequest(routeName)).body).toEqual({ error: 'financial_mode_off' });
-  },
-);
+  expect((await owner.sendRequest(routeName)).body).toEqual({ error: 'financial_mode_off' });
+});
 
 test('the merge job replaces the rollup rows of one key with their sum', async () => {
   const { owner, company, pos, product } = await createTestShop(server, {
@@ -67,4 +76,18 @@ test('the merge job replaces the rollup rows of one key with their sum', async (
     [company.id],
   );
   expect(rows).toEqual([{ debit_minor: 800 }, { debit_minor: 2000 }]);
+});
+
+test.each([
+  ['s1-000001', ['Sale S1-000001', 'Card fee for S1-000001']],
+  ['sale 001', ['Sale S1-000001']],
+  ['purchase', ['Purchase PUR-000001']],
+])('a search for %s finds %j', async (search, expectedMemos) => {
+  const { owner, pos, product } = await createTestShop(server, { settings: { financialMode: true } });
+  await owner.callRoute('createSale', buildCashSale({ pos, product }));
+  await postManualEntry(owner, { memo: 'Card fee for S1-000001' });
+
+  const { items } = await owner.callRoute('listJournalEntries', { query: { search } });
+
+  expect(items.map((entry) => entry.memo)).toEqual(expectedMemos);
 });

@@ -1,0 +1,58 @@
+import { requireLedgerAccess, selectPeriodAmounts, type SystemKey } from '#modules/core/ledger';
+import { resolveBranchFilter } from '#modules/core/organisation';
+import { matchBranches } from '#platform/access.ts';
+import type { RequestContext } from '#platform/context.ts';
+import { matchDateRange, matchIds } from '#platform/database/conditions.ts';
+import { sourceTypeSchema, type ReportQuery, type SourceType } from '@company-manager/contract';
+import { sumMinor } from '@company-manager/domain';
+import { sql, type Expression, type SqlBool } from 'kysely';
+
+export function sumField<Field extends string>(rows: Record<Field, number>[], field: Field): number {
+  return sumMinor(rows.map((row) => row[field]));
+}
+
+/** Checks access, and builds the condition for the rows of `account_daily_totals` through the end of the period. */
+export async function resolveReportFilter(
+  context: RequestContext,
+  { to, branch }: ReportQuery,
+): Promise<Expression<SqlBool>> {
+  requireLedgerAccess(context);
+  return sql`${matchBranches('branchId', await resolveBranchFilter(context, branch))} and ${matchDateRange('date', { to })}`;
+}
+
+/** Returns each account of `systemKeys` with its period amounts, in total and for each source type that moved it. */
+export async function listAccountMovements(context: RequestContext, systemKeys: SystemKey[], query: ReportQuery) {
+  const filter = await resolveReportFilter(context, query);
+  const accounts = await context.transaction
+    .selectFrom('accounts')
+    .selectAll()
+    .where('systemKey', 'in', systemKeys)
+    .orderBy('code')
+    .execute();
+  const totals = await context.transaction
+    .selectFrom('accountDailyTotals')
+    .select(['accountId', 'sourceType', ...selectPeriodAmounts(query.from)])
+    .$narrowType<{ sourceType: SourceType }>()
+    .where(filter)
+    .where(
+      matchIds(
+        'accountId',
+        accounts.map((account) => account.id),
+      ),
+    )
+    .groupBy(['accountId', 'sourceType'])
+    .orderBy(sql`array_position(${sourceTypeSchema.options}::text[], source_type)`)
+    .execute();
+
+  return accounts.map((account) => {
+    const rows = totals.filter((row) => row.accountId === account.id);
+    return {
+      ...account,
+      openingMinor: sumField(rows, 'openingMinor'),
+      debitMinor: sumField(rows, 'debitMinor'),
+      creditMinor: sumField(rows, 'creditMinor'),
+      closingMinor: sumField(rows, 'closingMinor'),
+      movements: rows.filter((row) => row.debitMinor > 0 || row.creditMinor > 0),
+    };
+  });
+}

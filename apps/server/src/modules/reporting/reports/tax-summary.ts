@@ -1,0 +1,25 @@
+import type { RequestContext } from '#platform/context.ts';
+import { convertToNormalSign, type ReportQuery, type TaxSummary } from '@company-manager/contract';
+import { listAccountMovements, sumField } from './account-totals.ts';
+
+export async function getTaxSummary(context: RequestContext, query: ReportQuery): Promise<TaxSummary> {
+  const accounts = await listAccountMovements(context, ['output_tax', 'input_tax'], query);
+  // Opening entries bring forward the tax of earlier periods, and manual entries settle it.
+  const documentMovements = accounts
+    .flatMap((account) => account.movements)
+    .filter(({ sourceType }) => sourceType !== 'opening' && sourceType !== 'manual');
+  return {
+    completeFrom: context.company.ledgerCompleteFrom,
+    netTaxMinor: sumField(documentMovements, 'creditMinor') - sumField(documentMovements, 'debitMinor'),
+    owedMinor: convertToNormalSign('liability', sumField(accounts, 'closingMinor')),
+    accounts: accounts.map((account) => ({
+      ...account,
+      openingMinor: convertToNormalSign(account.type, account.openingMinor),
+      closingMinor: convertToNormalSign(account.type, account.closingMinor),
+      movements: account.movements.map(({ sourceType, debitMinor, creditMinor }) => ({
+        sourceType,
+        amountMinor: convertToNormalSign(account.type, debitMinor - creditMinor),
+      })),
+    })),
+  };
+}

@@ -1,0 +1,92 @@
+import { beforeEach, describe, expect, test } from 'vitest';
+import { createBranch, createTestCompany } from '../../../factories/companies.ts';
+import { findAccount, postManualEntry } from '../../../factories/ledger.ts';
+import { setUpTestServer } from '../../../support/test-server.ts';
+
+const server = setUpTestServer();
+let owner;
+
+beforeEach(async () => {
+  ({ owner } = await createTestCompany(server, { financialMode: true }));
+});
+
+async function updateAccount(name, body) {
+  return (await owner.sendRequest('updateAccount', { params: await findAccount(owner, name), body })).body;
+}
+
+async function getRentLedger(query) {
+  return owner.callRoute('getAccountLedger', { params: await findAccount(owner, 'Rent'), query });
+}
+
+describe('the chart of accounts', () => {
+  test('shows the balance of an added account', async () => {
+    await owner.callRoute('createAccount', { body: { code: '6500', name: 'Fuel', type: 'expense' } });
+
+    await postManualEntry(owner, { debit: 'Fuel', amountMinor: 250 });
+
+    expect(await findAccount(owner, 'Fuel')).toMatchObject({ balanceMinor: 250 });
+  });
+
+  test('refuses a code that is in use', async () => {
+    expect(await updateAccount('Rent', { code: '1000' })).toEqual({ error: 'duplicate_value', field: 'code' });
+  });
+
+  test('renames a system account', async () => {
+    expect(await updateAccount('Cash', { name: 'Till' })).toMatchObject({ name: 'Till', systemKey: 'cash' });
+  });
+
+  test.each([{ archived: true }, { type: 'expense' }])('refuses %j for a system account', async (changes) => {
+    expect(await updateAccount('Cash', changes)).toEqual({ error: 'system_account' });
+  });
+
+  test('refuses a new type for an account with entries', async () => {
+    await postManualEntry(owner, { debit: 'Rent' });
+
+    expect(await updateAccount('Rent', { type: 'asset' })).toEqual({ error: 'account_has_entries' });
+  });
+
+  test('refuses an entry on an archived account', async () => {
+    await updateAccount('Rent', { archived: true });
+
+    await expect(postManualEntry(owner, { debit: 'Rent' })).rejects.toThrow('account_archived');
+  });
+});
+
+describe("an account's ledger", () => {
+  test('continues its running balance across pages, in date order', async () => {
+    await postManualEntry(owner, { date: '2026-03-02', amountMinor: 10 });
+    await postManualEntry(owner, { date: '2026-03-02', amountMinor: 100 });
+    await postManualEntry(owner, { date: '2026-03-01', amountMinor: 1 });
+
+    const firstPage = await getRentLedger({ limit: 1 });
+    const secondPage = await getRentLedger({ cursor: firstPage.nextCursor });
+
+    expect([...firstPage.items, ...secondPage.items].map((line) => line.runningBalanceMinor)).toEqual([111, 11, 1]);
+  });
+
+  test('starts a period from the balance before it', async () => {
+    await postManualEntry(owner, { date: '2026-03-01', amountMinor: 1 });
+    await postManualEntry(owner, { date: '2026-03-02', amountMinor: 10 });
+    await postManualEntry(owner, { date: '2026-03-03', amountMinor: 100 });
+
+    expect(await getRentLedger({ from: '2026-03-02', to: '2026-03-02' })).toMatchObject({
+      openingMinor: 1,
+      closingMinor: 11,
+      items: [{ debitMinor: 10, runningBalanceMinor: 11 }],
+    });
+  });
+
+  test('filters by subtree, by exact branch and by no branch', async () => {
+    await postManualEntry(owner, { amountMinor: 1 });
+    const parent = await createBranch(owner);
+    const child = await createBranch(owner, { parentId: parent.id });
+    await postManualEntry(owner, { branchId: parent.id, amountMinor: 10 });
+    await postManualEntry(owner, { branchId: child.id, amountMinor: 100 });
+
+    const ledgers = await Promise.all(
+      [{ branch: parent.id }, { exactBranch: parent.id }, { exactBranch: 'none' }].map(getRentLedger),
+    );
+
+    expect(ledgers.map(({ items }) => items[0].runningBalanceMinor)).toEqual([110, 10, 1]);
+  });
+});
