@@ -18,7 +18,7 @@ CREATE TABLE contacts (
   CONSTRAINT contacts_tax_id_unique UNIQUE (tax_id, type, company_id),
   FOREIGN KEY (branch_id, company_id) REFERENCES branches
 );
-CREATE INDEX ON contacts (company_id, type, search_text, id);
+CREATE INDEX ON contacts (company_id, search_text, id) INCLUDE (type, archived, branch_id);
 CALL enable_tenancy('contacts');
 CALL enable_change_tracking('contacts');
 CALL enable_audit('contacts', branch_columns => '{branch_id}');

@@ -17,7 +17,7 @@ CREATE TABLE products (
   CONSTRAINT products_sku_unique UNIQUE (sku, company_id),
   CONSTRAINT products_barcode_unique UNIQUE (barcode, company_id)
 );
-CREATE INDEX ON products (company_id, search_text, id);
+CREATE INDEX ON products (company_id, search_text, id) INCLUDE (archived);
 CALL enable_tenancy('products');
 CALL enable_change_tracking('products');
 CALL enable_audit('products');

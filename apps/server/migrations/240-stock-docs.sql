@@ -52,9 +52,11 @@ CREATE TABLE stock_docs (
 CREATE INDEX ON stock_docs (company_id, date, occurred_at, id);
 CREATE INDEX ON stock_docs (company_id, type, date, occurred_at, id) WHERE type <> 'sale';
 CREATE INDEX ON stock_docs (company_id, date, occurred_at, id) WHERE needs_review;
-CREATE INDEX ON stock_docs (company_id, date, occurred_at, id) WHERE status = 'voided';
+CREATE INDEX ON stock_docs (company_id, date, occurred_at, id) WHERE status <> 'posted';
 CREATE INDEX ON stock_docs (pos_id, date, occurred_at, id) WHERE pos_id IS NOT NULL;
-CREATE INDEX ON stock_docs (contact_id, date, occurred_at, id) WHERE contact_id IS NOT NULL;
+-- The included columns give a contact's balance without reading the table.
+CREATE INDEX ON stock_docs (contact_id, date, occurred_at, id)
+  INCLUDE (company_id, branch_id, type, total_minor, posted_at, void_date) WHERE contact_id IS NOT NULL;
 CREATE INDEX ON stock_docs (agent_id, date, occurred_at, id) WHERE agent_id IS NOT NULL;
 CREATE INDEX ON stock_docs (original_doc_id) WHERE original_doc_id IS NOT NULL;
 CREATE INDEX ON stock_docs (company_id, void_date) WHERE void_date IS NOT NULL;

@@ -3,4 +3,4 @@ export { getContactBalance } from './balances.ts';
 export { getContact, getContactForUpdate, getContactInScope, type ContactRecord } from './contacts.ts';
 export { contactsModule } from './routes.ts';
 export { matchContactScope, matchTradeBranches } from './scope.ts';
-export { matchContactSearch } from './search.ts';
+export { resolveContactSearch } from './search.ts';

@@ -90,6 +90,10 @@ export async function createPosUnit(
 export async function updatePosUnit(context: RequestContext, posId: string, input: PosUnitUpdate): Promise<PosUnit> {
   requirePermission(context.actor, 'stock.manage');
   const { memberIds, ...changes } = input;
+  if (input.active) {
+    // Refuses a deleted branch.
+    await getBranch(context, (await getPosUnit(context, posId)).branchId);
+  }
   await context.transaction
     .updateTable('posUnits')
     .set((builder) => ({ name: builder.ref('name'), ...changes }))

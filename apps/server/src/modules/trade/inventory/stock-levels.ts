@@ -22,5 +22,6 @@ export async function listStockLevels(context: RequestContext, query: StockLevel
   return fetchPage(stockLevels, query, {
     columns: ['products.searchText', 'products.id', 'warehouseId'],
     direction: 'asc',
+    idColumn: 'products.id',
   });
 }

@@ -1,5 +1,5 @@
 import { resolveBranchFilter, type PostingContext } from '#modules/core/organisation';
-import { matchContactSearch } from '#modules/trade/contacts';
+import { resolveContactSearch } from '#modules/trade/contacts';
 import { createNotFoundError, matchBranches } from '#platform/access.ts';
 import type { Actor, RequestContext } from '#platform/context.ts';
 import { matchDateRange, matchValues } from '#platform/database/conditions.ts';
@@ -58,7 +58,7 @@ export async function listPayments(context: RequestContext, query: PaymentQuery)
     payments = payments.where(matchBranches('branchId', await resolveBranchFilter(context, branch)));
   }
   if (search) {
-    payments = payments.where(matchContactSearch(search));
+    payments = payments.where(await resolveContactSearch(context, search));
   }
   return fetchPage(payments, query, { columns: ['date', 'createdAt', 'id'], direction: 'desc' });
 }

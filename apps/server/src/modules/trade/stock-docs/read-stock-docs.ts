@@ -1,5 +1,5 @@
 import { resolveBranchFilter } from '#modules/core/organisation';
-import { matchContactSearch } from '#modules/trade/contacts';
+import { resolveContactSearch } from '#modules/trade/contacts';
 import { createNotFoundError, isBranchInScope, matchBranches } from '#platform/access.ts';
 import type { Actor, RequestContext } from '#platform/context.ts';
 import { matchDateRange, matchValues } from '#platform/database/conditions.ts';
@@ -44,7 +44,7 @@ export async function listStockDocs(context: RequestContext, query: StockDocQuer
   }
   if (search) {
     docs = docs.where(sql<SqlBool>`(starts_with(number, upper(${search}))
-      or ${matchContactSearch(search)})`);
+      or ${await resolveContactSearch(context, search)})`);
   }
   return fetchPage(docs, query, { columns: ['date', 'occurredAt', 'id'], direction: 'desc' });
 }

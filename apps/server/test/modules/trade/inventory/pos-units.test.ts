@@ -34,3 +34,14 @@ test('the history of a POS omits the sales of another POS with the same warehous
 
   expect((await owner.callRoute('listStockDocs', { query: { posId: pos.id } })).items).toMatchObject([{ id: sale.id }]);
 });
+
+test('a POS of a deleted branch cannot be reactivated', async () => {
+  const { owner } = await createTestCompany(server);
+  const { id, branchId } = await createPos(owner);
+  await owner.callRoute('updatePosUnit', { params: { id }, body: { active: false } });
+  await owner.callRoute('deleteBranch', { params: { id: branchId } });
+
+  const response = await owner.sendRequest('updatePosUnit', { params: { id }, body: { active: true } });
+
+  expect(response.status).toBe(404);
+});
