@@ -63,6 +63,7 @@ test('a new user goes from sign-in to a first sale with balanced books', async (
     await app.pressControls('Stock operations', 'Create first purchase', 'Add product', /^Gift box/);
     await app.fillFields({ Quantity: '10', 'Unit cost': '20' });
     await app.getControl('Supplier, Andes Importers').waitFor();
+    await expect(app.getControl('Total with tax, €200.00')).toBeVisible();
     await app.captureScreen('purchase-form');
     await app.pressControls('Post');
     await app.getControl('Total, €200.00').waitFor();

@@ -159,6 +159,9 @@ test('an Owner makes and moves stock, reviews a sale, takes a return and settles
     await app.goBack();
     await app.getControl('Archive').scrollIntoViewIfNeeded();
     await captureWhenVisible(/Wants a tasting/, 'timeline');
+    await app.pressControls(/^Write-off,/);
+    await captureWhenVisible('Void', 'write-off');
+    await app.goBack();
     await app.pressControls('Statement');
     await captureWhenVisible('Closing balance, €25.00', 'statement');
     await goBackTimes(3);
@@ -181,5 +184,10 @@ test('an Owner makes and moves stock, reviews a sale, takes a return and settles
     await goBackTimes(3);
     await app.pressControls('Payments');
     await captureWhenVisible(/^Walk-in customer/, 'payments');
+    await app.goBack();
+    await app.pressControls('Sales and returns');
+    await captureWhenVisible(/^Sale S1-000001/, 'sales');
+    await app.pressControls(/^Sale S1-000001/, 'Receipt');
+    await expect(app.getText('Receipt S1-000001')).toBeVisible();
   });
 });

@@ -82,13 +82,17 @@ CREATE TABLE stock_doc_lines (
   reason text,
   -- The line of stock_docs.original_doc_id that a return line reverses.
   original_line_id uuid,
+  is_added_by_edit boolean NOT NULL DEFAULT false,
   PRIMARY KEY (doc_id, id),
   FOREIGN KEY (doc_id, company_id) REFERENCES stock_docs,
   FOREIGN KEY (product_id, company_id) REFERENCES products
 );
 CALL enable_tenancy('stock_doc_lines');
--- The document's own event records the creation of its lines.
-CALL enable_audit('stock_doc_lines', id_column => 'doc_id', operations => 'UPDATE OR DELETE');
+-- The document's own event records the creation of its initial lines.
+CALL enable_audit(
+  'stock_doc_lines', id_column => 'doc_id', omitted_columns => '{is_added_by_edit}', operations => 'UPDATE OR DELETE');
+CREATE TRIGGER audit_added_line AFTER INSERT ON stock_doc_lines FOR EACH ROW WHEN (NEW.is_added_by_edit)
+EXECUTE FUNCTION write_audit_event('doc_id', '{}', '{id,doc_id,company_id,is_added_by_edit}');
 
 -- qty and value_minor are signed. The cost of a line is the value of its movements.
 CREATE TABLE stock_movements (

@@ -22,7 +22,11 @@ export function StockMovementsScreen({ route }: ScreenProps<'StockMovements'>) {
       renderItem={(movement) => (
         <ListRow
           title={`${movement.event === 'void' ? 'Void: ' : ''}${getDocTitle({ type: movement.docType, number: movement.docNumber })}`}
-          subtitle={joinDetails(formatDate(movement.date), movement.warehouseName, formatMoney(movement.valueMinor))}
+          subtitle={joinDetails(
+            formatDate(movement.date),
+            movement.warehouseName,
+            `worth ${formatMoney(Math.abs(movement.valueMinor))}`,
+          )}
           value={`${movement.qty > 0 ? '+' : ''}${formatQty(movement.qty, product.unit)}`}
           onPress={() => navigation.push('StockDocDetail', { id: movement.docId })}
         />

@@ -14,7 +14,15 @@ import { manufacturedProductSource, productSource } from '../catalogue/picker-so
 import { ProductLineFrame } from '../catalogue/product-line-frame';
 import { describeShortage } from './short-lines';
 
-type FormValues = Required<StockDocUpdate>;
+type FormLine = Required<StockDocUpdate>['lines'][number] & {
+  /** Only for showing the total. The server applies the product's own rate. */
+  taxRatePercent: number;
+};
+
+export interface LineEditorValues {
+  isOpening?: boolean;
+  lines: FormLine[];
+}
 
 const OPENING_REASON = 'Opening stock';
 const SIGN_OPTIONS = [
@@ -28,12 +36,12 @@ interface LineFieldsProps {
 }
 
 function QuantityField({ index, shortage }: LineFieldsProps) {
-  const { control } = useFormContext<FormValues>();
+  const { control } = useFormContext<LineEditorValues>();
   return <DecimalField control={control} name={`lines.${index}.qty`} label="Quantity" error={shortage} />;
 }
 
 function PurchaseFields({ index }: LineFieldsProps) {
-  const { control } = useFormContext<FormValues>();
+  const { control } = useFormContext<LineEditorValues>();
   return (
     <View style={layout.fieldRow}>
       <DecimalField control={control} name={`lines.${index}.qty`} label="Quantity" style={layout.fill} />
@@ -51,7 +59,7 @@ function PurchaseFields({ index }: LineFieldsProps) {
 
 // A phone's decimal keypad has no minus key, so the sign is a control of its own.
 function AdjustmentFields({ index, shortage }: LineFieldsProps) {
-  const { control } = useFormContext<FormValues>();
+  const { control } = useFormContext<LineEditorValues>();
   const { field, fieldState } = useController({ control, name: `lines.${index}.qty` });
   const [sign, setSign] = useState(field.value < 0 ? -1 : 1);
 
@@ -95,7 +103,7 @@ const LINE_FIELDS_BY_TYPE = {
 
 export function LineEditor({ type, shortLines }: { type: StockOperationType; shortLines: ShortLine[] }) {
   const formatters = useFormatters();
-  const { control, getValues } = useFormContext<FormValues>();
+  const { control, getValues } = useFormContext<LineEditorValues>();
   const { fields, append, remove } = useFieldArray({ control, name: 'lines' });
   const { errors } = useFormState({ control, name: 'lines' });
   const LineFields = LINE_FIELDS_BY_TYPE[type];
@@ -105,6 +113,7 @@ export function LineEditor({ type, shortLines }: { type: StockOperationType; sho
     append({
       productId: product.id,
       qty: 1,
+      taxRatePercent: product.taxRatePercent,
       unitPriceMinor: type === 'purchase' || isOpening ? product.costMinor : null,
       reason: isOpening ? OPENING_REASON : null,
     });

@@ -1,6 +1,7 @@
 import { qtySchema, stockReturnInputSchema, type StockDocRemainder } from '@company-manager/contract';
+import { scaleMinor, sumMinor } from '@company-manager/domain';
 import { useState } from 'react';
-import { useFormState } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import * as v from 'valibot';
 import { useRouteMutation } from '../../api/hooks';
 import { FieldFrame } from '../../components/form/field-frame';
@@ -13,6 +14,7 @@ import { useAppNavigation, useScreenTitle } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { useServices } from '../../services/context';
 import { PAYMENT_METHOD_OPTIONS } from '../payments/payment-text';
+import { FormTotal } from './form-total';
 
 /** The form lists every line of the original. A line whose quantity is empty or zero is not returned. */
 function createReturnFormSchema(remainder: StockDocRemainder) {
@@ -34,6 +36,16 @@ function createReturnFormSchema(remainder: StockDocRemainder) {
   });
 }
 
+/** Sums the lines whose entered quantity is valid. `enteredLines` are in the order of `returnableLines`. */
+function calculateReturnTotal(returnableLines: StockDocRemainder['lines'], enteredLines: { qty: number }[]): number {
+  return sumMinor(
+    returnableLines.map((line, index) => {
+      const qty = enteredLines[index]?.qty ?? 0;
+      return qty > 0 && qty <= line.qty ? scaleMinor(line.totalMinor, qty, line.qty) : 0;
+    }),
+  );
+}
+
 export function ReturnFormScreen({ route }: ScreenProps<'ReturnForm'>) {
   const { doc, remainder } = route.params;
   const navigation = useAppNavigation();
@@ -49,6 +61,7 @@ export function ReturnFormScreen({ route }: ScreenProps<'ReturnForm'>) {
   });
   const { control } = form;
   const { errors } = useFormState({ control });
+  const enteredLines = useWatch({ control, name: 'lines' });
   const createReturn = useRouteMutation('createReturn');
   useScreenTitle(`Return from ${doc.number}`);
 
@@ -81,6 +94,7 @@ export function ReturnFormScreen({ route }: ScreenProps<'ReturnForm'>) {
           )
         );
       })}
+      <FormTotal label="Value of the return" amountMinor={calculateReturnTotal(returnableLines, enteredLines)} />
       {doc.contactName !== null && (
         <SwitchInput
           label="Refund what was overpaid"

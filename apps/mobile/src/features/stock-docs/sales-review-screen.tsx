@@ -1,6 +1,7 @@
 import { useRouteList, useRouteMutation } from '../../api/hooks';
 import { PagedList } from '../../components/list/paged-list';
 import { EmptyState } from '../../components/states';
+import { joinDetails } from '../../formatting/text';
 import { ReviewPanel } from './review-panel';
 import { StockDocRow } from './stock-doc-row';
 
@@ -18,7 +19,7 @@ export function SalesReviewScreen() {
       }
       renderItem={(sale) => (
         <>
-          <StockDocRow doc={sale} />
+          <StockDocRow doc={sale} detail={joinDetails(sale.posName, sale.agentName)} />
           {/* The list recycles rows. The key keeps an open confirmation from passing to another sale. */}
           <ReviewPanel key={sale.id} sale={sale} onPost={() => postStockDoc.mutateAsync({ params: { id: sale.id } })} />
         </>

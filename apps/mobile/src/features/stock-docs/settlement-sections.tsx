@@ -15,7 +15,9 @@ export function PaymentSection({ doc, contactType }: { doc: StockDoc; contactTyp
   const { formatDate, formatMoney } = useFormatters();
   const canManage = usePermission('payments.manage');
   const { data: remainder } = useRouteQuery('getStockDocRemainder', { params: { id: doc.id } });
-  const dueMinor = doc.status === 'posted' ? (remainder?.dueMinor ?? 0) : 0;
+  const originalDueMinor = doc.status === 'posted' ? (remainder?.dueMinor ?? 0) : 0;
+  // A return can only be refunded. What is still due is paid on its original.
+  const dueMinor = doc.originalDocId === null ? originalDueMinor : Math.min(originalDueMinor, 0);
   if (doc.payments.length === 0 && dueMinor === 0) {
     return null;
   }
@@ -44,7 +46,7 @@ export function PaymentSection({ doc, contactType }: { doc: StockDoc; contactTyp
       ))}
       {dueMinor !== 0 && (
         <DetailRow
-          label={`${dueMinor > 0 ? 'Still due' : 'Overpaid'}${doc.originalDocId ? ' on the original' : ''}`}
+          label={dueMinor > 0 ? 'Still due' : 'Not yet refunded'}
           value={formatMoney(Math.abs(dueMinor))}
           isTotal
         />

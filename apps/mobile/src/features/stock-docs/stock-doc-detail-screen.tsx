@@ -25,12 +25,25 @@ interface LinkRowProps {
   label: string;
   name: string | null;
   id: string | null;
-  screen: 'PosDetail' | 'WarehouseDetail' | 'PersonDetail' | 'StockDocDetail';
+  screen: 'PosDetail' | 'PersonDetail' | 'StockDocDetail';
 }
 
 function LinkRow({ label, name, id, screen }: LinkRowProps) {
   const navigation = useAppNavigation();
   return id !== null && <DetailRow label={label} value={name} onPress={() => navigation.push(screen, { id })} />;
+}
+
+/** The other side of a transfer can be outside the viewer's branches, and is then only named. */
+function WarehouseRow({ label, name, id }: Omit<LinkRowProps, 'screen'>) {
+  const navigation = useAppNavigation();
+  const { data: warehouse } = useRouteQuery('getWarehouse', { params: { id: id ?? '' } }, { enabled: id !== null });
+  return (
+    <DetailRow
+      label={label}
+      value={name}
+      onPress={warehouse && (() => navigation.push('WarehouseDetail', { id: warehouse.id }))}
+    />
+  );
 }
 
 function SummaryRows({ doc }: { doc: StockDoc }) {
@@ -49,12 +62,11 @@ function SummaryRows({ doc }: { doc: StockDoc }) {
       <LinkRow label="Point of sale" name={doc.posName} id={doc.posId} screen="PosDetail" />
       {doc.posId === null && (
         <>
-          <LinkRow label="From" name={doc.fromWarehouseName} id={doc.fromWarehouseId} screen="WarehouseDetail" />
-          <LinkRow
+          <WarehouseRow label="From" name={doc.fromWarehouseName} id={doc.fromWarehouseId} />
+          <WarehouseRow
             label={doc.fromWarehouseId ? 'To' : 'Warehouse'}
             name={doc.toWarehouseName}
             id={doc.toWarehouseId}
-            screen="WarehouseDetail"
           />
         </>
       )}

@@ -27,6 +27,7 @@ import { supplierSource } from '../contacts/picker-sources';
 import { transferTargetSource, warehouseSource } from '../inventory/picker-sources';
 import { ComponentSection } from './component-section';
 import { LineEditor } from './line-editor';
+import { PurchaseTotal } from './purchase-total';
 import { listShortLines } from './short-lines';
 import { useSaveDraft } from './use-save-draft';
 
@@ -88,7 +89,8 @@ function getDraftValues({ date, note, isOpening, lines, ...draft }: StockDoc) {
     contactId: draft.contactId ?? undefined,
     fromWarehouseId: draft.fromWarehouseId ?? undefined,
     toWarehouseId: draft.toWarehouseId ?? undefined,
-    lines: lines.map(({ productId, qty, unitPriceMinor, reason }) => ({
+    lines: lines.map(({ productId, qty, unitPriceMinor, taxRatePercent, reason }) => ({
+      taxRatePercent,
       productId,
       qty,
       unitPriceMinor,
@@ -127,6 +129,7 @@ export function StockDocFormScreen({ route }: ScreenProps<'StockDocForm'>) {
       )}
       <PartyFields type={type} />
       <LineEditor type={type} shortLines={listShortLines(postStockDoc.error)} />
+      {type === 'purchase' && <PurchaseTotal />}
       {type === 'manufacture' && <ManufacturePreview />}
       <DateField control={form.control} name="date" label="Date" />
       <TextField control={form.control} name="note" label="Note (optional)" />

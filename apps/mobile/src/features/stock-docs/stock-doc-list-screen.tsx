@@ -3,13 +3,13 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useRouteList } from '../../api/hooks';
 import { usePermission } from '../../api/session-hooks';
-import { Chip, createOptions } from '../../components/chip';
+import { ChipGroup, createOptions } from '../../components/chip';
 import { ALL_DATES } from '../../components/list/date-range-filter';
-import { FilterRow, OptionFilter, Toolbar } from '../../components/list/filters';
+import { OptionFilter, Toolbar } from '../../components/list/filters';
 import { ListScreen } from '../../components/list/list-screen';
 import { useAppNavigation } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
-import { layout } from '../../theme';
+import { layout, spacing } from '../../theme';
 import { useReportFilters } from '../organisation/use-report-filters';
 import { isOperationType } from './doc-types';
 import { StockDocRow } from './stock-doc-row';
@@ -33,20 +33,14 @@ function DocList({ types, posId }: { types: [StockDocType, ...StockDocType[]]; p
   const [status, setStatus] = useState<StockDoc['status']>();
   const [search, setSearch] = useState('');
   const filters = useReportFilters({ period: ALL_DATES });
+  const typeOptions = types.map((value) => ({ value, label: `${STOCK_DOC_TYPE_LABELS[value]}s` }));
 
   return (
     <View style={layout.fill}>
       <Toolbar>
-        <FilterRow>
-          {types.map((option) => (
-            <Chip
-              key={option}
-              label={`${STOCK_DOC_TYPE_LABELS[option]}s`}
-              isSelected={option === type}
-              onPress={() => setType(option)}
-            />
-          ))}
-        </FilterRow>
+        <View style={{ paddingHorizontal: spacing.lg }}>
+          <ChipGroup options={typeOptions} value={type} onChange={setType} />
+        </View>
       </Toolbar>
       <ListScreen
         noun={STOCK_DOC_TYPE_LABELS[type].toLowerCase()}

@@ -20,7 +20,7 @@ export function getDocTitle({ type, number }: Pick<StockDocSummary, 'type' | 'nu
   return number ? `${STOCK_DOC_TYPE_LABELS[type]} ${number}` : STOCK_DOC_TYPE_LABELS[type];
 }
 
-export function StockDocRow({ doc }: { doc: StockDocSummary }) {
+export function StockDocRow({ doc, detail }: { doc: StockDocSummary; detail?: string }) {
   const navigation = useAppNavigation();
   const { formatDate, formatMoney } = useFormatters();
   const hasAmounts = doc.type in CONTACT_TYPE_BY_DOC_TYPE;
@@ -28,7 +28,7 @@ export function StockDocRow({ doc }: { doc: StockDocSummary }) {
   return (
     <ListRow
       title={getDocTitle(doc)}
-      subtitle={joinDetails(formatDate(doc.date), hasAmounts ? doc.contactName : warehouseNames)}
+      subtitle={joinDetails(formatDate(doc.date), hasAmounts ? doc.contactName : warehouseNames, detail)}
       value={hasAmounts ? formatMoney(doc.totalMinor) : undefined}
       status={getDocStatus(doc)}
       onPress={() => navigation.push('StockDocDetail', { id: doc.id })}

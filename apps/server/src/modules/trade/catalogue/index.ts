@@ -1,5 +1,5 @@
 export { attachBoms } from './boms.ts';
 export { getPriceRule } from './price-rules.ts';
-export { attachProducts, type PricedProduct } from './priced-products.ts';
+export { attachProducts } from './priced-products.ts';
 export { getProduct } from './products.ts';
 export { catalogueModule } from './routes.ts';

@@ -5,7 +5,7 @@ import type { Product } from '@company-manager/contract';
 import type { PriceRuleTerms } from '@company-manager/domain';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
-export interface PricedProduct extends Product {
+interface PricedProduct extends Product {
   priceRules: PriceRuleTerms[];
 }
 

@@ -17,14 +17,15 @@ export async function listContactActivity(
   const isVisible = sql`contact_id = ${contactId} and ${matchBranches('branchId', context.actor.scopeBranchIds)}`;
   const activity = sql<ContactActivity>`(
     select source_id, kind, number, date, occurred_at, amount_minor, void_date is not null as is_voided, note,
-      null as author_name
+      null as author_name, source_type = 'payment' as is_payment
     from contact_transactions where ${isVisible}
     union all
-    select id, 'note', null, date, created_at, null, false, note, ${selectName('members', 'contactNotes.createdBy')}
+    select id, 'note', null, date, created_at, null, false, note, ${selectName('members', 'contactNotes.createdBy')}, false
     from contact_notes where ${isVisible}
   )`;
   return fetchPage(context.transaction.selectFrom(activity.as('activity')).selectAll(), query, {
-    columns: ['date', 'occurredAt', 'sourceId'],
+    // A sale and its payment have the same instant, and the payment counts as the later.
+    columns: ['date', 'occurredAt', 'isPayment', 'sourceId'],
     direction: 'desc',
   });
 }

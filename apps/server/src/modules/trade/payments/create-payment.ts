@@ -49,6 +49,10 @@ async function requirePayableDoc(
   }
   const { paidMinor, dueMinor } = await getDocSettlement(context, doc.originalDocId ?? doc.id);
   const isRefund = input.direction !== SETTLING_DIRECTIONS[contactType];
+  // Voiding a return voids its payments, which must not undo a payment towards the original.
+  if (doc.originalDocId !== null && !isRefund) {
+    throw createFieldError('direction', 'A return can only be refunded');
+  }
   const maxAmountMinor = Math.max(isRefund ? paidMinor : dueMinor, 0);
   if (input.amountMinor > maxAmountMinor) {
     throw new ApiError(isRefund ? 'refund_exceeds_paid' : 'payment_exceeds_due', { maxAmountMinor });

@@ -50,6 +50,7 @@ const LINE_DEFAULTS = {
   taxRatePercent: 0,
   reason: null,
   originalLineId: null,
+  isAddedByEdit: false,
 };
 
 /** Builds a draft in memory. `insertDraft` stores it as it is, and `postNewDoc` stores it as posted. */
@@ -106,7 +107,13 @@ export async function replaceDraft(
   await transaction
     .insertInto('stockDocLines')
     .values(
-      draftLines.map((line, lineIndex) => ({ ...line, id: draft.lines[lineIndex]?.id, docId: draft.id, lineIndex })),
+      draftLines.map((line, lineIndex) => ({
+        ...line,
+        id: draft.lines[lineIndex]?.id,
+        docId: draft.id,
+        lineIndex,
+        isAddedByEdit: true,
+      })),
     )
     .onConflict((conflict) =>
       conflict.columns(['docId', 'id']).doUpdateSet((builder) => ({

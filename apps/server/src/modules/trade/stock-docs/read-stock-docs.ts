@@ -28,6 +28,8 @@ function selectStockDocs({ transaction, actor }: RequestContext) {
     .selectAll()
     .select([
       selectName('contacts', 'stockDocs.contactId').as('contactName'),
+      selectName('posUnits', 'stockDocs.posId').as('posName'),
+      selectName('members', 'stockDocs.agentId').as('agentName'),
       selectName('warehouses', 'stockDocs.fromWarehouseId').as('fromWarehouseName'),
       selectName('warehouses', 'stockDocs.toWarehouseId').as('toWarehouseName'),
     ])
@@ -52,8 +54,6 @@ export async function listStockDocs(context: RequestContext, query: StockDocQuer
 export async function getStockDoc(context: RequestContext, docId: string): Promise<StockDoc> {
   const { costMinor, ...doc } = await selectStockDocs(context)
     .select((builder) => [
-      selectName('posUnits', 'stockDocs.posId').as('posName'),
-      selectName('members', 'stockDocs.agentId').as('agentName'),
       jsonArrayFrom(
         builder
           .selectFrom('stockDocLines')

@@ -76,6 +76,13 @@ describe('a payment', () => {
     await expect(createPayment(owner, { contactId, docId: sale.id, ...fields })).rejects.toThrow(error);
   });
 
+  test('linked to a return must be a refund', async () => {
+    const { owner, contactId, sale } = await createShopWithDebtor();
+    const { id: docId } = await owner.callRoute('createReturn', buildReturn(sale, [1]));
+
+    await expect(createPayment(owner, { contactId, docId, amountMinor: 1 })).rejects.toThrow('"path":"direction"');
+  });
+
   test("cannot be linked to another contact's document", async () => {
     const { owner, contactId, purchase } = await createShopWithDebtor();
 

@@ -217,6 +217,17 @@ describe('a draft', () => {
     expect((await getStockLevel(owner, shop)).qty).toBe(7);
   });
 
+  test('has a history event for a line that an edit added', async () => {
+    const shop = await createLossDraft(-2);
+    const { owner, params } = shop;
+    const lines = [-2, 5].flatMap((qty) => buildAdjustment(shop, { qty }).lines);
+
+    await owner.callRoute('updateStockDoc', { params, body: { lines } });
+
+    const { items } = await owner.callRoute('listRecordHistory', { params: { ...params, entity: 'stock_docs' } });
+    expect(items.filter((event) => event.childLabel === 'Line')).toMatchObject([{ action: 'create' }]);
+  });
+
   test('keeps its lines when an edit omits them', async () => {
     const { owner, params } = await createLossDraft(-2);
 

@@ -1,0 +1,14 @@
+import { View } from 'react-native';
+import { DetailRow } from '../../components/rows';
+import { useFormatters } from '../../formatting/use-formatters';
+import { spacing } from '../../theme';
+
+/** A total row that spans the margins of a form. */
+export function FormTotal({ label, amountMinor }: { label: string; amountMinor: number }) {
+  const { formatMoney } = useFormatters();
+  return (
+    <View style={{ marginHorizontal: -spacing.lg }}>
+      <DetailRow label={label} value={formatMoney(amountMinor)} isTotal />
+    </View>
+  );
+}
