@@ -5,13 +5,18 @@ import { useMembership } from '../../api/session-hooks';
 import { ActionButton } from '../../components/action-button';
 import type { Confirmation } from '../../components/confirmation-dialog';
 import { DetailHeader, ScrollScreen } from '../../components/detail-screen';
+import { Section } from '../../components/section';
 import { layout } from '../../theme';
+import { BackfillSection } from './backfill-section';
+import { LockDateRow } from './lock-date-screen';
+import { OpeningPreview } from './opening-preview';
 
 const ACTIVATION: Confirmation = {
   title: 'Turn financial mode on?',
   message: 'Existing stock, cash and open balances are posted as opening balances, dated today.',
   confirmLabel: 'Turn on',
   isDestructive: false,
+  content: <OpeningPreview />,
 };
 const DEACTIVATION: Confirmation = {
   title: 'Turn financial mode off?',
@@ -37,6 +42,10 @@ export function FinancialModeScreen() {
           onPress={() => setFinancialMode.mutateAsync({ body: { financialMode: !financialMode } })}
         />
       </View>
+      {financialMode && <BackfillSection />}
+      <Section>
+        <LockDateRow />
+      </Section>
     </ScrollScreen>
   );
 }

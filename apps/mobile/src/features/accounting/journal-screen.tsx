@@ -1,3 +1,4 @@
+import type { SourceType } from '@company-manager/contract';
 import { sumMinor } from '@company-manager/domain';
 import { useState } from 'react';
 import { useRouteList } from '../../api/hooks';
@@ -8,26 +9,35 @@ import { joinDetails } from '../../formatting/text';
 import { useFormatters } from '../../formatting/use-formatters';
 import { useAppNavigation } from '../../navigation/hooks';
 import { useReportFilters } from '../organisation/use-report-filters';
+import { formatBranchName } from './ledger-text';
+import { SourceTypeFilter } from './source-type-filter';
 
 export function JournalScreen() {
   const navigation = useAppNavigation();
   const { formatDate, formatMoney } = useFormatters();
   const filters = useReportFilters({ period: ALL_DATES });
   const [search, setSearch] = useState('');
+  const [sourceType, setSourceType] = useState<SourceType>();
   return (
     <ListScreen
-      noun="entry"
+      noun="manual entry"
       pluralNoun="entries"
       icon="book-open-outline"
       emptyMessage="Sales, purchases and payments are posted here automatically."
-      query={useRouteList('listJournalEntries', { query: { ...filters.query, search } })}
+      query={useRouteList('listJournalEntries', { query: { ...filters.query, search, sourceType } })}
       onSearch={setSearch}
-      filters={filters.chips}
-      isFiltered={filters.isFiltered || search !== ''}
+      filters={
+        <>
+          {filters.chips}
+          <SourceTypeFilter value={sourceType} onChange={setSourceType} />
+        </>
+      }
+      isFiltered={filters.isFiltered || search !== '' || sourceType !== undefined}
+      onCreate={() => navigation.push('JournalEntryForm')}
       renderItem={(entry) => (
         <ListRow
           title={entry.memo}
-          subtitle={joinDetails(formatDate(entry.date), entry.branchName ?? 'Company')}
+          subtitle={joinDetails(formatDate(entry.date), formatBranchName(entry))}
           value={formatMoney(sumMinor(entry.lines.map((line) => line.debitMinor)))}
           onPress={() => navigation.push('JournalEntryDetail', { id: entry.id })}
         />

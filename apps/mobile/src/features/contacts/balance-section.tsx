@@ -5,7 +5,7 @@ import { Section } from '../../components/section';
 import { useFormatters } from '../../formatting/use-formatters';
 import { useAppNavigation } from '../../navigation/hooks';
 
-const AGEING_BUCKETS: { key: keyof ContactAgeing; label: string }[] = [
+export const AGEING_BUCKETS: { key: keyof ContactAgeing; label: string }[] = [
   { key: 'days0To30Minor', label: 'Up to 30 days' },
   { key: 'days31To60Minor', label: '31–60 days' },
   { key: 'days61To90Minor', label: '61–90 days' },

@@ -18,5 +18,6 @@ export const DETAIL_SCREEN_BY_ENTITY: Partial<Record<AuditEntity, Extract<keyof 
   warehouses: 'WarehouseDetail',
   pos_units: 'PosDetail',
   stock_docs: 'StockDocDetail',
+  accounts: 'AccountDetail',
   journal_entries: 'JournalEntryDetail',
 };

@@ -1,0 +1,43 @@
+import { lockDateInputSchema } from '@company-manager/contract';
+import { Text } from 'react-native-paper';
+import { useRouteMutation } from '../../api/hooks';
+import { useMembership } from '../../api/session-hooks';
+import { DateField } from '../../components/form/fields';
+import { FormScreen } from '../../components/form/form-screen';
+import { useSchemaForm } from '../../components/form/use-schema-form';
+import { ListRow } from '../../components/rows';
+import { formatDate } from '../../formatting/dates';
+import { useAppNavigation } from '../../navigation/hooks';
+
+export function LockDateRow() {
+  const navigation = useAppNavigation();
+  const { lockDate } = useMembership().company;
+  return (
+    <ListRow
+      icon="lock-outline"
+      title="Lock date"
+      subtitle={lockDate ? `Locked through ${formatDate(lockDate)}` : 'No period is locked'}
+      onPress={() => navigation.push('LockDate')}
+    />
+  );
+}
+
+export function LockDateScreen() {
+  const form = useSchemaForm(lockDateInputSchema, { lockDate: useMembership().company.lockDate });
+  const setLockDate = useRouteMutation('setLockDate');
+  return (
+    <FormScreen form={form} onSubmit={(body) => setLockDate.mutateAsync({ body })}>
+      <Text variant="bodyLarge">
+        Lock a period once you have reported it. Nobody can then record a sale, payment or entry dated on or before this
+        day.
+      </Text>
+      <DateField
+        control={form.control}
+        name="lockDate"
+        label="Locked through"
+        emptyLabel="No lock"
+        hint="Choose a date before today. Clear it to reopen every period."
+      />
+    </FormScreen>
+  );
+}

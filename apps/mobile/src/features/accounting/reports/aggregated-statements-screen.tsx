@@ -1,0 +1,69 @@
+import type { Statements } from '@company-manager/contract';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useRouteQuery } from '../../../api/hooks';
+import { useMembership } from '../../../api/session-hooks';
+import { ChipGroup, createOptions } from '../../../components/chip';
+import type { PickerItem } from '../../../components/picker/picker-source';
+import { useFormatters } from '../../../formatting/use-formatters';
+import { useAppNavigation } from '../../../navigation/hooks';
+import type { ScreenProps } from '../../../navigation/types';
+import { spacing } from '../../../theme';
+import { convertToExactBranch } from '../picker-sources';
+import { ReportScreen, useFiscalYearFilters } from './report-screen';
+import { buildBalanceSheetGroups, buildProfitAndLossGroups } from './statement-groups';
+import { StatementTable, type StatementColumn } from './statement-table';
+
+const STATEMENT_OPTIONS = createOptions<keyof Statements>({
+  profitAndLoss: 'Profit and loss',
+  balanceSheet: 'Balance sheet',
+});
+
+export function AggregatedStatementsScreen({ route }: ScreenProps<'AggregatedStatements'>) {
+  const navigation = useAppNavigation();
+  const { fiscalStart } = useMembership().company;
+  const { getToday } = useFormatters();
+  const filters = useFiscalYearFilters(route.params);
+  const { selection } = filters;
+  const [statementName, setStatementName] = useState<keyof Statements>('profitAndLoss');
+  const isBalanceSheet = statementName === 'balanceSheet';
+
+  function buildColumn(statements: Statements, exactBranch?: PickerItem): StatementColumn {
+    return {
+      title: exactBranch?.name ?? 'Total',
+      groups: isBalanceSheet
+        ? buildBalanceSheetGroups(statements.balanceSheet, selection.period.to ?? getToday(), fiscalStart)
+        : buildProfitAndLossGroups(statements.profitAndLoss, selection.period),
+      onPressRow: ({ accountId, period = selection.period }) =>
+        accountId
+          ? navigation.push('AccountLedger', { ...selection, id: accountId, period, exactBranch })
+          : navigation.push('AggregatedStatements', { ...selection, period }),
+    };
+  }
+
+  return (
+    <ReportScreen
+      title={isBalanceSheet ? 'Total assets' : 'Net profit'}
+      isCumulative={isBalanceSheet}
+      filters={filters}
+      query={useRouteQuery('getAggregatedStatements', { query: filters.query })}
+      getFigure={({ total }) =>
+        isBalanceSheet ? total.balanceSheet.assets.totalMinor : total.profitAndLoss.profitMinor
+      }
+    >
+      {({ total, branches }) => (
+        <>
+          <View style={{ paddingHorizontal: spacing.lg, paddingTop: spacing.sm }}>
+            <ChipGroup options={STATEMENT_OPTIONS} value={statementName} onChange={setStatementName} />
+          </View>
+          <StatementTable
+            columns={[
+              buildColumn(total),
+              ...branches.map((branch) => buildColumn(branch, convertToExactBranch(branch))),
+            ]}
+          />
+        </>
+      )}
+    </ReportScreen>
+  );
+}

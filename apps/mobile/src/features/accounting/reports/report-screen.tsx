@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { DetailHeader, ScrollScreen } from '../../../components/detail-screen';
+import { usePeriodPresets, type Period } from '../../../components/list/date-range-filter';
+import { FilterRow, Toolbar } from '../../../components/list/filters';
+import { getVisibleData, QueryView, type QueryState } from '../../../components/states';
+import { SecondaryText } from '../../../components/text';
+import { formatDate } from '../../../formatting/dates';
+import { useFormatters } from '../../../formatting/use-formatters';
+import { spacing } from '../../../theme';
+import { useReportFilters, type ReportSelection } from '../../organisation/use-report-filters';
+
+type ReportFilters = ReturnType<typeof useReportFilters>;
+
+/** Holds a report's filters, which start at `selection` or else at this fiscal year. */
+export function useFiscalYearFilters(selection?: ReportSelection): ReportFilters {
+  const period = usePeriodPresets().thisFiscalYear;
+  return useReportFilters(selection ?? { period });
+}
+
+function describePeriod({ from, to }: Period, today: string, isCumulative: boolean): string {
+  const endDate = formatDate(to ?? today);
+  return from && !isCumulative ? `${formatDate(from)} – ${endDate}` : `As of ${endDate}`;
+}
+
+interface ReportHeaderProps {
+  /** Names the main figure. */
+  title: string;
+  /** Undefined while the report is not available. */
+  figureMinor: number | undefined;
+  filters: ReportFilters;
+  /** The report shows balances at the end of the period, and ignores its start. */
+  isCumulative?: boolean;
+}
+
+export function ReportHeader({ title, figureMinor, filters, isCumulative = false }: ReportHeaderProps) {
+  const { formatMoney, getToday } = useFormatters();
+  return (
+    <>
+      <DetailHeader
+        title={title}
+        figure={figureMinor === undefined ? '…' : formatMoney(figureMinor)}
+        caption={describePeriod(filters.selection.period, getToday(), isCumulative)}
+      />
+      <Toolbar>
+        <FilterRow>{filters.chips}</FilterRow>
+      </Toolbar>
+    </>
+  );
+}
+
+interface ReportScreenProps<Report> extends Omit<ReportHeaderProps, 'figureMinor'> {
+  query: QueryState<Report>;
+  getFigure: (report: Report) => number;
+  children: (report: Report) => ReactNode;
+}
+
+/** Shows a report's main figure, its filters, its rows and the date from which the ledger is complete. */
+export function ReportScreen<Report extends { completeFrom: string | null }>({
+  query,
+  getFigure,
+  children,
+  ...headerProps
+}: ReportScreenProps<Report>) {
+  const visibleReport = getVisibleData(query);
+  return (
+    <ScrollScreen>
+      <ReportHeader {...headerProps} figureMinor={visibleReport && getFigure(visibleReport)} />
+      <QueryView query={query}>{children}</QueryView>
+      {visibleReport?.completeFrom && (
+        <SecondaryText variant="bodySmall" style={{ padding: spacing.lg }}>
+          The ledger is complete from {formatDate(visibleReport.completeFrom)}. Any earlier activity may show only as
+          opening balances.
+        </SecondaryText>
+      )}
+    </ScrollScreen>
+  );
+}

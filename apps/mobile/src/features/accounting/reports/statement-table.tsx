@@ -1,0 +1,127 @@
+import type { ReactNode } from 'react';
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { SecondaryText } from '../../../components/text';
+import { useFormatters } from '../../../formatting/use-formatters';
+import { layout, MIN_TOUCH_SIZE, spacing, useAppTheme } from '../../../theme';
+import { alignColumns, type StatementGroup, type StatementRow } from './statement-groups';
+
+export interface StatementColumn {
+  title: string;
+  groups: StatementGroup[];
+  onPressRow: (row: StatementRow) => void;
+}
+
+/** Every cell has the same height, so that the fixed labels line up with the columns that scroll. */
+function Cell({
+  label,
+  isHeading = false,
+  onPress,
+  children,
+}: {
+  label?: string;
+  isHeading?: boolean;
+  onPress?: () => void;
+  children: ReactNode;
+}) {
+  const { colors } = useAppTheme();
+  const height = MIN_TOUCH_SIZE * Math.max(useWindowDimensions().fontScale, 1);
+  const style = [
+    styles.cell,
+    { height, borderColor: colors.outlineVariant },
+    !isHeading && { backgroundColor: colors.surface },
+  ];
+  if (!onPress) {
+    return (
+      <View accessible aria-label={label} style={style}>
+        {children}
+      </View>
+    );
+  }
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={onPress}
+      style={({ pressed }) => [style, pressed && { backgroundColor: colors.surfaceVariant }]}
+    >
+      {children}
+    </Pressable>
+  );
+}
+
+function getTextVariant(row: StatementRow) {
+  return row.period ? 'bodyMedium' : 'titleSmall';
+}
+
+function LabelColumn({ groups }: { groups: StatementGroup[] }) {
+  return groups.map(({ title, accountRows, summaryRows }) => (
+    <View key={title}>
+      <Cell isHeading>
+        <SecondaryText role="heading" variant="titleSmall">
+          {title}
+        </SecondaryText>
+      </Cell>
+      {[...accountRows, ...summaryRows].map((row, index) => (
+        <Cell key={index}>
+          <Text variant={getTextVariant(row)} numberOfLines={2}>
+            {row.label}
+          </Text>
+        </Cell>
+      ))}
+    </View>
+  ));
+}
+
+function AmountColumn({ column }: { column: StatementColumn }) {
+  const { formatMoney } = useFormatters();
+  return column.groups.map(({ title, accountRows, summaryRows }) => (
+    <View key={title}>
+      <Cell isHeading>
+        <SecondaryText variant="titleSmall" numberOfLines={2} style={[styles.amount, styles.columnTitle]}>
+          {column.title}
+        </SecondaryText>
+      </Cell>
+      {[...accountRows, ...summaryRows].map((row, index) => (
+        <Cell
+          key={index}
+          label={`${row.label}, ${column.title}, ${formatMoney(row.amountMinor)}`}
+          onPress={row.period && (() => column.onPressRow(row))}
+        >
+          <Text variant={getTextVariant(row)} style={[layout.tabularFigures, styles.amount]}>
+            {row.amountMinor === 0 ? '–' : formatMoney(row.amountMinor)}
+          </Text>
+        </Cell>
+      ))}
+    </View>
+  ));
+}
+
+/** A statement with several columns of amounts, which scroll sideways beside the row labels. */
+export function StatementTable({ columns }: { columns: StatementColumn[] }) {
+  const { colors } = useAppTheme();
+  const alignedColumns = alignColumns(columns);
+  return (
+    <View style={styles.table}>
+      <View style={[styles.labelColumn, { borderColor: colors.outlineVariant }]}>
+        <LabelColumn groups={alignedColumns[0]?.groups ?? []} />
+      </View>
+      <ScrollView horizontal persistentScrollbar style={layout.fill} contentContainerStyle={styles.growing}>
+        {alignedColumns.map((column, index) => (
+          <View key={index} style={styles.growing}>
+            <AmountColumn column={column} />
+          </View>
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  table: { flexDirection: 'row' },
+  labelColumn: { width: '38%', borderRightWidth: StyleSheet.hairlineWidth },
+  growing: { flexGrow: 1 },
+  cell: { justifyContent: 'center', paddingLeft: spacing.lg, borderBottomWidth: StyleSheet.hairlineWidth },
+  amount: { alignSelf: 'flex-end', textAlign: 'right', marginRight: spacing.md },
+  columnTitle: { maxWidth: 120 },
+});

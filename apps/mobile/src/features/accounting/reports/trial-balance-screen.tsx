@@ -1,0 +1,53 @@
+import type { TrialBalance } from '@company-manager/contract';
+import { useRouteQuery } from '../../../api/hooks';
+import { ListRow } from '../../../components/rows';
+import { Section } from '../../../components/section';
+import { useFormatters, type Formatters } from '../../../formatting/use-formatters';
+import { useAppNavigation } from '../../../navigation/hooks';
+import type { ScreenProps } from '../../../navigation/types';
+import { formatAccountName, formatSidedAmount } from '../ledger-text';
+import { TotalRow } from './amount-rows';
+import { ReportScreen, useFiscalYearFilters } from './report-screen';
+
+function describeMovement(account: TrialBalance['accounts'][number], formatters: Formatters): string {
+  return [
+    account.openingMinor !== 0 && `Opening ${formatSidedAmount(account.openingMinor, formatters)}`,
+    account.debitMinor !== 0 && `Debits ${formatters.formatMoney(account.debitMinor)}`,
+    account.creditMinor !== 0 && `Credits ${formatters.formatMoney(account.creditMinor)}`,
+  ]
+    .filter(Boolean)
+    .join('\n');
+}
+
+export function TrialBalanceScreen({ route }: ScreenProps<'TrialBalance'>) {
+  const navigation = useAppNavigation();
+  const formatters = useFormatters();
+  const filters = useFiscalYearFilters(route.params);
+  return (
+    <ReportScreen
+      title="Debits less credits"
+      filters={filters}
+      query={useRouteQuery('getTrialBalance', { query: filters.query })}
+      getFigure={(report) => report.totalDebitMinor - report.totalCreditMinor}
+    >
+      {(report) => (
+        <>
+          <TotalRow label="Total debits" amountMinor={report.totalDebitMinor} />
+          <TotalRow label="Total credits" amountMinor={report.totalCreditMinor} />
+          <Section title="Accounts and closing balances">
+            {report.accounts.map((account) => (
+              <ListRow
+                key={account.id}
+                title={formatAccountName(account)}
+                subtitle={describeMovement(account, formatters)}
+                value={formatSidedAmount(account.closingMinor, formatters)}
+                onPress={() => navigation.push('AccountLedger', { ...filters.selection, id: account.id })}
+              />
+            ))}
+            {report.accounts.length === 0 && <ListRow title="No entries up to the end of this period" />}
+          </Section>
+        </>
+      )}
+    </ReportScreen>
+  );
+}
