@@ -15,6 +15,8 @@ export const AUDIT_ENTITIES = {
   comp_entries: { label: 'Compensation entry', permission: 'compensation.manage' },
   contacts: { label: 'Contact', permission: 'contacts.read' },
   contact_notes: { label: 'Contact note', permission: 'contacts.read' },
+  assets: { label: 'Asset', permission: 'assets.read' },
+  documents: { label: 'Document', permission: 'documents.manage' },
   products: { label: 'Product', permission: 'catalogue.read' },
   price_rules: { label: 'Price rule', permission: 'catalogue.read' },
   warehouses: { label: 'Warehouse', permission: 'stock.read' },

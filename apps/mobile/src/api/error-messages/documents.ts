@@ -1,4 +1,10 @@
-import type { AssetErrors, DocumentErrors, FileErrors } from '@company-manager/contract';
+import {
+  ASSET_STATUS_LABELS,
+  DOCUMENT_STATUS_LABELS,
+  type AssetErrors,
+  type DocumentErrors,
+  type FileErrors,
+} from '@company-manager/contract';
 import type { ErrorMessages } from './types';
 
 const UNSUPPORTED_TYPE_MESSAGES = {
@@ -12,4 +18,15 @@ export const documentErrorMessages: ErrorMessages<AssetErrors & DocumentErrors &
   file_already_uploaded: 'This file was already uploaded. Try again.',
   file_incomplete: 'The file did not arrive in full. Try again.',
   unsupported_file_type: ({ purpose }) => UNSUPPORTED_TYPE_MESSAGES[purpose],
+  document_already_sent: 'This document has been sent, so it can no longer be changed.',
+  document_file_missing: 'This document has no file yet. Add one first.',
+  document_expired: 'The expiry date of this document has passed.',
+  document_not_open: ({ status }) =>
+    `This document is not open for signing. Its status is ${DOCUMENT_STATUS_LABELS[status]}.`,
+  signature_not_pending: 'This signer has already signed or declined.',
+  hash_mismatch: 'The file that you saw differs from the one that was sent. Open the document again, then confirm.',
+  empty_signature: 'Draw your signature in the box.',
+  asset_not_available: ({ status }) =>
+    `Only an available asset can be allocated. This one is ${ASSET_STATUS_LABELS[status].toLowerCase()}.`,
+  invalid_asset_status: ({ status }) => `This asset is already ${ASSET_STATUS_LABELS[status].toLowerCase()}.`,
 };

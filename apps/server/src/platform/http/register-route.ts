@@ -6,6 +6,7 @@ import { runSystemTransaction } from '../database/transactions.ts';
 import type { ServerDependencies } from '../module.ts';
 import type { BoundRoute } from './bind-routes.ts';
 import { describeRoute } from './openapi.ts';
+import { parseRequestValue } from './parse-request-value.ts';
 
 // Per client address and route. It is high enough for a whole shop that signs in from one address.
 const PUBLIC_RATE_LIMIT = { max: 300, timeWindow: '10 minutes' };
@@ -28,20 +29,11 @@ function readCredentials({ headers }: FastifyRequest): Credentials {
   return { token, companyId: headers['x-company-id']?.toString().toLowerCase() };
 }
 
-function parseValue(schema: v.GenericSchema | undefined, value: unknown): unknown {
-  const result = schema && v.safeParse(schema, value, { abortPipeEarly: true });
-  if (result?.issues) {
-    const fields = result.issues.map((issue) => ({ path: v.getDotPath(issue) ?? '', message: issue.message }));
-    throw new ApiError('invalid_request', { fields: fields.slice(0, 100) });
-  }
-  return result?.output;
-}
-
 function parseInput(route: Route, request: FastifyRequest): object {
   return {
-    params: parseValue(route.params, request.params),
-    query: parseValue(route.query, request.query),
-    body: parseValue(route.body, request.body ?? {}),
+    params: route.params && parseRequestValue(route.params, request.params),
+    query: route.query && parseRequestValue(route.query, request.query),
+    body: route.body && parseRequestValue(route.body, request.body ?? {}),
   };
 }
 

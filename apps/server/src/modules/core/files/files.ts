@@ -59,3 +59,12 @@ export async function confirmFile(context: RequestContext, fileKey: string, purp
 export async function readFileBytes({ services }: { services: Services }, file: StoredFile): Promise<Buffer> {
   return readBuffer(await services.fileStorage.openFile(getStorageKey(file)));
 }
+
+export async function lockFile(context: CompanyContext, fileKey: string): Promise<void> {
+  await selectFile(context, fileKey).forNoKeyUpdate().execute();
+}
+
+/** Lets the clean-up job delete a file that no record refers to any more. */
+export async function releaseFile({ transaction }: CompanyContext, fileKey: string): Promise<void> {
+  await transaction.updateTable('files').set({ isConfirmed: false }).where('id', '=', fileKey).execute();
+}

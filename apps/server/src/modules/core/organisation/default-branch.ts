@@ -1,4 +1,4 @@
-import { isBranchInScope } from '#platform/access.ts';
+import { isBranchInScope, requirePermission } from '#platform/access.ts';
 import type { RequestContext } from '#platform/context.ts';
 import { getBranch } from './branches.ts';
 
@@ -25,4 +25,20 @@ export async function resolveRecordBranchId(
     .limit(2)
     .execute();
   return firstBranch && !secondBranch ? firstBranch.id : null;
+}
+
+/** Returns the branch of such a record after an edit. Undefined keeps `currentId`, and null moves it to the company. */
+export async function resolveChangedBranchId(
+  context: RequestContext,
+  currentId: string | null,
+  requestedId: string | null | undefined,
+): Promise<string | null> {
+  if (requestedId === undefined || requestedId === currentId) {
+    return currentId;
+  }
+  if (requestedId === null) {
+    requirePermission(context.actor, 'company.manage');
+    return null;
+  }
+  return (await getBranch(context, requestedId)).id;
 }

@@ -2,9 +2,11 @@ import { getAccount, getJournalEntry } from '#modules/core/ledger';
 import { getBranch, getMember, getStaffGroup } from '#modules/core/organisation';
 import { getPriceRule, getProduct } from '#modules/trade/catalogue';
 import { getContact } from '#modules/trade/contacts';
+import { getDocument } from '#modules/trade/documents';
 import { getPosUnit, getWarehouse } from '#modules/trade/inventory';
 import { getBalanceAdjustment, getPayment } from '#modules/trade/payments';
 import { getStockDoc } from '#modules/trade/stock-docs';
+import { getAsset } from '#modules/workforce/assets';
 import { getShift } from '#modules/workforce/attendance';
 import { getCompEntry } from '#modules/workforce/compensation';
 import { getPerformanceReview } from '#modules/workforce/performance-reviews';
@@ -43,6 +45,8 @@ export const ENTITY_REGISTRY: Record<AuditEntity, EntityDefinition> = {
   comp_entries: { getRecord: getCompEntry },
   contacts: { getRecord: getContact, nameColumn: 'name' },
   contact_notes: {},
+  assets: { getRecord: getAsset, nameColumn: 'name', childLabels: { asset_usages: 'Usage' } },
+  documents: { getRecord: getDocument, nameColumn: 'title', childLabels: { signatures: 'Signer' } },
   products: { getRecord: getProduct, nameColumn: 'name', childLabels: { bom_lines: 'Component' } },
   price_rules: { getRecord: getPriceRule },
   warehouses: { getRecord: getWarehouse, nameColumn: 'name' },

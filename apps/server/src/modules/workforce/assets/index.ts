@@ -1,1 +1,2 @@
+export { createAsset, getAsset, updateAsset } from './assets.ts';
 export { assetsModule } from './routes.ts';

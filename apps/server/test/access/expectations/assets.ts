@@ -1,0 +1,76 @@
+import { buildAllocationInput, buildAssetInput, createAllocatedAsset, createAsset } from '../../factories/assets.ts';
+import { inviteMember } from '../../factories/companies.ts';
+import { PRIVATE_MARKER } from '../scenario.ts';
+
+export async function createFixtures({ owner, branch, otherBranch, members }) {
+  const asset = await createAsset(owner, { name: PRIVATE_MARKER, category: PRIVATE_MARKER, branchId: branch.id });
+  return {
+    asset,
+    member: await inviteMember(owner, { name: PRIVATE_MARKER, branchIds: [branch.id] }),
+    usage: await owner.callRoute('createAssetUsage', { params: asset, body: { note: PRIVATE_MARKER } }),
+    shared: {
+      otherAsset: await createAsset(owner, { branchId: otherBranch.id }),
+      heldAsset: await createAllocatedAsset(owner, members.otherManager),
+    },
+  };
+}
+
+const anyMember = { otherOwner: 200, otherManager: 200, employee: 200 };
+const buildInput = ({ asset }) => ({ params: asset });
+const readable = { otherOwner: 404, otherManager: 404, employee: 404, accountant: 200, buildInput };
+const managed = { otherOwner: 404, otherManager: 404, employee: 403, accountant: 403, buildInput };
+
+function buildManagerCase(name, status, buildInput) {
+  return { name, caller: 'otherManager', status, buildInput };
+}
+
+export const expectations = {
+  listAssets: {
+    ...anyMember,
+    extraCases: [buildManagerCase('branch out of scope', 404, ({ branch }) => ({ query: { branch: branch.id } }))],
+  },
+  listAssetCategories: anyMember,
+  getAsset: readable,
+  listAssetAllocations: readable,
+  listAssetUsages: readable,
+  createAsset: { ...managed, buildInput: ({ branch }) => ({ body: buildAssetInput({ branchId: branch.id }) }) },
+  updateAsset: {
+    ...managed,
+    buildInput: ({ asset }) => ({ params: asset, body: {} }),
+    extraCases: [
+      buildManagerCase('branchId out of scope', 404, ({ otherAsset, branch }) => ({
+        params: otherAsset,
+        body: { branchId: branch.id },
+      })),
+      buildManagerCase('null branchId', 403, ({ otherAsset }) => ({ params: otherAsset, body: { branchId: null } })),
+      buildManagerCase('held asset out of scope', 403, ({ heldAsset }) => ({ params: heldAsset, body: {} })),
+    ],
+  },
+  createAssetUsage: {
+    ...managed,
+    employee: 404,
+    buildInput: ({ asset }) => ({ params: asset, body: { note: 'Delivery', hours: 2 } }),
+    extraCases: [
+      buildManagerCase('memberId out of scope', 404, ({ otherAsset, member }) => ({
+        params: otherAsset,
+        body: { note: 'Delivery', memberId: member.id },
+      })),
+    ],
+  },
+  deleteAssetUsage: { ...managed, buildInput: ({ usage }) => ({ params: usage }) },
+  allocateAsset: {
+    ...managed,
+    buildInput: ({ asset, member }) => buildAllocationInput(asset, member),
+    extraCases: [
+      buildManagerCase('member out of scope', 404, ({ otherAsset, member }) =>
+        buildAllocationInput(otherAsset, member),
+      ),
+      buildManagerCase('branch out of scope', 404, ({ otherAsset, branch }) =>
+        buildAllocationInput(otherAsset, branch, 'branch'),
+      ),
+    ],
+  },
+  returnAsset: managed,
+  startAssetMaintenance: managed,
+  retireAsset: managed,
+};

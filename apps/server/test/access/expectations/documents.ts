@@ -1,0 +1,98 @@
+import { inviteMember } from '../../factories/companies.ts';
+import { buildSignInput, createDocument, createSentDocument } from '../../factories/documents.ts';
+import { PRIVATE_MARKER } from '../scenario.ts';
+
+export async function createFixtures({ server, owner, branch, otherBranch, members }) {
+  const privateFields = { title: PRIVATE_MARKER, branchId: branch.id };
+  const contact = await owner.callRoute('createContact', {
+    body: { type: 'customer', name: PRIVATE_MARKER, branchId: branch.id },
+  });
+  const sharedContact = await owner.callRoute('createContact', { body: { type: 'supplier', name: 'Andes' } });
+  const signers = [{ contactId: contact.id }, { contactId: sharedContact.id }];
+  const document = await createSentDocument(server, owner, signers, privateFields);
+  return {
+    contact,
+    document,
+    member: await inviteMember(owner, { branchIds: [branch.id] }),
+    draft: await createDocument(server, owner, privateFields),
+    deletableDraft: await createDocument(server, owner, privateFields),
+    signInput: await buildSignInput(server, owner, document, { contactId: contact.id }),
+    shared: {
+      sharedContact,
+      otherDraft: await createDocument(server, owner, { branchId: otherBranch.id }),
+      receivedDocument: await createSentDocument(server, owner, [
+        { memberId: members.employee.id },
+        { memberId: members.otherManager.id },
+        { contactId: sharedContact.id },
+      ]),
+    },
+  };
+}
+
+const buildInput = ({ document }) => ({ params: document });
+const hidden = { otherOwner: 404, otherManager: 404, employee: 404, accountant: 404, buildInput };
+const managed = { ...hidden, employee: 403, accountant: 403 };
+
+function buildSignerCases(name, status, buildBody) {
+  return ['employee', 'otherManager'].map((caller) => ({
+    name: `${caller} ${name}`,
+    caller,
+    status,
+    buildInput: (fixtures) => ({ params: fixtures.receivedDocument, body: buildBody?.(fixtures) }),
+  }));
+}
+
+function buildOutOfScopeCase(field, buildBody) {
+  return {
+    name: `${field} out of scope`,
+    caller: 'otherManager',
+    status: 404,
+    buildInput: (fixtures) => ({ params: fixtures.otherDraft, body: buildBody(fixtures) }),
+  };
+}
+
+const readableBySigners = { ...hidden, extraCases: buildSignerCases('as a signer', 200) };
+
+export const expectations = {
+  listDocuments: { otherOwner: 200, otherManager: 200, employee: 200 },
+  getDocument: readableBySigners,
+  getDocumentFile: readableBySigners,
+  getSignatureImages: readableBySigners,
+  createDocument: {
+    ...managed,
+    buildInput: ({ branch }) => ({ body: { title: 'Lease', kind: 'other', branchId: branch.id } }),
+  },
+  updateDocument: {
+    ...managed,
+    buildInput: ({ draft }) => ({ params: draft, body: {} }),
+    extraCases: [
+      buildOutOfScopeCase('branchId', ({ branch }) => ({ branchId: branch.id })),
+      buildOutOfScopeCase('fileKey', ({ draft }) => ({ fileKey: draft.fileKey })),
+    ],
+  },
+  deleteDocument: { ...managed, buildInput: ({ deletableDraft }) => ({ params: deletableDraft }) },
+  sendDocument: {
+    ...managed,
+    buildInput: ({ draft, member }) => ({ params: draft, body: { signers: [{ memberId: member.id }] } }),
+    extraCases: [
+      buildOutOfScopeCase('memberId', ({ member }) => ({ signers: [{ memberId: member.id }] })),
+      buildOutOfScopeCase('contactId', ({ contact }) => ({ signers: [{ contactId: contact.id }] })),
+    ],
+  },
+  remindSigners: { ...managed, extraCases: buildSignerCases('as a signer', 403) },
+  signDocument: {
+    ...managed,
+    buildInput: ({ signInput }) => signInput,
+    extraCases: buildSignerCases('for a contact', 403, ({ signInput, sharedContact }) => ({
+      ...signInput.body,
+      contactId: sharedContact.id,
+    })),
+  },
+  declineDocument: {
+    ...managed,
+    buildInput: ({ document, sharedContact }) => ({
+      params: document,
+      body: { reason: 'Wrong rent', contactId: sharedContact.id },
+    }),
+  },
+};
