@@ -1,6 +1,7 @@
 // Entry of `npm run dev`: the API with a terminal mailer, Metro for the phone, and the browser preview.
 import { parseConfig } from '#platform/config.ts';
 import type { Services } from '#platform/context.ts';
+import { migrateDatabase } from '#platform/database/migrate.ts';
 import type { Mailer } from '#platform/mailer.ts';
 import { exitOnStartupError, StartupError } from '#platform/startup-error.ts';
 import { openDiskFileStorage } from '#platform/storage/disk-file-storage.ts';
@@ -14,7 +15,8 @@ import path from 'node:path';
 import { pino } from 'pino';
 import { startServer } from '../src/start-server.ts';
 import { createDatabaseIfAbsent, DEVELOPMENT_DATABASE_URL } from './databases.ts';
-import { DEMO_OWNER_EMAIL, seedDemoCompany } from './demo/seed-demo-company.ts';
+import { DEMO_OWNER_EMAIL } from './demo/demo-data.ts';
+import { seedDemoCompany } from './demo/seed-demo-company.ts';
 
 const APPS_DIRECTORY = path.resolve(import.meta.dirname, '../..');
 const DATA_DIRECTORY = path.resolve(APPS_DIRECTORY, '../.dev');
@@ -97,8 +99,10 @@ async function runDevelopmentServer(): Promise<void> {
   }
   const services = await createDevelopmentServices();
   await createDatabaseIfAbsent(DEVELOPMENT_DATABASE_URL);
-  const server = await startServer(services);
+  console.log('Preparing the database. The first start also creates the demo company.');
+  await migrateDatabase(DEVELOPMENT_DATABASE_URL);
   await seedDemoCompany(services);
+  const server = await startServer(services);
 
   console.log(`
   Browser preview   http://localhost:${PREVIEW_PORT}
@@ -106,6 +110,7 @@ async function runDevelopmentServer(): Promise<void> {
   Phone             open http://${getLanAddress()}:${METRO_PORT} in the development build
 
   Sign in as ${DEMO_OWNER_EMAIL} for the demo company, or with any address for a new one.
+  The demo also has manager@, accountant@, employee@ and agent@demo.example.
   The sign-in code appears in this terminal. Ctrl-C stops everything.
 `);
   await runBundlers(services.config.PUBLIC_URL);

@@ -1,55 +1,98 @@
 import type { Services } from '#platform/context.ts';
 import { closeDatabases, openDatabases } from '#platform/database/connection.ts';
-import { randomUUID } from 'node:crypto';
+import { addDays, getBusinessDate, MINUTE_MS } from '@company-manager/domain';
 import { createServer } from '../../src/create-server.ts';
 import { ApiClient, createInjectTransport } from '../api-client.ts';
 import { RecordingMailer, signInByEmail } from '../recording-mailer.ts';
+import { createDocuments } from './create-documents.ts';
+import { createOrganisation, type DemoCompany, type DemoShop } from './create-organisation.ts';
+import { DEMO_OWNER_EMAIL } from './demo-data.ts';
+import type { DemoDay } from './demo-day.ts';
+import { createPriceRules, simulateSales, simulateStockCorrections, simulateWeeklyTrade } from './simulate-trade.ts';
+import { simulateMonthlyStaffRecords, simulateShift } from './simulate-workforce.ts';
 
-export const DEMO_OWNER_EMAIL = 'owner@demo.example';
+const PAST_DAY_COUNT = 88;
+const HOUR_MS = 60 * MINUTE_MS;
 
-const DEMO_PRODUCTS = [
-  { sku: 'ESP-1K', name: 'Espresso blend', unit: 'kg', basePriceMinor: 2490, costMinor: 1150, taxRatePercent: 7 },
-  { sku: 'ETH-250', name: 'Ethiopia Guji 250 g', unit: 'bag', basePriceMinor: 1150, costMinor: 520, taxRatePercent: 7 },
-  { sku: 'FLT-100', name: 'Paper filters', unit: 'box', basePriceMinor: 450, costMinor: 160, taxRatePercent: 19 },
-  { sku: 'MUG-01', name: 'Stoneware mug', unit: 'piece', basePriceMinor: 1400, costMinor: 540, taxRatePercent: 19 },
-];
-
-async function createDemoRecords(owner: ApiClient): Promise<void> {
-  const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
-  await owner.callRoute('createCompany', {
-    body: {
-      name: 'Demo Coffee Traders',
-      currency: 'EUR',
-      fiscalStart: '2026-01-01',
-      timeZone,
-      ownerName: 'Olivia Hart',
-    },
-  });
-  await owner.callRoute('updateCompany', { body: { pricesIncludeTax: true } });
-  await owner.callRoute('setFinancialMode', { body: { financialMode: true } });
-  const branch = await owner.callRoute('createBranch', { body: { name: 'Harbour' } });
-  const pos = await owner.callRoute('createPosUnit', { body: { branchId: branch.id, name: 'Harbour shop' } });
-  const supplier = await owner.callRoute('createContact', { body: { type: 'supplier', name: 'Highland Importers' } });
-  const products = await Promise.all(DEMO_PRODUCTS.map((body) => owner.callRoute('createProduct', { body })));
-
-  const id = randomUUID();
-  const lines = products.map((product) => ({ productId: product.id, qty: 40 }));
-  await owner.callRoute('createStockDoc', {
-    body: { id, type: 'purchase', contactId: supplier.id, toWarehouseId: pos.warehouseId, lines },
-  });
-  await owner.callRoute('postStockDoc', { params: { id } });
+/** Shops open from 9 to 17, local time. Today they opened 3 hours ago, so that people are on shift at any hour. */
+function buildDay(startDate: string, index: number, now: Date): DemoDay {
+  const date = addDays(startDate, index);
+  const isToday = index === PAST_DAY_COUNT;
+  const closingTimeMs = isToday ? now.getTime() : Date.parse(`${date}T17:00`);
+  return { index, date, isToday, closingTimeMs, openingTimeMs: closingTimeMs - (isToday ? 3 : 8) * HOUR_MS };
 }
 
-/** Creates the demo company through the API, unless its Owner already has a company. */
+/** Posts a manual entry between Bank and the account named `memo`. A positive amount debits Bank. */
+async function postBankEntry(
+  owner: ApiClient,
+  entry: { branchId: string; date: string; memo: string },
+  amountMinor: number,
+): Promise<void> {
+  const { items: accounts } = await owner.callRoute('listAccounts');
+  const lines = accounts
+    .filter((account) => account.name === entry.memo || account.systemKey === 'bank')
+    .map(({ id: accountId, systemKey }) => {
+      const debitMinor = systemKey === 'bank' ? amountMinor : -amountMinor;
+      return { accountId, debitMinor: Math.max(debitMinor, 0), creditMinor: Math.max(-debitMinor, 0) };
+    });
+  await owner.callRoute('createJournalEntry', { body: { ...entry, lines } });
+}
+
+async function simulateShopDay(company: DemoCompany, shop: DemoShop, day: DemoDay): Promise<void> {
+  const entry = { branchId: shop.pos.branchId, date: day.date };
+  if (day.index === 0) {
+    await postBankEntry(company.owner, { ...entry, memo: 'Capital' }, 3_000_000);
+  }
+  if (day.index % 7 === 0) {
+    await simulateWeeklyTrade(company, shop);
+  }
+  const isSunday = new Date(day.date).getUTCDay() === 0;
+  if (!isSunday || day.isToday) {
+    await simulateShift(shop, day);
+    await simulateSales(company, shop, day);
+  }
+  if (day.index % 30 === 25) {
+    await simulateMonthlyStaffRecords(company.owner, shop, day);
+    await postBankEntry(company.owner, { ...entry, memo: 'Rent' }, -120_000);
+  }
+}
+
+/** Creates the demo company through the API, on a clock that runs from three months ago to now. It runs only once. */
 export async function seedDemoCompany(services: Services): Promise<void> {
-  const mailer = new RecordingMailer();
   await using resources = new AsyncDisposableStack();
   const databases = resources.adopt(openDatabases(services.config.DATABASE_URL, services.logger), closeDatabases);
-  if (
-    await databases.database.selectFrom('members').select('id').where('email', '=', DEMO_OWNER_EMAIL).executeTakeFirst()
-  ) {
+  const demoOwners = databases.database.selectFrom('members').select('id').where('email', '=', DEMO_OWNER_EMAIL);
+  if (await demoOwners.executeTakeFirst()) {
     return;
   }
-  await using server = await createServer({ ...databases, services: { ...services, mailer } });
-  await createDemoRecords(await signInByEmail(new ApiClient(createInjectTransport(server)), mailer, DEMO_OWNER_EMAIL));
+
+  const now = services.getCurrentTime();
+  const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
+  const today = getBusinessDate(now, timeZone);
+  const startDate = addDays(today, -PAST_DAY_COUNT);
+  const startTime = new Date(`${startDate}T07:00`);
+  let simulatedTime = startTime;
+  const mailer = new RecordingMailer();
+  await using server = await createServer({
+    ...databases,
+    services: { ...services, mailer, getCurrentTime: () => simulatedTime },
+  });
+
+  // A token that is issued at the end of the period is valid throughout it.
+  async function signIn(email: string): Promise<ApiClient> {
+    simulatedTime = now;
+    const client = await signInByEmail(new ApiClient(createInjectTransport(server)), mailer, email);
+    simulatedTime = startTime;
+    return client;
+  }
+
+  const company = await createOrganisation(signIn, startDate, timeZone);
+  await createPriceRules(company, startDate);
+  for (let index = 0; index <= PAST_DAY_COUNT; index++) {
+    const day = buildDay(startDate, index, now);
+    simulatedTime = new Date(day.closingTimeMs);
+    await Promise.all(company.shops.map((shop) => simulateShopDay(company, shop, day)));
+  }
+  await simulateStockCorrections(company);
+  await createDocuments(server, company, today);
 }

@@ -18,6 +18,8 @@ export function SaleHeader({ pos }: { pos: SellerPos }) {
   const [openSheet, setOpenSheet] = useState<'pos' | 'actions'>();
   const closeSheet = () => setOpenSheet(undefined);
   const actions = [
+    { label: 'Collect payment', value: () => navigation.navigate('CollectPayment', { posId: pos.id }) },
+    { label: 'Daily summary', value: () => navigation.navigate('DailySummary', { posId: pos.id }) },
     { label: 'Sales history', value: () => navigation.navigate('PosDetail', { id: pos.id }) },
     { label: 'Clear cart', value: () => store.getState().clearCart() },
   ];

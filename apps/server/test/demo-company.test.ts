@@ -1,0 +1,27 @@
+import { ROLES } from '@company-manager/domain';
+import { beforeAll, expect, test } from 'vitest';
+import { seedDemoCompany } from '../dev/demo/seed-demo-company.ts';
+import { signInUser } from './factories/companies.ts';
+import { setUpTestServer } from './support/test-server.ts';
+
+const server = setUpTestServer();
+
+beforeAll(() => seedDemoCompany(server.services), 180_000);
+
+test.each(ROLES)('%s@demo.example signs in with that role', async (role) => {
+  const client = await signInUser(server, `${role}@demo.example`);
+
+  expect((await client.callRoute('getCurrentUser')).memberships).toMatchObject([{ role }]);
+});
+
+test('the demo ledger reconciles', async () => {
+  const owner = await signInUser(server, 'owner@demo.example');
+
+  expect((await owner.callRoute('getReconciliation')).isReconciled).toBe(true);
+});
+
+test('seeding again creates no second company', async () => {
+  await seedDemoCompany(server.services);
+
+  expect(await server.database.selectFrom('companies').select('id').execute()).toHaveLength(1);
+});
