@@ -1,1 +1,2 @@
+export { getDashboard } from './dashboards.ts';
 export { dashboardsModule } from './routes.ts';

@@ -1,2 +1,2 @@
-export { getDocument } from './read-documents.ts';
+export { countDocumentsNeedingAttention, getDocument } from './read-documents.ts';
 export { documentsModule } from './routes.ts';

@@ -76,6 +76,18 @@ export async function listDocuments(context: RequestContext, query: DocumentQuer
     : fetchPage(documents, query, { columns: ['sequenceNumber'], direction: 'desc' });
 }
 
+export function countDocumentsNeedingAttention(
+  context: RequestContext,
+): Promise<{ documentsToSignCount: number; expiringDocumentCount: number }> {
+  return selectDocuments(context)
+    .clearSelect()
+    .select([
+      sql<number>`count(*) filter (where ${matchAwaitingSignature(context)})`.as('documentsToSignCount'),
+      sql<number>`count(*) filter (where ${matchExpiresSoon(context)})`.as('expiringDocumentCount'),
+    ])
+    .executeTakeFirstOrThrow();
+}
+
 export function getDocumentSummary(context: RequestContext, documentId: string): Promise<DocumentSummary> {
   return selectDocuments(context).where('id', '=', documentId).executeTakeFirstOrThrow(createNotFoundError);
 }

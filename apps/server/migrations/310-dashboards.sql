@@ -1,0 +1,148 @@
+-- What each posting and each void of a document adds to the dashboards' series. A void has the opposite values of its
+-- posting, on void_date. A condition on series removes the other branches of the union from the plan.
+CREATE VIEW trade_facts WITH (security_invoker) AS
+SELECT doc.id AS doc_id, doc.agent_id, doc_event.event, doc_event.date, fact.series, fact.branch_id, fact.record_id,
+  fact.category, doc_event.sign * fact.item_count AS item_count, doc_event.sign * fact.qty AS qty,
+  doc_event.sign * fact.amount_minor AS amount_minor, doc_event.sign * fact.cost_minor AS cost_minor
+FROM stock_docs AS doc
+CROSS JOIN LATERAL (VALUES ('post', doc.date, 1), ('void', doc.void_date, -1)) AS doc_event (event, date, sign)
+CROSS JOIN LATERAL (
+  SELECT doc.type IN ('sale', 'sale_return') AS is_sale, doc.type IN ('purchase', 'purchase_return') AS is_purchase,
+    -- A return lowers amounts and quantities, and leaves counts unchanged.
+    CASE WHEN doc.original_doc_id IS NULL THEN 1 ELSE -1 END AS sign,
+    CASE WHEN doc.original_doc_id IS NULL THEN 1 ELSE 0 END AS item_count
+) AS kind
+CROSS JOIN LATERAL (
+  SELECT 'pos', doc.branch_id, doc.pos_id, CASE doc.type WHEN 'sale' THEN doc_event.event ELSE 'return' END,
+    kind.item_count, 0::numeric, kind.sign * doc.net_minor, kind.sign * doc.cost_minor
+  WHERE kind.is_sale
+  UNION ALL
+  SELECT 'agent', doc.branch_id, doc.agent_id, NULL, kind.item_count, 0, kind.sign * doc.net_minor, kind.sign * doc.cost_minor
+  WHERE kind.is_sale AND doc.agent_id IS NOT NULL
+  UNION ALL
+  SELECT 'customer', doc.branch_id, doc.contact_id, NULL, kind.item_count, 0, kind.sign * doc.net_minor, 0
+  WHERE kind.is_sale AND doc.contact_id IS NOT NULL
+  UNION ALL
+  SELECT 'hour', doc.branch_id, NULL, to_char(doc.occurred_at AT TIME ZONE time_zone, 'HH24'), kind.item_count, 0,
+    kind.sign * doc.net_minor, 0
+  FROM companies WHERE kind.is_sale AND id = doc.company_id
+  UNION ALL
+  -- A payment without request_hash was created together with its document. The remainder is on account.
+  SELECT 'payment_method', doc.branch_id, NULL, method, 0, 0, kind.sign * amount_minor, 0
+  FROM payments WHERE kind.is_sale AND doc_id = doc.id AND request_hash IS NULL
+  UNION ALL
+  SELECT 'payment_method', doc.branch_id, NULL, 'account', 0, 0, kind.sign * (doc.total_minor - (
+    SELECT coalesce(sum(amount_minor), 0)::bigint FROM payments WHERE doc_id = doc.id AND request_hash IS NULL)), 0
+  WHERE kind.is_sale
+  UNION ALL
+  -- Posting a sale or its return makes one movement per line.
+  SELECT 'sold_product', doc.branch_id, product_id, NULL, kind.item_count, -qty,
+    kind.sign * (SELECT net_minor FROM stock_doc_lines WHERE doc_id = doc.id AND id = line_id), -value_minor
+  FROM stock_movements WHERE kind.is_sale AND doc_id = doc.id AND event = 'post'
+  UNION ALL
+  SELECT 'purchase', doc.branch_id, NULL, CASE doc.type WHEN 'purchase' THEN doc_event.event ELSE 'return' END,
+    kind.item_count, 0, kind.sign * doc.net_minor, 0
+  WHERE kind.is_purchase
+  UNION ALL
+  SELECT 'supplier', doc.branch_id, doc.contact_id, NULL, kind.item_count, 0, kind.sign * doc.net_minor, 0
+  WHERE kind.is_purchase
+  UNION ALL
+  SELECT 'purchased_product', doc.branch_id, product_id, NULL, kind.item_count, kind.sign * qty, kind.sign * net_minor, 0
+  FROM stock_doc_lines WHERE kind.is_purchase AND doc_id = doc.id
+  UNION ALL
+  SELECT 'consumed_product', doc.branch_id, product_id, NULL, 1, -qty, 0, -value_minor
+  FROM stock_movements WHERE doc.type = 'manufacture' AND doc_id = doc.id AND event = 'post' AND qty < 0
+  UNION ALL
+  -- A void can move another value than its posting did, so it uses its own movements, which already have its sign.
+  SELECT 'warehouse', (SELECT branch_id FROM warehouses WHERE id = warehouse_id), warehouse_id,
+    CASE WHEN qty > 0 THEN 'in' ELSE 'out' END, 0, 0, doc_event.sign * sum(value_minor)::bigint, 0
+  FROM stock_movements WHERE doc_id = doc.id AND event = doc_event.event GROUP BY warehouse_id, qty > 0
+) AS fact (series, branch_id, record_id, category, item_count, qty, amount_minor, cost_minor)
+WHERE doc.posted_at IS NOT NULL AND doc_event.date IS NOT NULL;
+GRANT SELECT ON trade_facts TO pg_database_owner;
+
+-- The events whose facts are not in the rollups yet. It has no index, so that a sale only appends one row.
+CREATE TABLE pending_trade_events (
+  company_id uuid NOT NULL,
+  doc_id uuid NOT NULL,
+  event text NOT NULL
+);
+CALL enable_tenancy('pending_trade_events');
+COMMENT ON TABLE pending_trade_events IS 'Not audited: derived from stock_docs.';
+
+CREATE FUNCTION append_trade_event() RETURNS trigger
+LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO pending_trade_events VALUES (NEW.company_id, NEW.id, CASE NEW.status WHEN 'posted' THEN 'post' ELSE 'void' END);
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER append_event_on_insert AFTER INSERT ON stock_docs FOR EACH ROW
+WHEN (NEW.posted_at IS NOT NULL) EXECUTE FUNCTION append_trade_event();
+CREATE TRIGGER append_event_on_update AFTER UPDATE ON stock_docs FOR EACH ROW
+WHEN (NEW.posted_at IS NOT NULL AND NEW.status <> OLD.status) EXECUTE FUNCTION append_trade_event();
+
+-- Rollup of trade_facts by branch and day.
+CREATE TABLE trade_daily_totals (
+  company_id uuid NOT NULL DEFAULT get_current_company_id(),
+  branch_id uuid NOT NULL,
+  record_id uuid,
+  amount_minor bigint NOT NULL,
+  cost_minor bigint NOT NULL,
+  item_count integer NOT NULL,
+  date date NOT NULL,
+  series text COLLATE "C" NOT NULL,
+  category text,
+  qty numeric NOT NULL,
+  UNIQUE NULLS NOT DISTINCT (company_id, series, branch_id, date, record_id, category)
+    INCLUDE (item_count, amount_minor, cost_minor, qty)
+);
+CALL enable_tenancy('trade_daily_totals');
+COMMENT ON TABLE trade_daily_totals IS 'Not audited: derived from trade_facts.';
+
+-- Company-wide rollup of trade_facts by calendar period. date is the period's first day.
+CREATE TABLE trade_period_totals (
+  company_id uuid NOT NULL DEFAULT get_current_company_id(),
+  record_id uuid,
+  amount_minor bigint NOT NULL,
+  cost_minor bigint NOT NULL,
+  item_count integer NOT NULL,
+  date date NOT NULL,
+  series text COLLATE "C" NOT NULL,
+  granularity text COLLATE "C" NOT NULL CHECK (granularity IN ('month', 'quarter', 'year')),
+  category text,
+  qty numeric NOT NULL,
+  UNIQUE NULLS NOT DISTINCT (company_id, series, granularity, date, record_id, category)
+) WITH (fillfactor = 85);
+CALL enable_tenancy('trade_period_totals');
+COMMENT ON TABLE trade_period_totals IS 'Not audited: derived from trade_facts.';
+
+-- Moves the current company's pending events into both rollups. Only a job calls it, so no sale waits for these rows.
+CREATE PROCEDURE roll_up_trade_events()
+LANGUAGE sql AS $$
+  WITH events AS (
+    DELETE FROM pending_trade_events WHERE company_id = get_current_company_id() RETURNING doc_id, event
+  ), deltas AS (
+    SELECT series, branch_id, date, record_id, category, sum(item_count) AS item_count, sum(qty) AS qty,
+      sum(amount_minor) AS amount_minor, sum(cost_minor) AS cost_minor
+    -- OFFSET 0 makes the planner look up each event's document, whatever it estimates for the pending table.
+    FROM events, LATERAL (SELECT * FROM trade_facts WHERE doc_id = events.doc_id AND event = events.event OFFSET 0) AS facts
+    GROUP BY series, branch_id, date, record_id, category
+  ), daily_totals AS (
+    INSERT INTO trade_daily_totals AS total (series, branch_id, date, record_id, category, item_count, qty, amount_minor, cost_minor)
+    SELECT * FROM deltas
+    ORDER BY series, branch_id, date, record_id
+    ON CONFLICT (company_id, series, branch_id, date, record_id, category) DO UPDATE
+    SET item_count = total.item_count + excluded.item_count, qty = total.qty + excluded.qty,
+      amount_minor = total.amount_minor + excluded.amount_minor, cost_minor = total.cost_minor + excluded.cost_minor
+  )
+  INSERT INTO trade_period_totals AS total (series, granularity, date, record_id, category, item_count, qty, amount_minor, cost_minor)
+  SELECT series, granularity, date_trunc(granularity, date::timestamp)::date AS start_date, record_id, category,
+    sum(item_count), sum(qty), sum(amount_minor), sum(cost_minor)
+  FROM deltas, unnest(ARRAY['month', 'quarter', 'year']) AS granularity
+  GROUP BY series, granularity, start_date, record_id, category
+  ORDER BY series, granularity, start_date, record_id
+  ON CONFLICT (company_id, series, granularity, date, record_id, category) DO UPDATE
+  SET item_count = total.item_count + excluded.item_count, qty = total.qty + excluded.qty,
+    amount_minor = total.amount_minor + excluded.amount_minor, cost_minor = total.cost_minor + excluded.cost_minor;
+$$;

@@ -1,0 +1,43 @@
+import { addDays, DAY_MS, type DateRange } from '@company-manager/domain';
+
+type Interval = 'day' | 'week' | 'month';
+
+const MAX_DAY_BUCKET_COUNT = 45;
+const MAX_WEEK_BUCKET_COUNT = 26;
+const MONDAY = 1;
+
+export function countDays({ from, to }: DateRange): number {
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS + 1;
+}
+
+/** Returns the range of every date through `to`. It starts before the earliest date that the API accepts. */
+export function getRangeThrough(to: string): DateRange {
+  return { from: '1800-01-01', to };
+}
+
+export function chooseInterval(range: DateRange): Interval {
+  const dayCount = countDays(range);
+  if (dayCount <= MAX_DAY_BUCKET_COUNT) {
+    return 'day';
+  }
+  return dayCount <= MAX_WEEK_BUCKET_COUNT * 7 ? 'week' : 'month';
+}
+
+function isIntervalStart(date: string, interval: Interval): boolean {
+  return { day: true, week: new Date(date).getUTCDay() === MONDAY, month: date.endsWith('-01') }[interval];
+}
+
+/** Splits `range` into days, weeks or months. The first and last bucket may be partial. */
+export function listBuckets(range: DateRange): DateRange[] {
+  const interval = chooseInterval(range);
+  const buckets: DateRange[] = [];
+  for (let date = range.from; date <= range.to; date = addDays(date, 1)) {
+    const lastBucket = buckets.at(-1);
+    if (lastBucket && !isIntervalStart(date, interval)) {
+      lastBucket.to = date;
+    } else {
+      buckets.push({ from: date, to: date });
+    }
+  }
+  return buckets;
+}
