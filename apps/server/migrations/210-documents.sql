@@ -60,7 +60,7 @@ CREATE TABLE signatures (
 CREATE INDEX ON signatures (image_key);
 CALL enable_tenancy('signatures');
 CALL enable_audit('signatures', id_column => 'document_id', branch_columns => '{branch_id}',
-  omitted_columns => '{branch_id}');
+  omitted_columns => '{branch_id, signer_name}');
 
 CREATE TABLE document_events (
   company_id uuid NOT NULL DEFAULT get_current_company_id(),

@@ -6,6 +6,9 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const CORNER_RADIUS = 8;
 export const MIN_TOUCH_SIZE = 48;
 
+/** The same in both colour schemes, because a signature is printed on a white page. */
+export const signatureColors = { background: '#FFFFFF', stroke: '#151D1C' };
+
 const lightPalette = {
   header: '#0B4F4A',
   onHeader: '#FFFFFF',

@@ -8,7 +8,7 @@ import { backend } from '../../../mobile/test/support/backend';
 const BUILD_DIRECTORY = path.resolve(__dirname, '../../dist');
 
 /** Drives the preview by accessible names, as the Jest driver does the native app. */
-class PreviewPage {
+export class PreviewPage {
   constructor(page, url) {
     this.page = page;
     this.url = url;

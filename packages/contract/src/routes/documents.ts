@@ -34,6 +34,9 @@ export const DOCUMENT_STATUS_LABELS: Record<DocumentStatus, string> = {
   expired: 'Expired',
 };
 
+/** The statuses in which a pending signer can respond. */
+export const OPEN_DOCUMENT_STATUSES: DocumentStatus[] = ['sent', 'partially_signed'];
+
 const documentSummarySchema = v.object({
   id: v.string(),
   title: v.string(),

@@ -9,6 +9,8 @@ export const DETAIL_SCREEN_BY_ENTITY: Partial<Record<AuditEntity, Extract<keyof 
   members: 'PersonDetail',
   performance_reviews: 'PerformanceReviewDetail',
   contacts: 'ContactDetail',
+  assets: 'AssetDetail',
+  documents: 'DocumentDetail',
   products: 'ProductDetail',
   price_rules: 'PriceRuleDetail',
   payments: 'PaymentDetail',

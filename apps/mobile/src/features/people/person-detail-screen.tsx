@@ -5,6 +5,7 @@ import { useMembership } from '../../api/session-hooks';
 import { DetailHeader, DetailScreen } from '../../components/detail-screen';
 import { ROLE_LABELS } from '../../formatting/text';
 import type { ScreenProps } from '../../navigation/types';
+import { PersonAssetsSection } from '../assets/person-assets-section';
 import { PersonAttendanceSection } from '../attendance/person-attendance-section';
 import { PersonCompensationSection } from '../compensation/person-compensation-section';
 import { HistorySection } from '../history/history-section';
@@ -26,6 +27,7 @@ function PersonDetail({ member }: { member: Member }) {
       <PersonAttendanceSection memberId={member.id} />
       <PersonCompensationSection memberId={member.id} />
       <PersonTrailSection memberId={member.id} />
+      <PersonAssetsSection memberId={member.id} />
       <OffboardingAction member={member} />
       <HistorySection entity="members" id={member.id} />
     </>

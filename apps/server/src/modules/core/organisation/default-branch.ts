@@ -27,6 +27,16 @@ export async function resolveRecordBranchId(
   return firstBranch && !secondBranch ? firstBranch.id : null;
 }
 
+/** Like `resolveRecordBranchId`, but an explicit null keeps the record out of every branch if the actor can see it there. */
+export async function resolveOwningBranchId(
+  context: RequestContext,
+  requestedId: string | null | undefined,
+): Promise<string | null> {
+  return requestedId === null && isBranchInScope(context.actor, null)
+    ? null
+    : resolveRecordBranchId(context, requestedId);
+}
+
 /** Returns the branch of such a record after an edit. Undefined keeps `currentId`, and null moves it to the company. */
 export async function resolveChangedBranchId(
   context: RequestContext,

@@ -1,7 +1,7 @@
 export { resolveActor, resolveMemberContext } from './actors.ts';
 export { createBranch, getBranch, resolveBranchFilter, updateBranch } from './branches.ts';
 export { incrementCounter } from './counters.ts';
-export { resolveChangedBranchId, resolveRecordBranchId } from './default-branch.ts';
+export { resolveChangedBranchId, resolveOwningBranchId, resolveRecordBranchId } from './default-branch.ts';
 export { inviteMember } from './invitations.ts';
 export { setLocationConsent } from './location-consent.ts';
 export { getManagedMember, getMemberInScope, matchMemberScope, type MemberRecord } from './member-scope.ts';

@@ -2,13 +2,10 @@
 import { createNotFoundError } from '#platform/access.ts';
 import type { Actor, CompanyContext } from '#platform/context.ts';
 import type { DocumentEvents, Documents } from '#platform/database/schema.ts';
-import { ApiError, type DocumentStatus } from '@company-manager/contract';
+import { ApiError, OPEN_DOCUMENT_STATUSES, type DocumentStatus } from '@company-manager/contract';
 import { sql, type Insertable, type RawBuilder, type Selectable, type Updateable } from 'kysely';
 
 export type DocumentRecord = Omit<Selectable<Documents>, 'companyId' | 'sequenceNumber' | 'searchText'>;
-
-/** The statuses in which a pending signer can respond. */
-export const OPEN_STATUSES: DocumentStatus[] = ['sent', 'partially_signed'];
 
 /** The stored status, or `expired` if the expiry job has yet to reach the document. */
 export function selectCurrentStatus(today: string): RawBuilder<DocumentStatus> {
@@ -63,7 +60,7 @@ export function requireOpenDocument({ status }: DocumentRecord): void {
   if (status === 'expired') {
     throw new ApiError('document_expired');
   }
-  if (!OPEN_STATUSES.includes(status)) {
+  if (!OPEN_DOCUMENT_STATUSES.includes(status)) {
     throw new ApiError('document_not_open', { status });
   }
 }

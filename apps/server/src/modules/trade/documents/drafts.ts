@@ -1,5 +1,5 @@
 import { confirmFile, lockFile, releaseFile } from '#modules/core/files';
-import { resolveChangedBranchId, resolveRecordBranchId } from '#modules/core/organisation';
+import { resolveChangedBranchId, resolveOwningBranchId } from '#modules/core/organisation';
 import { requirePermission } from '#platform/access.ts';
 import type { RequestContext } from '#platform/context.ts';
 import { ApiError, type DocumentDetail, type DocumentInput } from '@company-manager/contract';
@@ -39,7 +39,7 @@ export async function createDocument(
   requirePermission(context.actor, 'documents.manage');
   const { id: documentId } = await context.transaction
     .insertInto('documents')
-    .values({ ...input, branchId: await resolveRecordBranchId(context, input.branchId) })
+    .values({ ...input, branchId: await resolveOwningBranchId(context, input.branchId) })
     .returning('id')
     .executeTakeFirstOrThrow();
   await appendTimelineEvent(context, { documentId, type: 'created' });

@@ -1,7 +1,8 @@
 import type { CompanyContext } from '#platform/context.ts';
 import { selectName } from '#platform/database/names.ts';
 import type { Job } from '#platform/jobs/job.ts';
-import { appendTimelineEvent, OPEN_STATUSES, selectDocumentRecords, selectSignatures } from './document-records.ts';
+import { OPEN_DOCUMENT_STATUSES } from '@company-manager/contract';
+import { appendTimelineEvent, selectDocumentRecords, selectSignatures } from './document-records.ts';
 import { createSigningLink, SIGNING_LINK_LIFETIME_DAYS } from './signing-links.ts';
 
 const dateFormat = new Intl.DateTimeFormat('en-GB', { dateStyle: 'long', timeZone: 'UTC' });
@@ -14,7 +15,7 @@ async function sendSigningEmail(context: CompanyContext, signatureId: string, su
     .select(selectName('members', 'documents.sentBy').as('senderName'))
     .where('id', '=', documentId)
     .executeTakeFirstOrThrow();
-  if (!email || status !== 'pending' || !OPEN_STATUSES.includes(document.status)) {
+  if (!email || status !== 'pending' || !OPEN_DOCUMENT_STATUSES.includes(document.status)) {
     return;
   }
 

@@ -7,6 +7,7 @@ import { selectName } from '#platform/database/names.ts';
 import { fetchPage } from '#platform/database/pagination.ts';
 import {
   ApiError,
+  OPEN_DOCUMENT_STATUSES,
   type DocumentDetail,
   type DocumentQuery,
   type DocumentSummary,
@@ -18,7 +19,6 @@ import { addDays, hasPermission } from '@company-manager/domain';
 import { sql, type RawBuilder } from 'kysely';
 import {
   lockDocument,
-  OPEN_STATUSES,
   requireFileKey,
   selectCurrentStatus,
   selectDocumentRecords,
@@ -40,7 +40,7 @@ function matchSigner({ memberId }: Actor, status?: 'pending'): RawBuilder<boolea
 }
 
 function matchAwaitingSignature({ actor, today }: RequestContext): RawBuilder<boolean> {
-  return sql`(${matchSigner(actor, 'pending')} and ${selectCurrentStatus(today)} = any(${OPEN_STATUSES}))`;
+  return sql`(${matchSigner(actor, 'pending')} and ${selectCurrentStatus(today)} = any(${OPEN_DOCUMENT_STATUSES}))`;
 }
 
 function matchExpiresSoon({ today }: RequestContext): RawBuilder<boolean> {

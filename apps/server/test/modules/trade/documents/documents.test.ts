@@ -42,6 +42,13 @@ test('rejects a file key whose bytes never arrived', async () => {
   expect(response.body.error).toBe('file_incomplete');
 });
 
+test.each([
+  [undefined, 'North'],
+  [null, null],
+])("an Owner's branchId of %s in a company with one branch gives %s", async (branchId, branchName) => {
+  expect(await createDocument(server, owner, { branchId })).toMatchObject({ branchName });
+});
+
 test('removes the file of a deleted draft', async () => {
   const document = await createDocument(server, owner);
 
