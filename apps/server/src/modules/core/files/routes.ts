@@ -1,6 +1,6 @@
 import { bindRoutes } from '#platform/http/bind-routes.ts';
 import type { ServerModule } from '#platform/module.ts';
-import { fileRoutes } from '@company-manager/contract';
+import { ApiError, fileRoutes } from '@company-manager/contract';
 import { sendDownload } from './downloads.ts';
 import { deleteUnconfirmedFilesJob } from './jobs.ts';
 import { createUpload, receiveUpload } from './uploads.ts';
@@ -15,10 +15,16 @@ export const filesModule: ServerModule = {
     server.removeAllContentTypeParsers();
     server.addContentTypeParser('*', (_request, _payload, done) => done(null));
 
-    server.put('/files', ({ query, raw }) =>
-      // A refused body is drained instead of destroyed, so that the client receives the error.
-      receiveUpload(dependencies, query, raw.iterator({ destroyOnReturn: false })).finally(() => raw.resume()),
-    );
+    server.put('/files', async ({ query, raw }) => {
+      try {
+        return await receiveUpload(dependencies, query, raw.iterator({ destroyOnReturn: false }));
+      } catch (error) {
+        // A refused body is drained instead of destroyed, so that the client receives the error.
+        raw.resume();
+        // A client that disconnects is not a server failure.
+        throw raw.readableAborted ? new ApiError('file_incomplete') : error;
+      }
+    });
     server.get('/files', ({ query }, reply) => sendDownload(dependencies.services, query, reply));
   },
 };
