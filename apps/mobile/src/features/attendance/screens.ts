@@ -1,3 +1,4 @@
+import type { Period } from '../../components/list/date-range-filter';
 import type { Feature } from '../../navigation/types';
 import { ClockScreen } from './clock-screen';
 import { ShiftCorrectionScreen } from './shift-correction-screen';
@@ -7,7 +8,7 @@ import { ShiftListScreen } from './shift-list-screen';
 
 export type AttendanceParamList = {
   Clock: undefined;
-  ShiftList: { memberId?: string };
+  ShiftList: { memberId?: string; status?: 'open' | 'flagged'; period?: Period };
   ShiftDetail: { id: string };
   ShiftForm: { memberId?: string };
   ShiftCorrection: { id: string };

@@ -20,9 +20,9 @@ export function ShiftListScreen({ route }: ScreenProps<'ShiftList'>) {
   const navigation = useAppNavigation();
   const membership = useMembership();
   const [search, setSearch] = useState('');
-  const [period, setPeriod] = useState(ALL_DATES);
+  const [period, setPeriod] = useState(route.params.period ?? ALL_DATES);
   const [branch, setBranch] = useState<PickerItem>();
-  const [status, setStatus] = useState<'open' | 'flagged'>();
+  const [status, setStatus] = useState(route.params.status);
   const { data: member } = useRouteQuery(
     'getMemberName',
     { params: { id: memberId ?? '' } },
