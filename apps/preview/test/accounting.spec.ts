@@ -46,7 +46,13 @@ test('an Owner gets complete books for past trading, and reads each report', asy
   await app.signInAs(await createTradingCompany());
 
   await test.step('turn financial mode on and backfill', async () => {
-    await app.pressControls('More tab', 'Settings', /^Financial mode/, 'Turn financial mode on');
+    await app.pressControls(
+      'More tab',
+      'Settings',
+      /^Financial mode/,
+      'Turn financial mode on',
+      /^Opening entry for South/,
+    );
     await app.getControl('Inventory, €600.00 Dr').waitFor();
     await app.captureScreen('opening-preview');
     await app.pressControls('Turn on', 'Post past activity');

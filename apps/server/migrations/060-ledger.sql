@@ -38,6 +38,7 @@ CREATE TABLE journal_entries (
   FOREIGN KEY (branch_id, company_id) REFERENCES branches
 );
 CREATE INDEX ON journal_entries (company_id, date, sequence_number);
+CREATE INDEX ON journal_entries (company_id, date, sequence_number) WHERE source_type <> 'sale';
 CREATE INDEX ON journal_entries (company_id, source_type, date, sequence_number) WHERE source_type <> 'sale';
 CALL enable_tenancy('journal_entries');
 CALL enable_append_only('journal_entries');

@@ -1,16 +1,41 @@
+import type { OpeningPreview as Preview } from '@company-manager/contract';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { useRouteQuery } from '../../api/hooks';
+import { Icon } from '../../components/icon';
 import { Notice } from '../../components/notice';
-import { DetailRow } from '../../components/rows';
-import { Section } from '../../components/section';
+import { DetailRow, ListRow } from '../../components/rows';
 import { QueryView } from '../../components/states';
+import { formatCount } from '../../formatting/text';
 import { useFormatters } from '../../formatting/use-formatters';
 import { spacing } from '../../theme';
 import { formatBranchName, formatSidedAmount } from './ledger-text';
 
+function OpeningEntry({ entry, isOnlyEntry }: { entry: Preview['entries'][number]; isOnlyEntry: boolean }) {
+  const formatters = useFormatters();
+  const [isExpanded, setIsExpanded] = useState(isOnlyEntry);
+  return (
+    <>
+      <ListRow
+        title={`Opening entry for ${formatBranchName(entry)}`}
+        subtitle={formatCount(entry.lines.length, 'line')}
+        trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={20} />}
+        onPress={() => setIsExpanded(!isExpanded)}
+      />
+      {isExpanded &&
+        entry.lines.map((line) => (
+          <DetailRow
+            key={line.systemKey}
+            label={line.accountName}
+            value={formatSidedAmount(line.debitMinor - line.creditMinor, formatters)}
+          />
+        ))}
+    </>
+  );
+}
+
 /** The entries that turning financial mode on would post. */
 export function OpeningPreview() {
-  const formatters = useFormatters();
   return (
     <QueryView query={useRouteQuery('previewOpeningEntries', {})}>
       {({ entries }) =>
@@ -19,15 +44,7 @@ export function OpeningPreview() {
         ) : (
           <View style={{ marginHorizontal: -spacing.lg }}>
             {entries.map((entry) => (
-              <Section key={entry.branchId ?? ''} title={`Opening entry for ${formatBranchName(entry)}`}>
-                {entry.lines.map((line) => (
-                  <DetailRow
-                    key={line.systemKey}
-                    label={line.accountName}
-                    value={formatSidedAmount(line.debitMinor - line.creditMinor, formatters)}
-                  />
-                ))}
-              </Section>
+              <OpeningEntry key={entry.branchId ?? ''} entry={entry} isOnlyEntry={entries.length === 1} />
             ))}
           </View>
         )

@@ -1,13 +1,13 @@
 import type { ContactAgeing } from '@company-manager/contract';
-import { useRouteList, useRouteQuery } from '../../../api/hooks';
 import { PagedList } from '../../../components/list/paged-list';
 import { DetailRow, ListRow } from '../../../components/rows';
 import { Section } from '../../../components/section';
-import { EmptyState } from '../../../components/states';
+import { EmptyState, getVisibleData } from '../../../components/states';
 import { useFormatters } from '../../../formatting/use-formatters';
 import { useAppNavigation, useScreenTitle } from '../../../navigation/hooks';
 import type { ScreenProps } from '../../../navigation/types';
 import { AGEING_BUCKETS } from '../../contacts/balance-section';
+import { useAgeingRows } from '../queries';
 import { ReportHeader, useFiscalYearFilters } from './report-screen';
 
 export const AGEING_TITLES = { customer: 'Receivable Ageing', supplier: 'Payable Ageing' };
@@ -24,15 +24,16 @@ export function AgeingScreen({ route }: ScreenProps<'Ageing'>) {
   const navigation = useAppNavigation();
   const { formatMoney } = useFormatters();
   const filters = useFiscalYearFilters();
-  const query = { contactType, to: filters.query.to, branch: filters.query.branch };
-  const totals = useRouteQuery('getAgeingReport', { query: { ...query, limit: 1 } }).data?.totals;
+  const query = useAgeingRows({ contactType, to: filters.query.to, branch: filters.query.branch });
+  const rows = query.isPlaceholderData ? undefined : getVisibleData(query);
+  const totals = rows?.[0]?.totals;
   useScreenTitle(AGEING_TITLES[contactType]);
 
   const header = (
     <>
       <ReportHeader
         title={contactType === 'customer' ? 'Customers owe you' : 'You owe suppliers'}
-        figureMinor={totals?.balanceMinor}
+        figureMinor={rows && (totals?.balanceMinor ?? 0)}
         filters={filters}
         isCumulative
       />
@@ -45,7 +46,7 @@ export function AgeingScreen({ route }: ScreenProps<'Ageing'>) {
   );
   return (
     <PagedList
-      query={useRouteList('getAgeingReport', { query })}
+      query={query}
       header={header}
       emptyState={<EmptyState icon="check-all" title="No open balances" />}
       renderItem={(row) => (

@@ -8,7 +8,6 @@ import type { AccountLedger, AccountLedgerQuery, SourceType } from '@company-man
 import { sumMinor } from '@company-manager/domain';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { getAccount } from './accounts.ts';
-import { selectPeriodAmounts } from './period-amounts.ts';
 
 /** Builds a condition on the columns that `journal_lines` and `account_daily_totals` share, apart from the date. */
 async function buildLineFilter(
@@ -21,22 +20,46 @@ async function buildLineFilter(
     and ${exactBranch === 'none' ? sql`branch_id is null` : matchValues({ branchId: exactBranch })}`;
 }
 
+interface DailyTotal {
+  date: string;
+  debitMinor: number;
+  creditMinor: number;
+}
+
+function sumBalance(dailyTotals: DailyTotal[]): number {
+  return sumMinor(dailyTotals.map((total) => total.debitMinor - total.creditMinor));
+}
+
+function listDailyTotals(
+  { transaction }: RequestContext,
+  filter: Expression<SqlBool>,
+  to: string | undefined,
+): Promise<DailyTotal[]> {
+  return transaction
+    .selectFrom('accountDailyTotals')
+    .select(['date', sql<number>`sum(debit_minor)`.as('debitMinor'), sql<number>`sum(credit_minor)`.as('creditMinor')])
+    .where(filter)
+    .where(matchDateRange('date', { to }))
+    .groupBy('date')
+    .orderBy('date')
+    .execute();
+}
+
 /** Returns the balance after `line`. Earlier days come from the rollup, so the cost does not depend on the page's depth. */
 async function getBalanceAfterLine(
   { transaction }: RequestContext,
   filter: Expression<SqlBool>,
+  dailyTotals: DailyTotal[],
   line: { id: number; date: string },
 ): Promise<number> {
-  const balance = sql`select coalesce(sum(debit_minor - credit_minor), 0)`;
-  const { balanceMinor } = await transaction
-    .selectNoFrom(
-      sql<number>`(${balance} from account_daily_totals where ${filter} and date < ${line.date})
-        + (${balance} from journal_lines where ${filter} and date = ${line.date} and id <= ${line.id})`.as(
-        'balanceMinor',
-      ),
-    )
+  const { sameDayMinor } = await transaction
+    .selectFrom('journalLines')
+    .select(sql<number>`sum(debit_minor - credit_minor)`.as('sameDayMinor'))
+    .where(filter)
+    .where('date', '=', line.date)
+    .where('id', '<=', line.id)
     .executeTakeFirstOrThrow();
-  return balanceMinor;
+  return sumMinor([sumBalance(dailyTotals.filter((total) => total.date < line.date)), sameDayMinor]);
 }
 
 export async function getAccountLedger(
@@ -46,13 +69,10 @@ export async function getAccountLedger(
 ): Promise<AccountLedger> {
   await getAccount(context, accountId);
   const filter = await buildLineFilter(context, accountId, query);
-  const totals = await context.transaction
-    .selectFrom('accountDailyTotals')
-    .select(selectPeriodAmounts(query.from))
-    .select([sql<string | null>`min(date)`.as('firstDate'), sql<string | null>`max(date)`.as('lastDate')])
-    .where(filter)
-    .where(matchDateRange('date', { to: query.to }))
-    .executeTakeFirstOrThrow();
+  const dailyTotals = await listDailyTotals(context, filter, query.to);
+  const { earlier = [], period = [] } = Object.groupBy(dailyTotals, ({ date }) =>
+    query.from && date < query.from ? 'earlier' : 'period',
+  );
 
   const lines = context.transaction
     .selectFrom('journalLines')
@@ -64,17 +84,23 @@ export async function getAccountLedger(
     ])
     .$narrowType<{ sourceType: SourceType }>()
     .where(filter)
-    .where(matchDateRange('date', query))
-    // Without these bounds, a filter that matches few lines would scan all of the account's.
-    .where(sql<SqlBool>`date between ${totals.firstDate} and ${totals.lastDate}`);
+    // These bounds are tighter than the period's, so that a filter that matches few lines does not scan all of them.
+    .where(sql<SqlBool>`date between ${period.at(0)?.date ?? null} and ${period.at(-1)?.date ?? null}`);
   const page = await fetchPage(lines, query, { columns: ['date', 'id'], direction: 'desc' });
 
   const [newestLine] = page.items;
-  let balanceMinor = newestLine ? await getBalanceAfterLine(context, filter, newestLine) : 0;
+  let balanceMinor = newestLine ? await getBalanceAfterLine(context, filter, dailyTotals, newestLine) : 0;
   const items = page.items.map((line) => {
     const runningBalanceMinor = balanceMinor;
     balanceMinor = sumMinor([balanceMinor, -line.debitMinor, line.creditMinor]);
     return { ...line, runningBalanceMinor };
   });
-  return { ...totals, items, nextCursor: page.nextCursor };
+  return {
+    openingMinor: sumBalance(earlier),
+    debitMinor: sumMinor(period.map((total) => total.debitMinor)),
+    creditMinor: sumMinor(period.map((total) => total.creditMinor)),
+    closingMinor: sumBalance(dailyTotals),
+    items,
+    nextCursor: page.nextCursor,
+  };
 }

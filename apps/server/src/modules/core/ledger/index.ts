@@ -7,7 +7,6 @@ export {
   type SystemKey,
 } from './default-accounts.ts';
 export { buildStoredReversal, getJournalEntry, selectJournalEntries } from './journal-entries.ts';
-export { selectPeriodAmounts } from './period-amounts.ts';
 export {
   buildJournalStatements,
   buildReversalEntry,

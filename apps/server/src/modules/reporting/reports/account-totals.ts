@@ -1,4 +1,4 @@
-import { requireLedgerAccess, selectPeriodAmounts, type SystemKey } from '#modules/core/ledger';
+import { requireLedgerAccess, type SystemKey } from '#modules/core/ledger';
 import { resolveBranchFilter } from '#modules/core/organisation';
 import { matchBranches } from '#platform/access.ts';
 import type { RequestContext } from '#platform/context.ts';
@@ -9,6 +9,19 @@ import { sql, type Expression, type SqlBool } from 'kysely';
 
 export function sumField<Field extends string>(rows: Record<Field, number>[], field: Field): number {
   return sumMinor(rows.map((row) => row[field]));
+}
+
+/** Builds the aggregates that split rows of `account_daily_totals` at `from`. The caller excludes rows after the period. */
+export function selectPeriodAmounts(from: string | undefined) {
+  const isInPeriod = matchDateRange('date', { from });
+  const debit = sql<number>`coalesce(sum(debit_minor) filter (where ${isInPeriod}), 0)`;
+  const credit = sql<number>`coalesce(sum(credit_minor) filter (where ${isInPeriod}), 0)`;
+  return [
+    sql<number>`coalesce(sum(debit_minor - credit_minor) filter (where not ${isInPeriod}), 0)`.as('openingMinor'),
+    debit.as('debitMinor'),
+    credit.as('creditMinor'),
+    sql<number>`coalesce(sum(debit_minor - credit_minor), 0)`.as('closingMinor'),
+  ] as const;
 }
 
 /** Checks access, and builds the condition for the rows of `account_daily_totals` through the end of the period. */
@@ -52,7 +65,10 @@ export async function listAccountMovements(context: RequestContext, systemKeys: 
       debitMinor: sumField(rows, 'debitMinor'),
       creditMinor: sumField(rows, 'creditMinor'),
       closingMinor: sumField(rows, 'closingMinor'),
-      movements: rows.filter((row) => row.debitMinor > 0 || row.creditMinor > 0),
+      // An opening entry that a backfill reversed moved nothing.
+      movements: rows.filter(({ sourceType, debitMinor, creditMinor }) =>
+        sourceType === 'opening' ? debitMinor !== creditMinor : debitMinor + creditMinor > 0,
+      ),
     };
   });
 }

@@ -15,6 +15,8 @@ function selectTotals() {
 
 export async function getAgeingReport(context: RequestContext, query: AgeingQuery): Promise<AgeingReport> {
   requireLedgerAccess(context);
+  // The query keeps a total per document, which otherwise spills to disk.
+  await sql`set local work_mem = '128MB'`.execute(context.transaction);
   const ageingQuery = buildAgeingQuery({
     date: query.to ?? context.today,
     branchIds: await resolveBranchFilter(context, query.branch),

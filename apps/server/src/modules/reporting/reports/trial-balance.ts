@@ -1,7 +1,6 @@
-import { selectPeriodAmounts } from '#modules/core/ledger';
 import type { RequestContext } from '#platform/context.ts';
 import type { ReportQuery, TrialBalance } from '@company-manager/contract';
-import { resolveReportFilter, sumField } from './account-totals.ts';
+import { resolveReportFilter, selectPeriodAmounts, sumField } from './account-totals.ts';
 
 export async function getTrialBalance(context: RequestContext, query: ReportQuery): Promise<TrialBalance> {
   const totals = context.transaction
