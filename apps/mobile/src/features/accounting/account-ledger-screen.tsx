@@ -21,6 +21,9 @@ function LedgerTotals({ ledger }: { ledger: AccountLedger }) {
       <DetailRow label="Opening balance" value={formatSidedAmount(ledger.openingMinor, formatters)} />
       <DetailRow label="Debits" value={formatters.formatMoney(ledger.debitMinor)} />
       <DetailRow label="Credits" value={formatters.formatMoney(ledger.creditMinor)} />
+      {ledger.openingMinor !== 0 && (
+        <DetailRow label="Net change" value={formatSidedAmount(ledger.debitMinor - ledger.creditMinor, formatters)} />
+      )}
       <DetailRow label="Closing balance" value={formatSidedAmount(ledger.closingMinor, formatters)} isTotal />
       <Section title="Entries, newest first" />
     </>

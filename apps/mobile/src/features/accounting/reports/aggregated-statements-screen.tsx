@@ -5,6 +5,7 @@ import { useRouteQuery } from '../../../api/hooks';
 import { useMembership } from '../../../api/session-hooks';
 import { ChipGroup, createOptions } from '../../../components/chip';
 import type { PickerItem } from '../../../components/picker/picker-source';
+import { SecondaryText } from '../../../components/text';
 import { useFormatters } from '../../../formatting/use-formatters';
 import { useAppNavigation } from '../../../navigation/hooks';
 import type { ScreenProps } from '../../../navigation/types';
@@ -55,6 +56,9 @@ export function AggregatedStatementsScreen({ route }: ScreenProps<'AggregatedSta
         <>
           <View style={{ paddingHorizontal: spacing.lg, paddingTop: spacing.sm }}>
             <ChipGroup options={STATEMENT_OPTIONS} value={statementName} onChange={setStatementName} />
+            {branches.length > 1 && (
+              <SecondaryText variant="bodySmall">Swipe sideways to see every branch.</SecondaryText>
+            )}
           </View>
           <StatementTable
             columns={[
