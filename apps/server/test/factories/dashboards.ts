@@ -19,6 +19,6 @@ export async function getDashboardValues(client, key, query = {}) {
   };
 }
 
-export function rollUpTradeEvents(server) {
-  return server.runScheduledJob('roll_up_trade_events');
+export function updateRollups(server) {
+  return server.runScheduledJob('update_dashboard_rollups');
 }

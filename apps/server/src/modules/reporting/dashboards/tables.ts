@@ -5,7 +5,7 @@ import { defineField } from './fields.ts';
 
 const TOP_ROW_COUNT = 10;
 
-interface TableDefinition extends Pick<DashboardTable, 'key' | 'title' | 'entity'> {
+export interface TableDefinition extends Pick<DashboardTable, 'key' | 'title' | 'entity'> {
   /** Label of the first column, which holds the record's name. */
   nameLabel: string;
   /** The columns after the name. The first is the row's main value. */
@@ -15,33 +15,47 @@ interface TableDefinition extends Pick<DashboardTable, 'key' | 'title' | 'entity
   orderBy: RawBuilder<unknown>;
 }
 
-/** Builds the name of the `entity` record whose id is `top_rows.id`. A shift has its member's name. */
+export type TableRow = Record<string, string | number | null> & { id: string; tableKey: string; rowCount: number };
+
+/** Builds the name of the `entity` record whose id is `all_rows.id`. A shift has its member's name. */
 function selectRecordName(entity: DashboardTable['entity']): RawBuilder<string> {
   return entity === 'shifts'
-    ? sql`(select name from members where id = (select member_id from shifts where id = top_rows.id))`
-    : sql`(select name from ${sql.table(entity)} where id = top_rows.id)`;
+    ? sql`(select name from members where id = (select member_id from shifts where id = all_rows.id))`
+    : sql`(select name from ${sql.table(entity)} where id = all_rows.id)`;
 }
 
-export async function fetchTable(
-  { transaction, includesAllRows }: DashboardContext,
-  { nameLabel, fields, query, orderBy, ...heading }: TableDefinition,
-): Promise<DashboardTable> {
-  const { rows } = await sql<Record<string, string | number | null> & { id: string; rowCount: number }>`
-    select *, ${selectRecordName(heading.entity)} as name
-    from (
-      select *, count(*) over () as row_count from (${query}) as all_rows
-      order by ${orderBy}, id limit ${includesAllRows ? null : TOP_ROW_COUNT}
-    ) as top_rows
-    order by ${orderBy}, id
-  `.execute(transaction);
+export function selectTableRows(
+  { includesAllRows }: DashboardContext,
+  { key, entity, fields, query, orderBy }: TableDefinition,
+): RawBuilder<TableRow> {
+  return sql`
+    select id, ${selectRecordName(entity)} as name, ${sql.join(fields.map((field) => sql.ref(field.key)))},
+      ${sql.lit(key)} as table_key, count(*) over () as row_count
+    from (${query}) as all_rows
+    order by ${orderBy}, id limit ${includesAllRows ? null : TOP_ROW_COUNT}`;
+}
+
+/** `rows` may include those of other tables. */
+export function buildTable(
+  { key, title, entity, nameLabel, fields }: TableDefinition,
+  rows: TableRow[],
+): DashboardTable {
   const columns = [defineField('name', nameLabel, 'text'), ...fields];
+  const tableRows = rows.filter((row) => row.tableKey === key);
   return {
-    ...heading,
+    key,
+    title,
+    entity,
     columns,
-    rows: rows.map((row) => ({
+    rows: tableRows.map((row) => ({
       id: row.id,
-      values: Object.fromEntries(columns.map(({ key }) => [key, row[key] ?? null])),
+      values: Object.fromEntries(columns.map((column) => [column.key, row[column.key] ?? null])),
     })),
-    rowCount: rows[0]?.rowCount ?? 0,
+    rowCount: tableRows[0]?.rowCount ?? 0,
   };
+}
+
+export async function fetchTable(context: DashboardContext, definition: TableDefinition): Promise<DashboardTable> {
+  const { rows } = await selectTableRows(context, definition).execute(context.transaction);
+  return buildTable(definition, rows);
 }

@@ -7,7 +7,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { DashboardContext } from './dashboard-context.ts';
 import { listRollupSegments, type RollupSegment } from './rollup-segments.ts';
 
-export type TradeSeries =
+type TradeSeries =
   | 'pos'
   | 'agent'
   | 'customer'

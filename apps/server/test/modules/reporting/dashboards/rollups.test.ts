@@ -1,7 +1,15 @@
 import { addDays } from '@company-manager/domain';
 import { expect, test } from 'vitest';
-import { getDashboardValues, rollUpTradeEvents } from '../../../factories/dashboards.ts';
-import { buildCashSale, buildReturn, createTestShop, voidStockDoc } from '../../../factories/trade.ts';
+import { getDashboardValues, updateRollups } from '../../../factories/dashboards.ts';
+import {
+  buildCashSale,
+  buildReturn,
+  createContact,
+  createPayment,
+  createTestShop,
+  voidStockDoc,
+} from '../../../factories/trade.ts';
+import { createTestTeam } from '../../../factories/workforce.ts';
 import { runWorkedExample } from '../../../fixtures/worked-example.ts';
 import { setUpTestServer } from '../../../support/test-server.ts';
 
@@ -18,11 +26,11 @@ async function sumRows(source, keyColumns) {
 
 test('the rollups equal their source rows', async () => {
   const { owner, docs } = await runWorkedExample(server);
-  await rollUpTradeEvents(server);
+  await updateRollups(server);
   const saleReturn = await owner.callRoute('createReturn', buildReturn(docs.splitSale, [1]));
-  await rollUpTradeEvents(server);
+  await updateRollups(server);
   await voidStockDoc(owner, saleReturn);
-  await rollUpTradeEvents(server);
+  await updateRollups(server);
 
   expect(await sumRows('trade_daily_totals', 'branch_id, date')).toEqual(
     await sumRows('trade_facts', 'branch_id, date'),
@@ -38,7 +46,7 @@ test('a dashboard adds pending events to the rollups', async () => {
   const { owner, pos, product } = await createTestShop(server, { basePriceMinor: 1000 });
   const sale = await owner.callRoute('createSale', buildCashSale({ pos, product, qty: 1 }));
   await owner.callRoute('createSale', buildCashSale({ pos, product, qty: 2 }));
-  await rollUpTradeEvents(server);
+  await updateRollups(server);
 
   await voidStockDoc(owner, sale);
   await owner.callRoute('createSale', buildCashSale({ pos, product, qty: 4 }));
@@ -49,7 +57,7 @@ test('a dashboard adds pending events to the rollups', async () => {
 test('a held draft that is voided never counts', async () => {
   const { owner, pos, product } = await createTestShop(server, { qty: 1 });
   const draft = await owner.callRoute('createSale', buildCashSale({ pos, product, qty: 2, isOffline: true }));
-  await rollUpTradeEvents(server);
+  await updateRollups(server);
 
   await voidStockDoc(owner, draft);
 
@@ -66,7 +74,7 @@ test('a range sums exactly its own days, whichever months, quarters and years it
       buildCashSale({ pos, product, qty: 2 ** index, occurredAt: `${date}T12:00:00Z` }),
     );
   }
-  await rollUpTradeEvents(server);
+  await updateRollups(server);
   const ranges = dates.flatMap((from, index) =>
     dates.slice(index + 2).flatMap((to) => [
       { from, to },
@@ -82,4 +90,43 @@ test('a range sums exactly its own days, whichever months, quarters and years it
     const { tables } = await getDashboardValues(owner, 'sales', range);
     expect(tables.products, `${range.from} to ${range.to}`).toMatchObject([{ qty: expectedQty }]);
   }
+});
+
+test('receivables follow a payment, a write-off and their voids, before and after each refresh', async () => {
+  const { owner, pos, product } = await createTestShop(server, { basePriceMinor: 1000 });
+  const party = { contactId: (await createContact(owner)).id, branchId: pos.branchId };
+  async function expectReceivables(expectedMinor) {
+    expect((await getDashboardValues(owner, 'customers')).metrics.balanceMinor).toBe(expectedMinor);
+    await updateRollups(server);
+    expect((await getDashboardValues(owner, 'customers')).metrics.balanceMinor).toBe(expectedMinor);
+  }
+
+  await owner.callRoute('createSale', buildCashSale({ pos, product, paidMinor: 100, contactId: party.contactId }));
+  await expectReceivables(900);
+  const payment = await createPayment(owner, { ...party, amountMinor: 200 });
+  await expectReceivables(700);
+  const writeOff = await owner.callRoute('createBalanceAdjustment', {
+    body: { ...party, kind: 'write_off', amountMinor: 50 },
+  });
+  await expectReceivables(650);
+  await owner.callRoute('voidPayment', { params: payment, body: { reason: 'Bounced' } });
+  await expectReceivables(850);
+  await owner.callRoute('voidBalanceAdjustment', { params: writeOff, body: { reason: 'Entered in error' } });
+  await expectReceivables(900);
+});
+
+test('correcting a shift moves its hours to the corrected day', async () => {
+  const { owner, member } = await createTestTeam(server);
+  const shift = await owner.callRoute('createShift', {
+    body: { memberId: member.id, clockIn: '2026-03-10T09:00:00Z', clockOut: '2026-03-10T17:00:00Z', reason: 'Forgot' },
+  });
+  await updateRollups(server);
+
+  await owner.callRoute('correctShift', {
+    params: shift,
+    body: { clockIn: '2026-03-11T09:00:00Z', clockOut: '2026-03-11T12:00:00Z', reason: 'Wrong day' },
+  });
+  await updateRollups(server);
+
+  expect((await getDashboardValues(owner, 'attendance')).charts.trend).toEqual({ '2026-03-11': [3] });
 });

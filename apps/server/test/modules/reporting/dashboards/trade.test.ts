@@ -2,7 +2,7 @@ import { getDashboard } from '#modules/reporting/dashboards';
 import { runCompanyTransaction } from '#platform/database/transactions.ts';
 import { describe, expect, test } from 'vitest';
 import { createBranch, createMember, createTestCompany } from '../../../factories/companies.ts';
-import { getDashboardValues, rollUpTradeEvents } from '../../../factories/dashboards.ts';
+import { getDashboardValues, updateRollups } from '../../../factories/dashboards.ts';
 import {
   buildCashSale,
   createContact,
@@ -77,7 +77,7 @@ describe('scope', () => {
       await postPurchase(owner, { pos: sellingPos, product, qty: 10 });
       await owner.callRoute('createSale', buildCashSale({ pos: sellingPos, product, qty: 2 ** index }));
     }
-    await rollUpTradeEvents(server);
+    await updateRollups(server);
     const manager = await createMember(server, company, { role: 'manager', branchIds: [pos.branchId] });
 
     expect(await getDashboardValues(manager.client, 'sales')).toMatchObject({
@@ -113,7 +113,7 @@ test('customers are new after their first sale, and lapsed after 90 days without
       await owner.callRoute('createSale', buildCashSale({ pos, product, contactId, occurredAt: `${date}T12:00:00Z` }));
     }
   }
-  await rollUpTradeEvents(server);
+  await updateRollups(server);
 
   expect(await getDashboardValues(owner, 'customers')).toMatchObject({
     metrics: { activeCount: 2 },

@@ -1,9 +1,12 @@
 // The expected values are calculated from the example's documents, independently of the server.
 import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
-import { getDashboardValues, rollUpTradeEvents } from '../../../factories/dashboards.ts';
-import { runWorkedExample, WORKED_EXAMPLE_END_TIME } from '../../../fixtures/worked-example.ts';
+import { signInUser } from '../../../factories/companies.ts';
+import { getDashboardValues, updateRollups } from '../../../factories/dashboards.ts';
+import { runWorkedExample } from '../../../fixtures/worked-example.ts';
 import { setUpTestServer } from '../../../support/test-server.ts';
 
+// By then, every open item is over 90 days old.
+const READ_TIME = '2026-07-01T12:00:00Z';
 const MARCH = { from: '2026-03-01', to: '2026-03-31' };
 
 const server = setUpTestServer();
@@ -11,8 +14,11 @@ let example;
 
 beforeAll(async () => {
   example = await runWorkedExample(server);
+  const { email } = await example.owner.callRoute('getCurrentUser');
+  server.clock.setTime(READ_TIME);
+  example.owner = await signInUser(server, email);
 });
-beforeEach(() => server.clock.setTime(WORKED_EXAMPLE_END_TIME));
+beforeEach(() => server.clock.setTime(READ_TIME));
 
 function getValues(key, query = {}) {
   return getDashboardValues(example.owner, key, { ...MARCH, ...query });
@@ -21,7 +27,7 @@ function getValues(key, query = {}) {
 describe.each(['pending events', 'rollups'])('from the %s', (source) => {
   beforeAll(async () => {
     if (source === 'rollups') {
-      await rollUpTradeEvents(server);
+      await updateRollups(server);
     }
   });
 
@@ -30,7 +36,7 @@ describe.each(['pending events', 'rollups'])('from the %s', (source) => {
     ['purchases', { spendMinor: 47847, purchaseCount: 1, returnsMinor: 5555 }],
     ['stock', { valueMinor: 45771, inMinor: 116937, outMinor: 71166, outOfStockCount: 0, notMovingCount: 0 }],
     ['pos', { saleCount: 3, netSalesMinor: 34173, averageSaleMinor: 11391, returnsMinor: 5671, voidsMinor: 4437 }],
-    ['customers', { activeCount: 1, newCount: 1, lapsedCount: 0, balanceMinor: 1548 }],
+    ['customers', { customerSalesMinor: 13011, activeCount: 1, newCount: 1, lapsedCount: 0, balanceMinor: 1548 }],
     ['suppliers', { activeCount: 1, spendMinor: 47847, balanceMinor: 7726 }],
   ])('%s has its key figures', async (key, expectedMetrics) => {
     expect((await getValues(key)).metrics).toEqual(expectedMetrics);
@@ -97,6 +103,26 @@ describe.each(['pending events', 'rollups'])('from the %s', (source) => {
     const { tables } = await getValues('stock', { from: '2026-03-05' });
 
     expect(tables.notMoving).toEqual([{ name: 'Tin', valueMinor: 10048, qty: 118 }]);
+  });
+
+  test.each([
+    ['customers', 'customer'],
+    ['suppliers', 'supplier'],
+  ])("the ageing of %s equals the Ageing report's on any date", async (key, contactType) => {
+    const { owner } = example;
+
+    for (const day of ['03-01', '03-09', '03-12', '03-19', '03-20', '03-25', '04-01', '04-09', '05-09', '07-01']) {
+      const to = `2026-${day}`;
+      const { totals } = await owner.callRoute('getAgeingReport', { query: { contactType, to } });
+      const { charts } = await owner.callRoute('getDashboard', { params: { key }, query: { to } });
+      expect(charts[1].series[0].values, to).toEqual([
+        totals.days0To30Minor,
+        totals.days31To60Minor,
+        totals.days61To90Minor,
+        totals.over90DaysMinor,
+        totals.creditMinor,
+      ]);
+    }
   });
 
   test('POS performance has a row per POS', async () => {

@@ -1,33 +1,24 @@
 import { sql } from 'kysely';
 import { buildRankingChart, buildTrendChart } from '../charts.ts';
-import type { DashboardContext, DashboardDefinition } from '../dashboard-context.ts';
+import type { DashboardDefinition } from '../dashboard-context.ts';
 import { buildMetric, defineField } from '../fields.ts';
 import { fetchTable } from '../tables.ts';
-import { buildTrendMetric, fetchTrend, mapTrend } from '../trends.ts';
-import { selectShifts, SHIFT_TABLE } from './shifts.ts';
+import { buildTrendMetric } from '../trends.ts';
+import { fetchShiftTrend, selectShifts, SHIFT_TABLE } from './shifts.ts';
 
 const HOURS = defineField('hours', 'Hours worked', 'hours');
 const SHIFT_COUNT = defineField('shiftCount', 'Shifts', 'number');
 const FLAGGED_COUNT = defineField('flaggedCount', 'Flagged shifts', 'number');
 
-async function fetchAttendanceTrend(context: DashboardContext) {
-  const trend = await fetchTrend(context, selectShifts(context, context.bothPeriods), {
-    durationMinutes: sql`sum(duration_minutes)`,
-    shiftCount: sql`count(*)`,
-    flaggedCount: sql`count(*) filter (where flagged)`,
-  });
-  return mapTrend(trend, (totals) => ({ ...totals, hours: Math.round((100 * totals.durationMinutes) / 60) / 100 }));
-}
-
 export const attendanceDashboard: DashboardDefinition = {
   roles: ['owner', 'manager', 'employee', 'agent'],
 
   async getPrimaryMetric(context) {
-    return buildTrendMetric(await fetchAttendanceTrend(context), HOURS);
+    return buildTrendMetric(await fetchShiftTrend(context), HOURS);
   },
 
   async getContent(context) {
-    const trend = await fetchAttendanceTrend(context);
+    const trend = await fetchShiftTrend(context);
     const people = await fetchTable(context, {
       key: 'people',
       title: 'Hours by person',

@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
 import { buildTrendChart } from '../charts.ts';
-import type { DashboardContext, DashboardDefinition } from '../dashboard-context.ts';
-import { calculatePercent, defineField } from '../fields.ts';
+import type { DashboardDefinition } from '../dashboard-context.ts';
+import { defineField } from '../fields.ts';
 import { fetchTable } from '../tables.ts';
-import { buildTrendMetric, fetchTrend, mapTrend } from '../trends.ts';
-import { selectShifts, SHIFT_TABLE } from './shifts.ts';
+import { buildTrendMetric } from '../trends.ts';
+import { fetchShiftTrend, selectShifts, SHIFT_TABLE } from './shifts.ts';
 
 const COVERAGE = defineField('coveragePercent', 'Coverage', 'percent');
 const DISTANCE = defineField('distanceKm', 'Distance', 'kilometres');
@@ -14,29 +14,15 @@ const NO_LOCATION_COUNT = defineField('noLocationCount', 'Shifts with no locatio
 const HAS_NO_LOCATION = sql`interval_count > 0 and covered_interval_count = 0`;
 const COVERED_INTERVAL_COUNT = sql`sum(covered_interval_count) filter (where interval_count > 0)`;
 
-async function fetchCoverageTrend(context: DashboardContext) {
-  const trend = await fetchTrend(context, selectShifts(context, context.bothPeriods), {
-    intervalCount: sql`sum(interval_count)`,
-    coveredIntervalCount: COVERED_INTERVAL_COUNT,
-    distanceM: sql`sum(distance_m)`,
-    noLocationCount: sql`count(*) filter (where ${HAS_NO_LOCATION})`,
-  });
-  return mapTrend(trend, (totals) => ({
-    ...totals,
-    coveragePercent: calculatePercent(totals.coveredIntervalCount, totals.intervalCount),
-    distanceKm: totals.distanceM / 1000,
-  }));
-}
-
 export const locationDashboard: DashboardDefinition = {
   roles: ['owner', 'manager'],
 
   async getPrimaryMetric(context) {
-    return buildTrendMetric(await fetchCoverageTrend(context), COVERAGE);
+    return buildTrendMetric(await fetchShiftTrend(context), COVERAGE);
   },
 
   async getContent(context) {
-    const trend = await fetchCoverageTrend(context);
+    const trend = await fetchShiftTrend(context);
     const people = await fetchTable(context, {
       key: 'people',
       title: 'Coverage by person',

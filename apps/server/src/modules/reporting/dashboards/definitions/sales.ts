@@ -4,7 +4,7 @@ import { buildRankingChart, buildTrendChart } from '../charts.ts';
 import type { DashboardContext, DashboardDefinition } from '../dashboard-context.ts';
 import { calculatePercent, defineField } from '../fields.ts';
 import { fetchTable } from '../tables.ts';
-import { selectDailyTotals, selectRangeTotals, type TradeSeries } from '../trade-totals.ts';
+import { selectDailyTotals, selectRangeTotals } from '../trade-totals.ts';
 import { buildTrendMetric, fetchTrend, mapTrend } from '../trends.ts';
 
 export const NET_SALES = defineField('netSalesMinor', 'Net sales', 'money');
@@ -30,7 +30,7 @@ export async function fetchSalesTrend(context: DashboardContext) {
 }
 
 /** Selects the sales of the period for each record of `series`. */
-export function selectSalesByRecord(context: DashboardContext, series: TradeSeries) {
+function selectSalesByRecord(context: DashboardContext, series: 'sold_product' | 'agent') {
   return sql`
     select record_id as id, sum(amount_minor) as net_sales_minor, sum(item_count) as sale_count, sum(qty) as qty,
       sum(amount_minor - cost_minor) as margin_minor

@@ -1,4 +1,5 @@
 import { matchBranches } from '#platform/access.ts';
+import { matchIds } from '#platform/database/conditions.ts';
 import { sumMinor } from '@company-manager/domain';
 import { sql } from 'kysely';
 import { buildRankingChart, buildTrendChart } from '../charts.ts';
@@ -46,14 +47,27 @@ function fetchOutOfStockTable(context: DashboardContext) {
     query: sql`
       select products.id, products.search_text, warehouses.name as warehouse_name
       from stock_levels join products on products.id = product_id join warehouses on warehouses.id = warehouse_id
-      where value_minor = 0 and qty = 0 and not archived and ${matchWarehouses(context)}`,
+      where is_empty and not archived and ${matchWarehouses(context)}`,
     orderBy: sql`search_text, warehouse_name`,
   });
 }
 
-function fetchNotMovingTable(context: DashboardContext) {
-  const selectMovedProducts = (series: 'sold_product' | 'consumed_product') =>
-    sql`select record_id from ${selectRangeTotals(context, series)} group by record_id having sum(item_count) > 0`;
+async function listUnusedProductIds(context: DashboardContext): Promise<string[]> {
+  const { rows } = await sql<{ ids: string[] }>`
+    select array(
+      select id from (
+        select id, 0 as item_count from products
+        union all select record_id, item_count from ${selectRangeTotals(context, 'sold_product')}
+        union all select record_id, item_count from ${selectRangeTotals(context, 'consumed_product')}
+      ) as uses
+      group by id having sum(item_count) <= 0) as ids
+  `.execute(context.transaction);
+  return rows[0]?.ids ?? [];
+}
+
+async function fetchNotMovingTable(context: DashboardContext) {
+  // With the ids as a parameter, the planner knows whether to use the index or to scan every stock level.
+  const productIds = await listUnusedProductIds(context);
   return fetchTable(context, {
     key: 'notMoving',
     title: 'Not moving',
@@ -63,9 +77,7 @@ function fetchNotMovingTable(context: DashboardContext) {
     query: sql`
       select product_id as id, sum(value_minor) as value_minor, sum(qty) as qty
       from stock_levels
-      where ${matchWarehouses(context)} and product_id in (
-        select id from products
-        except ${selectMovedProducts('sold_product')} except ${selectMovedProducts('consumed_product')})
+      where ${matchWarehouses(context)} and ${matchIds('productId', productIds)}
       group by product_id having sum(qty) > 0`,
     orderBy: sql`value_minor desc`,
   });
