@@ -1,14 +1,26 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Text } from 'react-native-paper';
 import { layout, MIN_TOUCH_SIZE, spacing, useAppTheme } from '../theme';
 import { Icon, type IconName } from './icon';
 import { StatusChip, type Status } from './status-chip';
 import { SecondaryText } from './text';
 
-function RowFrame({ label, onPress, children }: { label: string; onPress?: () => void; children: ReactNode }) {
+interface RowFrameProps {
+  label?: string;
+  extraStyle?: StyleProp<ViewStyle>;
+  onPress?: () => void;
+  children: ReactNode;
+}
+
+export function RowFrame({ label, extraStyle, onPress, children }: RowFrameProps) {
   const { colors } = useAppTheme();
-  const style = [layout.row, styles.row, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }];
+  const style = [
+    layout.row,
+    styles.row,
+    { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
+    extraStyle,
+  ];
   if (!onPress) {
     return (
       <View accessible aria-label={label} style={style}>

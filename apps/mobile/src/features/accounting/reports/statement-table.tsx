@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ComponentProps } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
+import { RowFrame } from '../../../components/rows';
 import { SecondaryText } from '../../../components/text';
 import { useFormatters } from '../../../formatting/use-formatters';
 import { layout, MIN_TOUCH_SIZE, spacing, useAppTheme } from '../../../theme';
@@ -13,41 +14,9 @@ export interface StatementColumn {
 }
 
 /** Every cell has the same height, so that the fixed labels line up with the columns that scroll. */
-function Cell({
-  label,
-  isHeading = false,
-  onPress,
-  children,
-}: {
-  label?: string;
-  isHeading?: boolean;
-  onPress?: () => void;
-  children: ReactNode;
-}) {
-  const { colors } = useAppTheme();
+function Cell({ isHeading = false, ...frameProps }: ComponentProps<typeof RowFrame> & { isHeading?: boolean }) {
   const height = MIN_TOUCH_SIZE * Math.max(useWindowDimensions().fontScale, 1);
-  const style = [
-    styles.cell,
-    { height, borderColor: colors.outlineVariant },
-    !isHeading && { backgroundColor: colors.surface },
-  ];
-  if (!onPress) {
-    return (
-      <View accessible aria-label={label} style={style}>
-        {children}
-      </View>
-    );
-  }
-  return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      onPress={onPress}
-      style={({ pressed }) => [style, pressed && { backgroundColor: colors.surfaceVariant }]}
-    >
-      {children}
-    </Pressable>
-  );
+  return <RowFrame {...frameProps} extraStyle={[styles.cell, { height }, isHeading && styles.headingCell]} />;
 }
 
 function getTextVariant(row: StatementRow) {
@@ -121,7 +90,14 @@ const styles = StyleSheet.create({
   table: { flexDirection: 'row' },
   labelColumn: { width: '38%', borderRightWidth: StyleSheet.hairlineWidth },
   growing: { flexGrow: 1 },
-  cell: { justifyContent: 'center', paddingLeft: spacing.lg, borderBottomWidth: StyleSheet.hairlineWidth },
+  cell: {
+    flexDirection: 'column',
+    alignItems: 'stretch',
+    justifyContent: 'center',
+    paddingVertical: 0,
+    paddingRight: 0,
+  },
+  headingCell: { backgroundColor: 'transparent' },
   amount: { alignSelf: 'flex-end', textAlign: 'right', marginRight: spacing.md },
   columnTitle: { maxWidth: 120 },
 });
