@@ -77,9 +77,19 @@ CREATE TABLE account_daily_totals (
   branch_id uuid,
   source_type text NOT NULL
 );
-CREATE INDEX ON account_daily_totals (company_id, account_id, date);
+CREATE INDEX ON account_daily_totals (company_id, account_id, is_merged);
 CALL enable_tenancy('account_daily_totals');
 COMMENT ON TABLE account_daily_totals IS 'Not audited: derived from journal_lines.';
+
+-- The sum of each account's merged rows in account_daily_totals. Its balance is this plus its unmerged rows.
+CREATE TABLE account_merged_balances (
+  company_id uuid NOT NULL DEFAULT get_current_company_id(),
+  account_id uuid NOT NULL,
+  balance_minor numeric NOT NULL,
+  PRIMARY KEY (company_id, account_id)
+);
+CALL enable_tenancy('account_merged_balances');
+COMMENT ON TABLE account_merged_balances IS 'Not audited: derived from account_daily_totals.';
 
 CREATE FUNCTION process_journal_lines() RETURNS trigger
 LANGUAGE plpgsql AS $$

@@ -1,6 +1,6 @@
 import { createNotFoundError } from '#platform/access.ts';
 import type { RequestContext } from '#platform/context.ts';
-import { matchIds, matchSearch, matchValues } from '#platform/database/conditions.ts';
+import { matchSearch, matchValues } from '#platform/database/conditions.ts';
 import { fetchPage } from '#platform/database/pagination.ts';
 import {
   ApiError,
@@ -15,38 +15,23 @@ import {
 import { sql } from 'kysely';
 import { requireLedgerAccess } from './access.ts';
 
-async function getBalanceByAccountId(
-  { transaction }: RequestContext,
-  accountIds: string[],
-): Promise<Map<string, number>> {
-  const rows = await transaction
-    .selectFrom('accountDailyTotals')
-    .select(['accountId', sql<number>`sum(debit_minor - credit_minor)`.as('balanceMinor')])
-    .where(matchIds('accountId', accountIds))
-    .groupBy('accountId')
-    .execute();
-  return new Map(rows.map((row) => [row.accountId, row.balanceMinor]));
-}
+const BALANCE = sql<number>`
+  coalesce((select balance_minor from account_merged_balances where account_id = accounts.id), 0)
+  + (select coalesce(sum(debit_minor - credit_minor), 0) from account_daily_totals
+    where account_id = accounts.id and not is_merged)`;
 
-export async function listAccounts(context: RequestContext, query: AccountQuery): Promise<Page<AccountBalance>> {
+export function listAccounts(context: RequestContext, query: AccountQuery): Promise<Page<AccountBalance>> {
   requireLedgerAccess(context);
   let accounts = context.transaction
     .selectFrom('accounts')
     .selectAll()
+    .select(BALANCE.as('balanceMinor'))
     .where(matchValues({ type: query.type, archived: query.archived }))
     .where(matchSearch('searchText', query.search));
   if (query.isControl !== undefined) {
     accounts = accounts.where(sql`coalesce(system_key = any(${CONTROL_ACCOUNT_KEYS}), false)`, '=', query.isControl);
   }
-  const { items, nextCursor } = await fetchPage(accounts, query, { columns: ['code'], direction: 'asc' });
-  const balanceById = await getBalanceByAccountId(
-    context,
-    items.map((account) => account.id),
-  );
-  return {
-    items: items.map((account) => ({ ...account, balanceMinor: balanceById.get(account.id) ?? 0 })),
-    nextCursor,
-  };
+  return fetchPage(accounts, query, { columns: ['code'], direction: 'asc' });
 }
 
 export function getAccount(context: RequestContext, accountId: string): Promise<Account> {

@@ -27,6 +27,16 @@ describe('the chart of accounts', () => {
     expect(await findAccount(owner, 'Fuel')).toMatchObject({ balanceMinor: 250 });
   });
 
+  test('adds the entries before and after each merge job to a balance', async () => {
+    await postManualEntry(owner, { debit: 'Rent', amountMinor: 1 });
+    await server.runScheduledJob('merge_account_totals');
+    await postManualEntry(owner, { debit: 'Rent', amountMinor: 10 });
+    await server.runScheduledJob('merge_account_totals');
+    await postManualEntry(owner, { debit: 'Rent', amountMinor: 100 });
+
+    expect(await findAccount(owner, 'Rent')).toMatchObject({ balanceMinor: 111 });
+  });
+
   test('refuses a code that is in use', async () => {
     expect(await updateAccount('Rent', { code: '1000' })).toEqual({ error: 'duplicate_value', field: 'code' });
   });
