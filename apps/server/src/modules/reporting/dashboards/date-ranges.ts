@@ -27,17 +27,9 @@ function isIntervalStart(date: string, interval: Interval): boolean {
   return { day: true, week: new Date(date).getUTCDay() === MONDAY, month: date.endsWith('-01') }[interval];
 }
 
-/** Splits `range` into days, weeks or months. The first and last bucket may be partial. */
-export function listBuckets(range: DateRange): DateRange[] {
+/** Returns the first date of each day, week or month of `range`. The first and last bucket may be partial. */
+export function listBucketStarts(range: DateRange): string[] {
   const interval = chooseInterval(range);
-  const buckets: DateRange[] = [];
-  for (let date = range.from; date <= range.to; date = addDays(date, 1)) {
-    const lastBucket = buckets.at(-1);
-    if (lastBucket && !isIntervalStart(date, interval)) {
-      lastBucket.to = date;
-    } else {
-      buckets.push({ from: date, to: date });
-    }
-  }
-  return buckets;
+  const dates = Array.from({ length: countDays(range) }, (_, index) => addDays(range.from, index));
+  return dates.filter((date) => date === range.from || isIntervalStart(date, interval));
 }

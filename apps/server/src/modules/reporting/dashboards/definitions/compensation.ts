@@ -18,12 +18,14 @@ const AMOUNT = defineField('amountMinor', 'Amount', 'money');
 /** Builds a FROM item with each entry through the end of the period, and its opposite on the date of its void. */
 function selectCompEvents({ actor, branchIds, period }: DashboardContext) {
   return sql`(
-    select member_id, comp_entries.kind, event.date, sign * amount_minor as amount_minor,
+    select member_id, comp_entries.kind, event_date as date, sign * amount_minor as amount_minor,
       case when method is null then sign * signed_amount_minor else 0 end as earned_minor,
       case when method is null then 0 else sign * amount_minor end as paid_minor
-    from comp_entries join members on members.id = member_id,
-      lateral (values (comp_entries.date, 1), (void_date, -1)) as event (date, sign)
-    where event.date <= ${period.to} and ${matchCompEntryScope(actor)}
+    from (
+      select *, date as event_date, 1 as sign from comp_entries union all select *, void_date, -1 from comp_entries
+    ) as comp_entries
+    join members on members.id = member_id
+    where event_date <= ${period.to} and ${matchCompEntryScope(actor)}
       and ${matchBranches('compEntries.branchId', branchIds)}) as events`;
 }
 

@@ -7,9 +7,12 @@ import { getRangeThrough } from '../date-ranges.ts';
 import { buildMetric, defineField } from '../fields.ts';
 import { buildTable, selectTableRows, type TableDefinition, type TableRow } from '../tables.ts';
 import { selectRangeTotals } from '../trade-totals.ts';
+import { fetchComparedMetric } from '../trends.ts';
 import { NET_SALES, SALE_COUNT } from './sales.ts';
 
 const LAPSE_DAY_COUNT = 90;
+
+const CUSTOMER_SALES = defineField('customerSalesMinor', 'Sales to customers', 'money');
 
 /** `query` reads the `history` of `fetchCustomerRows`. */
 function defineCustomerTable(key: string, title: string, query: RawBuilder<unknown>): TableDefinition {
@@ -72,12 +75,8 @@ async function sumCustomerSales(context: DashboardContext, range: DateRange): Pr
   return rows[0]?.amountMinor ?? 0;
 }
 
-async function getCustomerSalesMetric(context: DashboardContext) {
-  return buildMetric(
-    defineField('customerSalesMinor', 'Sales to customers', 'money'),
-    await sumCustomerSales(context, context.period),
-    await sumCustomerSales(context, context.previousPeriod),
-  );
+function getCustomerSalesMetric(context: DashboardContext) {
+  return fetchComparedMetric(context, CUSTOMER_SALES, (range) => sumCustomerSales(context, range));
 }
 
 export const customersDashboard: DashboardDefinition = {

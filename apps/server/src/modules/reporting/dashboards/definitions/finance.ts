@@ -25,7 +25,8 @@ function selectAccountTotals({ branchIds, period }: DashboardContext, accountCon
     select account_id, type, date,
       case when type in ('asset', 'expense') then 1 else -1 end * (debit_minor - credit_minor) as amount_minor
     from account_daily_totals join accounts on accounts.id = account_id
-    where ${accountCondition} and date <= ${period.to} and ${matchBranches('branchId', branchIds)}) as totals`;
+    where account_id = any(array(select id from accounts where ${accountCondition}))
+      and date <= ${period.to} and ${matchBranches('branchId', branchIds)}) as totals`;
 }
 
 async function fetchProfitTrend(context: DashboardContext) {

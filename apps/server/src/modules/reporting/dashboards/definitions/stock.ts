@@ -8,7 +8,7 @@ import { getRangeThrough } from '../date-ranges.ts';
 import { buildMetric, defineField } from '../fields.ts';
 import { fetchTable } from '../tables.ts';
 import { selectDailyTotals, selectRangeTotals } from '../trade-totals.ts';
-import { buildTrendMetric, fetchTrend } from '../trends.ts';
+import { buildTrendMetric, fetchComparedMetric, fetchTrend } from '../trends.ts';
 
 const VALUE = defineField('valueMinor', 'Stock value', 'money');
 const STOCK_IN = defineField('inMinor', 'Stock in', 'money');
@@ -26,9 +26,8 @@ async function getStockValue(context: DashboardContext, date: string): Promise<n
   return sumMinor(rows.map((row) => row.valueMinor));
 }
 
-async function getValueMetric(context: DashboardContext) {
-  const { period, previousPeriod } = context;
-  return buildMetric(VALUE, await getStockValue(context, period.to), await getStockValue(context, previousPeriod.to));
+function getValueMetric(context: DashboardContext) {
+  return fetchComparedMetric(context, VALUE, ({ to }) => getStockValue(context, to));
 }
 
 function matchWarehouses({ branchIds }: DashboardContext) {
@@ -53,10 +52,13 @@ function fetchOutOfStockTable(context: DashboardContext) {
 }
 
 async function listUnusedProductIds(context: DashboardContext): Promise<string[]> {
+  const candidates = context.branchIds
+    ? sql`(select product_id as id from stock_levels where ${matchWarehouses(context)}) as stocked_products`
+    : sql`products`;
   const { rows } = await sql<{ ids: string[] }>`
     select array(
       select id from (
-        select id, 0 as item_count from products
+        select id, 0 as item_count from ${candidates}
         union all select record_id, item_count from ${selectRangeTotals(context, 'sold_product')}
         union all select record_id, item_count from ${selectRangeTotals(context, 'consumed_product')}
       ) as uses

@@ -3,9 +3,9 @@ import { sql } from 'kysely';
 import { getAgeingFigures } from '../ageing.ts';
 import { buildRankingChart } from '../charts.ts';
 import type { DashboardContext, DashboardDefinition } from '../dashboard-context.ts';
-import { buildMetric, defineField } from '../fields.ts';
+import { defineField } from '../fields.ts';
 import { selectRangeTotals } from '../trade-totals.ts';
-import { buildTrendMetric } from '../trends.ts';
+import { buildTrendMetric, fetchComparedMetric } from '../trends.ts';
 import { fetchPurchaseTrend, fetchSupplierTable, SPEND } from './purchases.ts';
 
 async function countActiveSuppliers(context: DashboardContext, range: DateRange): Promise<number> {
@@ -15,12 +15,9 @@ async function countActiveSuppliers(context: DashboardContext, range: DateRange)
   return rows.length;
 }
 
-async function getActiveSupplierMetric(context: DashboardContext) {
-  return buildMetric(
-    defineField('activeCount', 'Active suppliers', 'number'),
-    await countActiveSuppliers(context, context.period),
-    await countActiveSuppliers(context, context.previousPeriod),
-  );
+function getActiveSupplierMetric(context: DashboardContext) {
+  const field = defineField('activeCount', 'Active suppliers', 'number');
+  return fetchComparedMetric(context, field, (range) => countActiveSuppliers(context, range));
 }
 
 export const suppliersDashboard: DashboardDefinition = {
