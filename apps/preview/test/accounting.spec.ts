@@ -85,6 +85,14 @@ test('an Owner gets complete books for past trading, and reads each report', asy
     });
   }
 
+  await test.step('open the customers behind an ageing bucket', async () => {
+    await app.pressControls('Receivable Ageing', 'Over 90 days, €200.00');
+    await expect(app.getControl(/^Café Luna,[^]*, €200.00$/)).toBeVisible();
+    await app.captureScreen('report-ageing-bucket');
+    await app.goBack();
+    await app.goBack();
+  });
+
   await test.step('post an entry to a new account, and reverse it', async () => {
     await app.pressControls('New manual entry', /^Account 1/, 'Create new account');
     await app.fillFields({ 'Account name': 'Fuel', Code: '6500' });

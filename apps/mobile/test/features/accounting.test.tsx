@@ -55,3 +55,27 @@ test('an amount that is not a number is marked while typing', async () => {
 
   expect(await screen.findByText('Enter a valid amount')).toBeOnTheScreen();
 });
+
+test('opening cash opens the lines before the period', async () => {
+  const { owner } = await createTestCompany(backend, { financialMode: true });
+  await postManualEntry(owner, { debit: 'Cash', credit: 'Rent', date: '2020-01-01', amountMinor: 700 });
+  const date = new Date().toISOString().slice(0, 10);
+  await postManualEntry(owner, { debit: 'Cash', credit: 'Rent', date, amountMinor: 100 });
+  await launchAppAs(owner);
+
+  await pressControls('Accounting tab', 'Cash Flow', 'Cash, €7.00');
+
+  expect(await screen.findByLabelText('Closing balance, €7.00 Dr')).toBeOnTheScreen();
+});
+
+test.each([
+  { currency: 'JPY', debitText: '1250', expectedText: /^Debits exceed credits by (JP)?¥1,250\.$/ },
+  { currency: 'KWD', debitText: '0.005', expectedText: /^Debits exceed credits by KWD\s0\.005\.$/ },
+])('a manual entry shows its difference in $currency', async ({ currency, debitText, expectedText }) => {
+  await launchAppAs((await createTestCompany(backend, { financialMode: true, currency })).owner);
+  await pressControls('Accounting tab', 'New manual entry');
+
+  await fillFields({ 'Debit 1': debitText });
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});

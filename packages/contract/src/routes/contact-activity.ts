@@ -20,6 +20,16 @@ export const contactAgeingSchema = v.object({
 });
 export type ContactAgeing = v.InferOutput<typeof contactAgeingSchema>;
 
+/** The fields of `ContactAgeing` that sum to its balance. */
+export const AGEING_BUCKETS = [
+  'days0To30Minor',
+  'days31To60Minor',
+  'days61To90Minor',
+  'over90DaysMinor',
+  'creditMinor',
+] as const;
+export type AgeingBucket = (typeof AGEING_BUCKETS)[number];
+
 const activityKindSchema = v.picklist([
   'sale',
   'sale_return',

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { createPageSchema, listQuerySchema, reportQuerySchema } from '../fields.ts';
 import type { RouteTable } from '../route.ts';
 import { accountSchema, periodAmountEntries, sourceTypeSchema } from './accounts.ts';
-import { contactAgeingSchema } from './contact-activity.ts';
+import { AGEING_BUCKETS, contactAgeingSchema } from './contact-activity.ts';
 import { contactTypeSchema } from './contacts.ts';
 
 const completenessEntries = {
@@ -84,6 +84,9 @@ const ageingQuerySchema = v.object({
   ...v.omit(listQuerySchema, ['search']).entries,
   ...asOfQuerySchema.entries,
   contactType: v.optional(contactTypeSchema, 'customer'),
+  bucket: v.optional(
+    v.pipe(v.picklist(AGEING_BUCKETS), v.description('Lists only the contacts with such an amount, sorted by it')),
+  ),
 });
 export type AgeingQuery = v.InferOutput<typeof ageingQuerySchema>;
 

@@ -1,4 +1,4 @@
-import type { Account, ContactType, JournalEntry, SourceType } from '@company-manager/contract';
+import type { Account, AgeingBucket, ContactType, JournalEntry, SourceType } from '@company-manager/contract';
 import type { PickerItem } from '../../components/picker/picker-source';
 import type { Feature } from '../../navigation/types';
 import type { ReportSelection } from '../organisation/use-report-filters';
@@ -29,7 +29,7 @@ export type AccountingParamList = {
   AccountForm: { account: Account } | undefined;
   /** `exactBranch` excludes descendants. Its id is `none` for the entries that have no branch. */
   AccountLedger: { id: string; exactBranch?: PickerItem; sourceType?: SourceType } & Partial<ReportSelection>;
-  Journal: undefined;
+  Journal: ReportParams;
   JournalEntryDetail: { id: string };
   JournalEntryForm: undefined;
   JournalReversalForm: { entry: JournalEntry };
@@ -42,7 +42,7 @@ export type AccountingParamList = {
   CashFlow: ReportParams;
   AggregatedStatements: ReportParams;
   TaxSummary: ReportParams;
-  Ageing: { contactType: ContactType };
+  Ageing: { contactType: ContactType; bucket?: AgeingBucket; selection?: ReportSelection };
   Reconciliation: undefined;
 };
 

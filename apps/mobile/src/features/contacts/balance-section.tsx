@@ -1,16 +1,10 @@
-import { type Contact, type ContactAgeing } from '@company-manager/contract';
+import { AGEING_BUCKETS, type Contact } from '@company-manager/contract';
 import { useRouteQuery } from '../../api/hooks';
 import { DetailRow, ListRow } from '../../components/rows';
 import { Section } from '../../components/section';
 import { useFormatters } from '../../formatting/use-formatters';
 import { useAppNavigation } from '../../navigation/hooks';
-
-export const AGEING_BUCKETS: { key: keyof ContactAgeing; label: string }[] = [
-  { key: 'days0To30Minor', label: 'Up to 30 days' },
-  { key: 'days31To60Minor', label: '31–60 days' },
-  { key: 'days61To90Minor', label: '61–90 days' },
-  { key: 'over90DaysMinor', label: 'Over 90 days' },
-];
+import { AGEING_BUCKET_LABELS } from './contact-text';
 
 export function BalanceSection({ contact }: { contact: Contact }) {
   const navigation = useAppNavigation();
@@ -22,8 +16,8 @@ export function BalanceSection({ contact }: { contact: Contact }) {
     <>
       {ageing && ageing.balanceMinor > 0 && (
         <Section title="Open balance by age">
-          {AGEING_BUCKETS.filter(({ key }) => ageing[key] !== 0).map(({ key, label }) => (
-            <DetailRow key={key} label={label} value={formatMoney(ageing[key])} />
+          {AGEING_BUCKETS.filter((bucket) => ageing[bucket] !== 0).map((bucket) => (
+            <DetailRow key={bucket} label={AGEING_BUCKET_LABELS[bucket]} value={formatMoney(ageing[bucket])} />
           ))}
         </Section>
       )}

@@ -1,12 +1,21 @@
 import {
   BALANCE_ADJUSTMENT_LABELS,
   STOCK_DOC_TYPE_LABELS,
+  type AgeingBucket,
   type Contact,
   type ContactActivity,
   type ContactActivityKind,
   type ContactType,
 } from '@company-manager/contract';
 import { type Formatters } from '../../formatting/use-formatters';
+
+export const AGEING_BUCKET_LABELS: Record<AgeingBucket, string> = {
+  days0To30Minor: 'Up to 30 days',
+  days31To60Minor: '31–60 days',
+  days61To90Minor: '61–90 days',
+  over90DaysMinor: 'Over 90 days',
+  creditMinor: 'In credit',
+};
 
 export const CONTACT_TYPE_LABELS: Record<ContactType, string> = { customer: 'Customer', supplier: 'Supplier' };
 

@@ -1,4 +1,4 @@
-import type { ContactAgeing } from '@company-manager/contract';
+import { AGEING_BUCKETS, type ContactAgeing } from '@company-manager/contract';
 import { PagedList } from '../../../components/list/paged-list';
 import { DetailRow, ListRow } from '../../../components/rows';
 import { Section } from '../../../components/section';
@@ -6,25 +6,27 @@ import { EmptyState, getVisibleData } from '../../../components/states';
 import { useFormatters } from '../../../formatting/use-formatters';
 import { useAppNavigation, useScreenTitle } from '../../../navigation/hooks';
 import type { ScreenProps } from '../../../navigation/types';
-import { AGEING_BUCKETS } from '../../contacts/balance-section';
+import { AGEING_BUCKET_LABELS } from '../../contacts/contact-text';
 import { useAgeingRows } from '../queries';
 import { ReportHeader, useFiscalYearFilters } from './report-screen';
 
 export const AGEING_TITLES = { customer: 'Receivable Ageing', supplier: 'Payable Ageing' };
+const BALANCE_TITLES = { customer: 'Customers owe you', supplier: 'You owe suppliers' };
 
-function listBucketAmounts(ageing: ContactAgeing): { label: string; amountMinor: number }[] {
-  return [
-    ...AGEING_BUCKETS.map(({ key, label }) => ({ label, amountMinor: ageing[key] })),
-    { label: 'In credit', amountMinor: ageing.creditMinor },
-  ].filter(({ amountMinor }) => amountMinor !== 0);
+function listBucketAmounts(ageing: ContactAgeing) {
+  return AGEING_BUCKETS.filter((bucket) => ageing[bucket] !== 0).map((bucket) => ({
+    bucket,
+    label: AGEING_BUCKET_LABELS[bucket],
+    amountMinor: ageing[bucket],
+  }));
 }
 
 export function AgeingScreen({ route }: ScreenProps<'Ageing'>) {
-  const { contactType } = route.params;
+  const { contactType, bucket, selection } = route.params;
   const navigation = useAppNavigation();
   const { formatMoney } = useFormatters();
-  const filters = useFiscalYearFilters();
-  const query = useAgeingRows({ contactType, to: filters.query.to, branch: filters.query.branch });
+  const filters = useFiscalYearFilters(selection);
+  const query = useAgeingRows({ contactType, bucket, to: filters.query.to, branch: filters.query.branch });
   const rows = query.isPlaceholderData ? undefined : getVisibleData(query);
   const totals = rows?.[0]?.totals;
   useScreenTitle(AGEING_TITLES[contactType]);
@@ -32,14 +34,22 @@ export function AgeingScreen({ route }: ScreenProps<'Ageing'>) {
   const header = (
     <>
       <ReportHeader
-        title={contactType === 'customer' ? 'Customers owe you' : 'You owe suppliers'}
-        figureMinor={rows && (totals?.balanceMinor ?? 0)}
+        title={bucket ? AGEING_BUCKET_LABELS[bucket] : BALANCE_TITLES[contactType]}
+        figureMinor={rows && (totals?.[bucket ?? 'balanceMinor'] ?? 0)}
         filters={filters}
         isCumulative
       />
       {totals &&
-        listBucketAmounts(totals).map(({ label, amountMinor }) => (
-          <DetailRow key={label} label={label} value={formatMoney(amountMinor)} />
+        !bucket &&
+        listBucketAmounts(totals).map((total) => (
+          <DetailRow
+            key={total.bucket}
+            label={total.label}
+            value={formatMoney(total.amountMinor)}
+            onPress={() =>
+              navigation.push('Ageing', { contactType, bucket: total.bucket, selection: filters.selection })
+            }
+          />
         ))}
       <Section title="Largest balances first" />
     </>
@@ -55,7 +65,7 @@ export function AgeingScreen({ route }: ScreenProps<'Ageing'>) {
           subtitle={listBucketAmounts(row)
             .map(({ label, amountMinor }) => `${label}: ${formatMoney(amountMinor)}`)
             .join('\n')}
-          value={formatMoney(row.balanceMinor)}
+          value={formatMoney(row[bucket ?? 'balanceMinor'])}
           onPress={() => navigation.push('ContactDetail', { id: row.contactId })}
         />
       )}

@@ -18,6 +18,6 @@ export function LedgerLinkRow({ amountMinor, ledger, ...rowProps }: LedgerLinkRo
   );
 }
 
-export function TotalRow({ label, amountMinor }: { label: string; amountMinor: number }) {
-  return <DetailRow label={label} value={useFormatters().formatMoney(amountMinor)} isTotal />;
+export function TotalRow({ amountMinor, ...rowProps }: { label: string; amountMinor: number; onPress?: () => void }) {
+  return <DetailRow {...rowProps} value={useFormatters().formatMoney(amountMinor)} isTotal />;
 }

@@ -8,6 +8,7 @@ import type { ReportSelection } from '../../organisation/use-report-filters';
 import { SOURCE_TYPE_LABELS } from '../ledger-text';
 import { LedgerLinkRow, TotalRow } from './amount-rows';
 import { ReportScreen, useFiscalYearFilters } from './report-screen';
+import { createPeriodBefore } from './statement-groups';
 
 const FLOW_TITLES: Record<SourceType, string> = {
   ...SOURCE_TYPE_LABELS,
@@ -40,6 +41,7 @@ function FlowSection({ flow, selection }: { flow: CashFlow['flows'][number]; sel
 export function CashFlowScreen({ route }: ScreenProps<'CashFlow'>) {
   const filters = useFiscalYearFilters(route.params);
   const { selection } = filters;
+  const { from } = selection.period;
   return (
     <ReportScreen
       title="Net cash flow"
@@ -49,7 +51,20 @@ export function CashFlowScreen({ route }: ScreenProps<'CashFlow'>) {
     >
       {(report) => (
         <>
-          <TotalRow label="Opening cash" amountMinor={report.openingMinor} />
+          <Section title="At the start of the period">
+            {from &&
+              report.accounts
+                .filter((account) => account.openingMinor !== 0)
+                .map(({ id, name, openingMinor }) => (
+                  <LedgerLinkRow
+                    key={id}
+                    title={name}
+                    amountMinor={openingMinor}
+                    ledger={{ ...selection, id, period: createPeriodBefore(from) }}
+                  />
+                ))}
+            <TotalRow label="Opening cash" amountMinor={report.openingMinor} />
+          </Section>
           {report.flows.map((flow) => (
             <FlowSection key={flow.sourceType} flow={flow} selection={selection} />
           ))}

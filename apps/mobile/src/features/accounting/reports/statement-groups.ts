@@ -37,6 +37,11 @@ function createPeriodThrough(to: string): Period {
   return { label: `Through ${formatDate(to)}`, to };
 }
 
+/** Returns the dates of the lines behind an opening balance on `from`. */
+export function createPeriodBefore(from: string): Period {
+  return createPeriodThrough(addDays(from, -1));
+}
+
 export function buildProfitAndLossGroups(statement: ProfitAndLoss, period: Period): StatementGroup[] {
   const expenses = buildGroup('Expenses', statement.expenses, period);
   return [
@@ -52,7 +57,7 @@ export function buildBalanceSheetGroups(sheet: BalanceSheet, date: string, fisca
   const period = createPeriodThrough(date);
   const yearStart = getFiscalYearStart(date, fiscalStart);
   const currentYear = { label: `${formatDate(yearStart)} – ${formatDate(date)}`, from: yearStart, to: date };
-  const earlierYears = createPeriodThrough(addDays(yearStart, -1));
+  const earlierYears = createPeriodBefore(yearStart);
   const equity = buildGroup('Equity', sheet.equity, period);
   const summaryRows = [
     { label: 'Retained earnings', amountMinor: sheet.retainedEarningsMinor, period: earlierYears },

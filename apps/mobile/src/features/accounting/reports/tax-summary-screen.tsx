@@ -4,10 +4,12 @@ import type { ScreenProps } from '../../../navigation/types';
 import { SOURCE_TYPE_LABELS } from '../ledger-text';
 import { LedgerLinkRow, TotalRow } from './amount-rows';
 import { ReportScreen, useFiscalYearFilters } from './report-screen';
+import { createPeriodBefore } from './statement-groups';
 
 export function TaxSummaryScreen({ route }: ScreenProps<'TaxSummary'>) {
   const filters = useFiscalYearFilters(route.params);
   const { selection } = filters;
+  const { from } = selection.period;
   return (
     <ReportScreen
       title="Tax on sales less tax on purchases"
@@ -19,7 +21,13 @@ export function TaxSummaryScreen({ route }: ScreenProps<'TaxSummary'>) {
         <>
           {accounts.map(({ id, name, systemKey, openingMinor, movements, closingMinor }) => (
             <Section key={id} title={`${name}, ${systemKey === 'output_tax' ? 'on sales' : 'on purchases'}`}>
-              <LedgerLinkRow title="Brought forward" amountMinor={openingMinor} ledger={{ ...selection, id }} />
+              {from && (
+                <LedgerLinkRow
+                  title="Brought forward"
+                  amountMinor={openingMinor}
+                  ledger={{ ...selection, id, period: createPeriodBefore(from) }}
+                />
+              )}
               {movements.map(({ sourceType, amountMinor }) => (
                 <LedgerLinkRow
                   key={sourceType}

@@ -23,6 +23,7 @@ export function TrialBalanceScreen({ route }: ScreenProps<'TrialBalance'>) {
   const navigation = useAppNavigation();
   const formatters = useFormatters();
   const filters = useFiscalYearFilters(route.params);
+  const openJournal = () => navigation.push('Journal', filters.selection);
   return (
     <ReportScreen
       title="Debits less credits"
@@ -32,8 +33,8 @@ export function TrialBalanceScreen({ route }: ScreenProps<'TrialBalance'>) {
     >
       {(report) => (
         <>
-          <TotalRow label="Total debits" amountMinor={report.totalDebitMinor} />
-          <TotalRow label="Total credits" amountMinor={report.totalCreditMinor} />
+          <TotalRow label="Total debits" amountMinor={report.totalDebitMinor} onPress={openJournal} />
+          <TotalRow label="Total credits" amountMinor={report.totalCreditMinor} onPress={openJournal} />
           <Section title="Accounts and closing balances">
             {report.accounts.map((account) => (
               <ListRow

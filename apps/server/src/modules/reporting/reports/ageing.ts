@@ -15,8 +15,7 @@ function selectTotals() {
 
 export async function getAgeingReport(context: RequestContext, query: AgeingQuery): Promise<AgeingReport> {
   requireLedgerAccess(context);
-  // The query keeps a total per document, which otherwise spills to disk.
-  await sql`set local work_mem = '128MB'`.execute(context.transaction);
+  const amountColumn = query.bucket ?? 'balanceMinor';
   const ageingQuery = buildAgeingQuery({
     date: query.to ?? context.today,
     branchIds: await resolveBranchFilter(context, query.branch),
@@ -26,11 +25,11 @@ export async function getAgeingReport(context: RequestContext, query: AgeingQuer
     .selectFrom(sql<ContactAgeing & { contactId: string }>`(${ageingQuery})`.as('ageing'))
     .selectAll()
     .select(selectTotals())
-    .where('balanceMinor', '<>', 0);
+    .where(amountColumn, '<>', 0);
   const rows = context.transaction
     .selectFrom(balances.as('balances'))
     .selectAll()
     .select(selectName('contacts', 'balances.contactId').$notNull().as('contactName'));
-  const page = await fetchPage(rows, query, { columns: ['balanceMinor', 'contactId'], direction: 'desc' });
+  const page = await fetchPage(rows, query, { columns: [amountColumn, 'contactId'], direction: 'desc' });
   return { ...page, totals: page.items[0]?.totals ?? EMPTY_AGEING };
 }

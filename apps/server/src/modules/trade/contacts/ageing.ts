@@ -23,9 +23,15 @@ interface AgeingCriteria {
   contactId?: string;
 }
 
+/** Credits settle the oldest items first, so a contact's balance consists of their newest items. */
+function sumOpenAmount(date: string, maxAgeDays: number): RawBuilder<number> {
+  return sql`greatest(0, least(sum(amount_minor), coalesce(
+    sum(amount_minor) filter (where amount_minor > 0 and item_date >= ${date}::date - ${sql.lit(maxAgeDays)}), 0)))`;
+}
+
 /**
- * Builds a query with one row per contact that has an open item. Linked payments and returns settle their own
- * document. Every other credit settles the oldest open amount first. The caller checks access.
+ * Builds a query with one row per contact that has an open item. It reads `contact_open_items`, and recalculates the
+ * items of the contacts that have changed since its last refresh. The caller checks access.
  */
 export function buildAgeingQuery({
   date,
@@ -34,34 +40,27 @@ export function buildAgeingQuery({
   contactId,
 }: AgeingCriteria): RawBuilder<ContactAgeing & { contactId: string }> {
   return sql`
-    with open_items as (
-      select entry.contact_id, sum(entry.amount_minor) as amount_minor,
-        coalesce(min(entry.date) filter (where entry.linked_doc_id is null), min(entry.date)) as date
-      from contact_transactions as entry
-      left join stock_docs as refunded_return
-        on refunded_return.id = entry.linked_doc_id and refunded_return.original_doc_id is not null
-      where entry.contact_id is not null
-        and entry.date <= ${date} and (entry.void_date is null or entry.void_date > ${date})
-        and ${matchBranches('entry.branchId', branchIds)}
-        and ${matchValues({ 'entry.contactType': contactType, 'entry.contactId': contactId })}
-      group by entry.contact_id, coalesce(refunded_return.original_doc_id, entry.linked_doc_id, entry.source_id)
-      having sum(entry.amount_minor) <> 0
-    ), aged_items as (
-      -- Credits sort first, so the running total turns positive at the oldest amount that they do not cover.
-      select contact_id, amount_minor, ${date}::date - date as age_days,
-        greatest(0, least(amount_minor, sum(amount_minor) over (
-          partition by contact_id order by amount_minor > 0, date rows unbounded preceding))) as unsettled_minor
-      from open_items
+    with items as (
+      select * from contact_open_items where contact_id not in (select contact_id from pending_contacts)
+      union all
+      select current_items.* from contacts, calculate_open_items(contacts.id) as current_items
+      where contacts.id = any(array(select contact_id from pending_contacts))
+        and ${matchValues({ 'contacts.type': contactType, 'contacts.id': contactId })}
+    ), balances as (
+      select contact_id, sum(amount_minor) as balance_minor, ${sumOpenAmount(date, 30)} as within_30_days,
+        ${sumOpenAmount(date, 60)} as within_60_days, ${sumOpenAmount(date, 90)} as within_90_days
+      from items
+      where ${matchValues({ contactType, contactId })} and ${matchBranches('branchId', branchIds)}
+        and valid_from <= ${date} and (valid_until is null or valid_until > ${date})
+      group by contact_id
     )
-    select contact_id,
-      coalesce(sum(unsettled_minor) filter (where age_days <= 30), 0) as days0_to30_minor,
-      coalesce(sum(unsettled_minor) filter (where age_days between 31 and 60), 0) as days31_to60_minor,
-      coalesce(sum(unsettled_minor) filter (where age_days between 61 and 90), 0) as days61_to90_minor,
-      coalesce(sum(unsettled_minor) filter (where age_days > 90), 0) as over90_days_minor,
-      least(sum(amount_minor), 0) as credit_minor,
-      sum(amount_minor) as balance_minor
-    from aged_items
-    group by contact_id`;
+    select contact_id, balance_minor,
+      within_30_days as days0_to30_minor,
+      within_60_days - within_30_days as days31_to60_minor,
+      within_90_days - within_60_days as days61_to90_minor,
+      greatest(balance_minor, 0) - within_90_days as over90_days_minor,
+      least(balance_minor, 0) as credit_minor
+    from balances`;
 }
 
 export async function getContactAgeing(context: RequestContext, contactId: string): Promise<ContactAgeing> {
