@@ -102,6 +102,9 @@ test('an Owner makes and moves stock, reviews a sale, takes a return and settles
     await app.getControl('Void').waitFor();
     await app.pressControls('To, Harbour van');
     await captureWhenVisible(/^Espresso beans.*worth €36.00, 4 kg/, 'warehouse');
+    await app.pressControls('Rename warehouse');
+    await captureWhenVisible('Warehouse name', 'warehouse-form');
+    await app.goBack();
     await app.pressControls(/^Espresso/, 'Movements');
     await captureWhenVisible(/^Manufacture MFG-000001.*-2 kg/, 'movements');
     await goBackTimes(4);
@@ -132,6 +135,9 @@ test('an Owner makes and moves stock, reviews a sale, takes a return and settles
   await test.step("take a return, and work on the customer's account", async () => {
     await app.pressControls('Contacts', /^Café Luna/);
     await captureWhenVisible('Up to 30 days, €80.00', 'contact');
+    await app.pressControls('Edit customer');
+    await captureWhenVisible('Name', 'contact-form');
+    await app.goBack();
     await app.pressControls(/^Sale S1-000001/);
     await captureWhenVisible('Still due, €80.00', 'sale');
     await app.pressControls('Void');
@@ -151,6 +157,7 @@ test('an Owner makes and moves stock, reviews a sale, takes a return and settles
     await captureWhenVisible('Branch, North', 'write-off-form');
     await app.pressControls('Save', 'Add note');
     await app.fillFields({ Note: 'Wants a tasting in May.' });
+    await captureWhenVisible('Note', 'note-form');
     await app.pressControls('Save', 'Add price', /^Product,/, /^Espresso/);
     await app.fillFields({ Price: '18' });
     await captureWhenVisible('Price', 'price-form');

@@ -6,4 +6,5 @@ export * from './money.ts';
 export * from './permissions.ts';
 export * from './prices.ts';
 export * from './quantity.ts';
+export * from './refunds.ts';
 export * from './zoned-time.ts';

@@ -118,6 +118,10 @@ const dailySummarySchema = v.object({
       saleCount: v.number(),
       salesTotalMinor: v.number(),
       onAccountMinor: v.number(),
+      voidedSalesMinor: v.pipe(
+        v.number(),
+        v.description('The part of salesTotalMinor that was voided on the same day'),
+      ),
       methods: v.array(
         v.object({
           method: paymentMethodSchema,

@@ -28,6 +28,7 @@ function SellerSection({ seller }: { seller: DailySummary['sellers'][number] }) 
         subtitle={joinDetails(
           `${formatCount(seller.saleCount, 'sale')} for ${formatMoney(seller.salesTotalMinor)}`,
           describeAmount('On account', seller.onAccountMinor),
+          describeAmount('Sales voided', seller.voidedSalesMinor),
         )}
         onPress={() => navigation.push('PersonDetail', { id: seller.memberId })}
       />

@@ -1,5 +1,5 @@
 import { qtySchema, stockReturnInputSchema, type StockDocRemainder } from '@company-manager/contract';
-import { scaleMinor, sumMinor } from '@company-manager/domain';
+import { calculateRefund, scaleMinor, sumMinor } from '@company-manager/domain';
 import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import * as v from 'valibot';
@@ -62,6 +62,7 @@ export function ReturnFormScreen({ route }: ScreenProps<'ReturnForm'>) {
   const { control } = form;
   const { errors } = useFormState({ control });
   const enteredLines = useWatch({ control, name: 'lines' });
+  const totalMinor = calculateReturnTotal(returnableLines, enteredLines);
   const createReturn = useRouteMutation('createReturn');
   useScreenTitle(`Return from ${doc.number}`);
 
@@ -94,7 +95,7 @@ export function ReturnFormScreen({ route }: ScreenProps<'ReturnForm'>) {
           )
         );
       })}
-      <FormTotal label="Value of the return" amountMinor={calculateReturnTotal(returnableLines, enteredLines)} />
+      <FormTotal label="Value of the return" amountMinor={totalMinor} />
       {doc.contactName !== null && (
         <SwitchInput
           label="Refund what was overpaid"
@@ -104,7 +105,10 @@ export function ReturnFormScreen({ route }: ScreenProps<'ReturnForm'>) {
         />
       )}
       {isRefunded && (
-        <ChoiceField control={control} name="refundMethod" label="Refund by" options={PAYMENT_METHOD_OPTIONS} />
+        <>
+          <FormTotal label="To refund" amountMinor={calculateRefund(totalMinor, remainder.dueMinor)} />
+          <ChoiceField control={control} name="refundMethod" label="Refund by" options={PAYMENT_METHOD_OPTIONS} />
+        </>
       )}
       <TextField control={control} name="note" label="Note (optional)" />
     </FormScreen>

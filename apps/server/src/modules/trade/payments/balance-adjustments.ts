@@ -1,6 +1,6 @@
 import { buildReversalEntry, postJournalEntries } from '#modules/core/ledger';
 import { lockCompany, requireOpenDate } from '#modules/core/organisation';
-import { getContact, getContactForUpdate } from '#modules/trade/contacts';
+import { getContact, getContactBalance, getContactForUpdate } from '#modules/trade/contacts';
 import { createNotFoundError, matchBranches, requirePermission } from '#platform/access.ts';
 import type { RequestContext } from '#platform/context.ts';
 import { selectName } from '#platform/database/names.ts';
@@ -27,6 +27,16 @@ export function getBalanceAdjustment(
     .executeTakeFirstOrThrow(createNotFoundError);
 }
 
+/** Another branch may have collected or written off a debt that is still open in the actor's branches. */
+async function requireOpenBalance(context: RequestContext, contactId: string, amountMinor: number): Promise<void> {
+  const { balanceMinor: scopedBalanceMinor } = await getContact(context, contactId);
+  const companyBalanceMinor = await getContactBalance(context, contactId);
+  const maxAmountMinor = Math.max(Math.min(scopedBalanceMinor, companyBalanceMinor), 0);
+  if (amountMinor > maxAmountMinor) {
+    throw new ApiError('write_off_exceeds_balance', { maxAmountMinor });
+  }
+}
+
 export async function createBalanceAdjustment(
   requestContext: RequestContext,
   input: BalanceAdjustmentInput,
@@ -43,10 +53,7 @@ export async function createBalanceAdjustment(
   const contact = await getContactForUpdate(context, input.contactId);
   const branchId = await resolveTransactionBranchId(context, input.branchId, contact);
   if (input.kind === 'write_off') {
-    const { balanceMinor } = await getContact(context, contact.id);
-    if (input.amountMinor > balanceMinor) {
-      throw new ApiError('write_off_exceeds_balance', { maxAmountMinor: Math.max(balanceMinor, 0) });
-    }
+    await requireOpenBalance(context, contact.id, input.amountMinor);
   }
 
   const adjustment = await context.transaction

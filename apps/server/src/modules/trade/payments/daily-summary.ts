@@ -50,6 +50,7 @@ export async function getDailySummary(
       'createdBy as memberId',
       fn.countAll<number>().as('saleCount'),
       fn.sum<number>('totalMinor').as('salesTotalMinor'),
+      sql<number>`coalesce(sum(total_minor) filter (where void_date = date), 0)`.as('voidedSalesMinor'),
     ])
     .where(matchValues({ posId, date, type: 'sale' }))
     .groupBy('createdBy')
@@ -65,10 +66,14 @@ export async function getDailySummary(
     .orderBy('searchText')
     .execute();
   const sellers = members.map(({ id, name }) => {
-    const { saleCount = 0, salesTotalMinor = 0 } = saleTotals.find((row) => row.memberId === id) ?? {};
+    const {
+      saleCount = 0,
+      salesTotalMinor = 0,
+      voidedSalesMinor = 0,
+    } = saleTotals.find((row) => row.memberId === id) ?? {};
     const methods = methodTotals.filter((row) => row.memberId === id);
     const onAccountMinor = salesTotalMinor - sumMinor(methods.map((row) => row.salesMinor));
-    return { memberId: id, name, saleCount, salesTotalMinor, onAccountMinor, methods };
+    return { memberId: id, name, saleCount, salesTotalMinor, onAccountMinor, voidedSalesMinor, methods };
   });
   const netMinor = sumMinor(sellers.flatMap((seller) => seller.methods).map((row) => row.netMinor));
   return { date, posName: pos.name, netMinor, sellers };

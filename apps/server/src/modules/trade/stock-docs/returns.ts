@@ -5,7 +5,7 @@ import { requirePermission } from '#platform/access.ts';
 import type { RequestContext } from '#platform/context.ts';
 import { hashRequest } from '#platform/idempotency.ts';
 import { ApiError, type PaymentMethod, type StockDoc, type StockReturnInput } from '@company-manager/contract';
-import { scaleMinor } from '@company-manager/domain';
+import { calculateRefund, scaleMinor } from '@company-manager/domain';
 import { randomUUID } from 'node:crypto';
 import { buildDraft, findRepeatedDoc, type DraftLine } from './drafts.ts';
 import { postNewDoc } from './post-stock-doc.ts';
@@ -47,8 +47,9 @@ async function recordRefund(
   method: PaymentMethod,
 ): Promise<void> {
   const { dueMinor } = await getDocSettlement(context, original.id);
-  const amountMinor = Math.min(returnDoc.totalMinor, -dueMinor);
-  if (amountMinor <= 0) {
+  const dueBeforeReturnMinor = dueMinor + returnDoc.totalMinor;
+  const amountMinor = calculateRefund(returnDoc.totalMinor, dueBeforeReturnMinor);
+  if (amountMinor === 0) {
     return;
   }
   const { id: docId, branchId, contactId, date } = returnDoc;

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
+import { createBranch, createMember } from '../../../factories/companies.ts';
 import { getClosingBalances, listEntryAmounts } from '../../../factories/ledger.ts';
 import {
   buildCashSale,
@@ -124,6 +125,19 @@ describe('a balance adjustment', () => {
     expect(response.body).toEqual({ error: 'write_off_exceeds_balance', maxAmountMinor: 2000 });
   });
 
+  test('by a manager cannot write off what another branch has collected', async () => {
+    const { owner, company, pos, contactId } = await createShopWithDebtor();
+    const { client } = await createMember(server, company, { role: 'manager', branchIds: [pos.branchId] });
+    const otherBranch = await createBranch(owner, { name: 'South' });
+    await createPayment(owner, { contactId, branchId: otherBranch.id, amountMinor: 1500 });
+
+    const response = await client.sendRequest('createBalanceAdjustment', {
+      body: { contactId, kind: 'write_off', amountMinor: 2000 },
+    });
+
+    expect(response.body).toEqual({ error: 'write_off_exceeds_balance', maxAmountMinor: 500 });
+  });
+
   test('restores Receivable when voided', async () => {
     const { owner, contactId } = await createShopWithDebtor();
     const { id } = await owner.callRoute('createBalanceAdjustment', {
@@ -164,6 +178,14 @@ describe('the daily summary', () => {
     await createPayment(client, { contactId, posId: pos.id, amountMinor: 700 });
 
     expect(await getSummary(client, pos)).toMatchObject({ netMinor: 700, sellers: [{ memberId: member.id }] });
+  });
+
+  test("shows the day's sales that were voided on the same day", async () => {
+    const { owner, pos, sale } = await createShopWithDebtor();
+
+    await voidStockDoc(owner, sale);
+
+    expect((await getSummary(owner, pos)).sellers).toMatchObject([{ salesTotalMinor: 3000, voidedSalesMinor: 3000 }]);
   });
 
   test('counts a void on its own day', async () => {
