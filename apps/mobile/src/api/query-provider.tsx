@@ -5,7 +5,7 @@ import { PersistQueryClientProvider, type PersistedClient } from '@tanstack/reac
 import { useEffect, useState, type PropsWithChildren } from 'react';
 import { AppState } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
-import { selectIsOnline } from '../offline/connectivity';
+import { subscribeToReconnection } from '../offline/connectivity';
 import type { AppServices } from '../services/app-services';
 import { useServices } from '../services/context';
 import { API_QUERY_KEY } from './hooks';
@@ -59,13 +59,7 @@ function useAutomaticRefetch(queryClient: QueryClient): void {
     const subscription = AppState.addEventListener('change', (status) => status === 'active' && refetchQueries());
     return () => subscription.remove();
   }, [refetchQueries]);
-  useEffect(
-    () =>
-      connectivity.subscribe(
-        (state, previous) => selectIsOnline(state) && !selectIsOnline(previous) && refetchQueries(),
-      ),
-    [connectivity, refetchQueries],
-  );
+  useEffect(() => subscribeToReconnection(connectivity, refetchQueries), [connectivity, refetchQueries]);
   useEffect(
     () =>
       commandQueue.store.subscribe(

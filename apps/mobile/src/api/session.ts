@@ -83,7 +83,7 @@ export class Session {
 
   /** Reloads the user's memberships, and renews a token that is more than a day old. */
   readonly refreshSession = coalesceCalls(async () => {
-    void this.pendingRevocation.sendRevocation(this.store.getState().serverUrl);
+    await this.pendingRevocation.sendRevocation(this.store.getState().serverUrl);
     const { token, tokenIssuedAtMs } = this.store.getState();
     if (!token) {
       return;

@@ -33,14 +33,18 @@ export function createSynchroniser({
   let timer: ReturnType<typeof setTimeout> | undefined;
   let isScheduled = false;
   let failureCount = 0;
+  let activeRunCount = 0;
 
   async function synchroniseNow(): Promise<void> {
+    activeRunCount++;
     const results = await Promise.allSettled([
       session.refreshSession(),
       // The cache follows the queue, so that its stock includes the sales that were just sent.
       commandQueue.flushCommands().finally(saleDataCache.synchroniseData),
     ]);
-    failureCount = results.some((result) => result.status === 'rejected') ? failureCount + 1 : 0;
+    activeRunCount--;
+    const hasFailed = results.some(({ status }) => status === 'rejected') || !selectIsOnline(connectivity.getState());
+    failureCount = hasFailed ? failureCount + 1 : 0;
 
     clearTimeout(timer);
     if (isScheduled) {
@@ -55,17 +59,20 @@ export function createSynchroniser({
     }
   }
 
+  function handleNetworkEvent(isConnected: boolean): void {
+    const wasOnline = selectIsOnline(connectivity.getState());
+    connectivity.setState({ isConnected, isServerReachable: isConnected && wasOnline });
+    synchroniseIf(isConnected && !wasOnline);
+  }
+
   function startSchedule(): () => void {
     isScheduled = true;
     const appStateSubscription = AppState.addEventListener('change', (status) => synchroniseIf(status === 'active'));
     const unsubscribeFunctions = [
-      network.subscribe((isConnected) => connectivity.setState({ isConnected, isServerReachable: true })),
-      // Going offline also synchronises, which fails and so starts the retries that detect recovery.
-      connectivity.subscribe((state, previous) =>
-        synchroniseIf(
-          selectIsOnline(state) !== selectIsOnline(previous) &&
-            (failureCount === 0 || state.isConnected !== previous.isConnected),
-        ),
+      network.subscribe(handleNetworkEvent),
+      // Going offline starts the retries that detect recovery, unless a run or its retry is already under way.
+      connectivity.subscribe((state) =>
+        synchroniseIf(!selectIsOnline(state) && activeRunCount === 0 && failureCount === 0),
       ),
       session.store.subscribe((state, previous) =>
         synchroniseIf(state.companyId !== previous.companyId || state.user?.id !== previous.user?.id),
@@ -78,6 +85,8 @@ export function createSynchroniser({
       clearTimeout(timer);
       appStateSubscription.remove();
       unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+      // On Android the location task outlives the screens, and a stale isConnected would block all its requests.
+      connectivity.setState({ isConnected: true });
     };
   }
 

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@company-manager/domain';
 import { AppState } from 'react-native';
 import { selectMembership } from '../../api/session';
-import { selectIsOnline } from '../../offline/connectivity';
+import { subscribeToReconnection } from '../../offline/connectivity';
 import type { AppServices } from '../app-services';
 
 /**
@@ -20,9 +20,7 @@ export function startClockSchedule({ shiftClock, session, connectivity }: AppSer
     'change',
     (status) => status === 'active' && refreshClock({ shouldRestart: true }),
   );
-  const unsubscribeFromConnectivity = connectivity.subscribe(
-    (state, previous) => selectIsOnline(state) && !selectIsOnline(previous) && refreshClock(),
-  );
+  const unsubscribeFromConnectivity = subscribeToReconnection(connectivity, refreshClock);
   const unsubscribeFromSession = session.store.subscribe(
     (state, previous) => selectMembership(state) !== selectMembership(previous) && refreshClock(),
   );
