@@ -17,7 +17,10 @@ function createQueryClient(): QueryClient {
   // The API client retries, and fails at once without a connection.
   const sharedOptions = { networkMode: 'always', retry: false } as const;
   return new QueryClient({
-    defaultOptions: { queries: { ...sharedOptions, gcTime: DAY_MS }, mutations: { ...sharedOptions, gcTime: 0 } },
+    defaultOptions: {
+      queries: { ...sharedOptions, gcTime: MAX_CACHE_AGE_MS },
+      mutations: { ...sharedOptions, gcTime: 0 },
+    },
   });
 }
 

@@ -110,10 +110,17 @@ export class CommandQueue {
     return this.selectCommands('true', []);
   }
 
-  retryCommand(commandId: string): Promise<void> {
-    return this.applyChange('UPDATE commands SET rejectionMessage = NULL, serverErrorCount = 0 WHERE id = ?', [
-      commandId,
-    ]);
+  /** Counts the pending commands of every user of this phone. */
+  async countPendingCommands(): Promise<number> {
+    const rows = await this.database.executeQuery('SELECT id FROM commands WHERE rejectionMessage IS NULL');
+    return rows.length;
+  }
+
+  retryCommands(commandIds: string[]): Promise<void> {
+    return this.applyChange(
+      'UPDATE commands SET rejectionMessage = NULL, serverErrorCount = 0 WHERE id IN (SELECT value FROM json_each(?))',
+      [JSON.stringify(commandIds)],
+    );
   }
 
   deleteCommand(commandId: string): Promise<void> {

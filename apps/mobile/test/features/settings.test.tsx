@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 import { buildCompanyInput, createTestCompany, signInUser } from '../../../server/test/factories/companies.ts';
 import { fillFields, goBack, launchApp, launchAppAs, pressControl, pressControls } from '../support/app-driver';
@@ -8,8 +8,9 @@ import { setUpNetworkMock } from '../support/network-mock';
 const networkMock = setUpNetworkMock();
 
 async function openSetting(client, title) {
-  await launchAppAs(client);
+  const device = await launchAppAs(client);
   await pressControls('More tab', 'Settings', title);
+  return device;
 }
 
 test('a passkey that was added in Settings signs the user in', async () => {
@@ -55,6 +56,17 @@ test('switches to another company', async () => {
   await pressControls('Second Ltd, Owner', 'More tab', 'Settings');
 
   expect(await screen.findByRole('heading', { name: 'Second Ltd' })).toBeOnTheScreen();
+});
+
+test('cannot switch company without a connection', async () => {
+  const { owner } = await createTestCompany(backend);
+  await owner.callRoute('createCompany', { body: buildCompanyInput({ name: 'Second Ltd' }) });
+  const device = await openSetting(owner, 'Switch company');
+
+  await act(() => device.network.setConnected(false));
+
+  await screen.findByText('Owner · Switching needs a connection');
+  expect(screen.queryByRole('button', { name: /^Second Ltd/ })).not.toBeOnTheScreen();
 });
 
 test('a new API key shows a secret that works', async () => {

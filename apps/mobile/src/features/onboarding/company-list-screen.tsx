@@ -1,3 +1,4 @@
+import type { Membership } from '@company-manager/contract';
 import { useSessionState } from '../../api/session-hooks';
 import { ActionButton } from '../../components/action-button';
 import { BottomBar } from '../../components/bottom-bar';
@@ -6,17 +7,34 @@ import { ScrollScreen } from '../../components/detail-screen';
 import { ListRow } from '../../components/rows';
 import { Section } from '../../components/section';
 import { EmptyState } from '../../components/states';
-import { ROLE_LABELS } from '../../formatting/text';
+import { joinDetails, ROLE_LABELS } from '../../formatting/text';
 import { useAppNavigation } from '../../navigation/hooks';
+import { useIsOnline } from '../../offline/hooks';
 import { useServices } from '../../services/context';
 import { InvitationRow } from './invitation-row';
+
+function CompanyRow({ membership: { company, role } }: { membership: Membership }) {
+  const { session } = useServices();
+  const isCurrent = useSessionState((state) => state.companyId === company.id);
+  const isOnline = useIsOnline();
+  if (isCurrent) {
+    return <ListRow title={company.name} subtitle={ROLE_LABELS[role]} status={{ label: 'Current', tone: 'info' }} />;
+  }
+  // Switching deletes the sale cache, so offline it would leave the seller without a catalogue in either company.
+  return (
+    <ListRow
+      title={company.name}
+      subtitle={joinDetails(ROLE_LABELS[role], !isOnline && 'Switching needs a connection')}
+      onPress={isOnline ? () => void session.selectCompany(company.id) : undefined}
+    />
+  );
+}
 
 /** Lists the user's invitations and companies. It also serves a user who has no company yet. */
 export function CompanyListScreen() {
   const { session } = useServices();
   const navigation = useAppNavigation();
   const user = useSessionState((state) => state.user);
-  const currentCompanyId = useSessionState((state) => state.companyId);
   if (!user) {
     return null;
   }
@@ -35,14 +53,8 @@ export function CompanyListScreen() {
         )}
         {hasCompany && (
           <Section title="Your companies">
-            {memberships.map(({ company, role }) => (
-              <ListRow
-                key={company.id}
-                title={company.name}
-                subtitle={ROLE_LABELS[role]}
-                status={company.id === currentCompanyId ? { label: 'Current', tone: 'info' } : undefined}
-                onPress={company.id === currentCompanyId ? undefined : () => void session.selectCompany(company.id)}
-              />
+            {memberships.map((membership) => (
+              <CompanyRow key={membership.companyId} membership={membership} />
             ))}
           </Section>
         )}

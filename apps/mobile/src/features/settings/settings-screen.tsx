@@ -80,7 +80,7 @@ export function SettingsScreen() {
           worksOffline
           confirmation={{
             title: `Sign out ${name}?`,
-            message: 'Unsent items stay on this phone, and are sent when you sign in again.',
+            message: 'Signing in again needs a connection. Unsent items stay on this phone until then.',
             confirmLabel: 'Sign out now',
           }}
           onPress={() => session.signOut()}

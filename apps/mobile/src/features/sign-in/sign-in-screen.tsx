@@ -8,6 +8,7 @@ import { KeyboardScreen } from '../../components/form/keyboard-screen';
 import { EMAIL_INPUT_PROPS } from '../../components/form/text-input';
 import { Notice } from '../../components/notice';
 import { layout, spacing, useAppTheme } from '../../theme';
+import { UnsentItemsNotice } from '../queue/unsent-items-notice';
 import { useSignIn } from './use-sign-in';
 
 type StepProps = { signIn: ReturnType<typeof useSignIn> };
@@ -104,6 +105,7 @@ export function SignInScreen() {
       <KeyboardScreen footer={footer}>
         <BrandHeader />
         <View style={layout.paddedStack}>
+          <UnsentItemsNotice />
           {signIn.recipient ? <CodeStep signIn={signIn} /> : <EmailStep signIn={signIn} />}
         </View>
       </KeyboardScreen>
