@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createTestCompany } from '../../../../server/test/factories/companies.ts';
 import {
   buildCashSale,
+  createContact,
   createPos,
   createProduct,
   createTestShop,
@@ -78,4 +79,24 @@ test('accepting a sale removes it from the review list', async () => {
   await pressControl('Accept');
 
   expect(await screen.findByText('Nothing to review')).toBeOnTheScreen();
+});
+
+test.each([
+  { currency: 'JPY', costText: '1001' },
+  { currency: 'KWD', costText: '1.001' },
+])('a purchase of 2.5 at $costText $currency is worth 2502 minor units', async ({ currency, costText }) => {
+  const { owner } = await createTestCompany(backend, { currency });
+  const pos = await createPos(owner);
+  const product = await createProduct(owner, { name: 'Bolt' });
+  await createContact(owner, { type: 'supplier', name: 'Andes' });
+  await launchAppAs(owner);
+  await pressControls('More tab', 'Stock operations', 'Create first purchase', 'Add product', /^Bolt,/);
+  await screen.findByLabelText('Supplier, Andes');
+  await screen.findByLabelText('Warehouse, Till');
+
+  await fillFields({ Quantity: '2.5', 'Unit cost': costText });
+  await pressControl('Post');
+  await screen.findByLabelText('Return items');
+
+  expect((await getStockLevel(owner, { pos, product })).valueMinor).toBe(2502);
 });
