@@ -118,7 +118,7 @@ export const saleRoutes = {
     method: 'GET',
     path: '/sale-data/changes',
     summary: 'Read the products, prices, customers and stock that changed since a cursor',
-    query: v.object({ cursor: v.optional(createTextSchema(4000)) }),
+    query: v.object({ cursor: v.optional(createTextSchema(16_000)) }),
     response: saleDataChangesSchema,
   },
 } satisfies RouteTable;

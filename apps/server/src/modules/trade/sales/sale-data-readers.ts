@@ -2,10 +2,18 @@ import { matchMemberScope } from '#modules/core/organisation';
 import { matchContactScope } from '#modules/trade/contacts';
 import type { RequestContext } from '#platform/context.ts';
 import type { SaleData } from '@company-manager/contract';
+import type { Expression } from 'kysely';
 import { sql, type SqlBool } from 'kysely';
 
+/** A PostgreSQL snapshot: it saw every transaction before `nextXid`, except `runningXids`. */
+export interface Snapshot {
+  nextXid: string;
+  runningXids: string[];
+}
+
 interface ChangeRange {
-  sinceXid: string;
+  /** Null in a full pass. */
+  since: Snapshot | null;
   afterId: string;
   limit: number;
 }
@@ -13,11 +21,16 @@ interface ChangeRange {
 /** Appends the changed rows of one table to `data`, and returns their ids in ascending order. */
 type ChangeReader = (range: ChangeRange, data: SaleData) => Promise<string[]>;
 
+function matchChanged(column: string, { since }: ChangeRange): Expression<SqlBool> {
+  const changeXid = sql.ref(column);
+  return since ? sql`(${changeXid} >= ${since.nextXid} or ${changeXid} = any(${since.runningXids}))` : sql`true`;
+}
+
 async function readProducts({ transaction }: RequestContext, range: ChangeRange, data: SaleData): Promise<string[]> {
   data.products = await transaction
     .selectFrom('products')
     .select(['id', 'sku', 'name', 'unit', 'barcode', 'basePriceMinor', 'taxRatePercent', 'archived'])
-    .where('changeXid', '>=', range.sinceXid)
+    .where(matchChanged('changeXid', range))
     .where('id', '>', range.afterId)
     .orderBy('id')
     .limit(range.limit)
@@ -36,9 +49,9 @@ async function readCustomers(
     .selectFrom('contacts')
     .select(['id', 'name', 'phone', isAvailable.as('isAvailable')])
     .where('type', '=', 'customer')
-    .where('changeXid', '>=', range.sinceXid)
+    .where(matchChanged('changeXid', range))
     .where('id', '>', range.afterId)
-    .$if(range.sinceXid === '0', (query) => query.where(isAvailable))
+    .$if(range.since === null, (query) => query.where(isAvailable))
     .orderBy('id')
     .limit(range.limit)
     .execute();
@@ -62,7 +75,9 @@ async function readPriceRules(
     .where(
       sql<SqlBool>`case scope when 'customer' then ${matchContactScope(actor)} else ${matchMemberScope(actor)} end`,
     )
-    .where(sql`greatest(price_rules.change_xid, contacts.change_xid, members.change_xid)`, '>=', range.sinceXid)
+    .where((builder) =>
+      builder.or(['priceRules', 'contacts', 'members'].map((table) => matchChanged(`${table}.changeXid`, range))),
+    )
     .where('priceRules.id', '>', range.afterId)
     .orderBy('priceRules.id')
     .limit(range.limit)
@@ -76,7 +91,7 @@ function createStockReader({ transaction }: RequestContext, warehouseId: string)
       .selectFrom('stockLevels')
       .select(['warehouseId', 'productId', 'qty'])
       .where('warehouseId', '=', warehouseId)
-      .where('changeXid', '>=', range.sinceXid)
+      .where(matchChanged('changeXid', range))
       .where('productId', '>', range.afterId)
       .orderBy('productId')
       .limit(range.limit)
