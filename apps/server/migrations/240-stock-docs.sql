@@ -29,7 +29,7 @@ CREATE TABLE stock_docs (
   note text,
   review_reasons text[] NOT NULL DEFAULT '{}' CHECK (review_reasons <@ ARRAY[
     'insufficient_stock', 'price_differs', 'tax_differs', 'discount_exceeded', 'credit_limit_exceeded', 'wrong_clock',
-    'period_locked', 'pos_inactive', 'pos_unassigned', 'product_archived', 'customer_archived']),
+    'period_locked', 'pos_inactive', 'pos_unassigned', 'product_archived', 'customer_archived', 'branch_changed']),
   needs_review boolean NOT NULL DEFAULT false,
   created_by uuid NOT NULL,
   posted_at timestamptz,

@@ -66,6 +66,7 @@ const reviewReasonSchema = v.picklist([
   'pos_unassigned',
   'product_archived',
   'customer_archived',
+  'branch_changed',
 ]);
 export type ReviewReason = v.InferOutput<typeof reviewReasonSchema>;
 

@@ -9,6 +9,7 @@ const REVIEW_REASON_MESSAGES: Record<ReviewReason, string> = {
   wrong_clock: "The phone's clock seems to be wrong.",
   period_locked: 'Its date was locked, so it moved to the first open day.',
   pos_inactive: 'The point of sale had been deactivated.',
+  branch_changed: "The customer or agent was no longer in the seller's branches.",
   pos_unassigned: 'The seller was no longer assigned to this point of sale.',
   product_archived: 'A product had been archived.',
   customer_archived: 'The customer had been archived.',

@@ -1,3 +1,2 @@
 export { authModule } from './routes.ts';
-export { resolveUser, startSession, verifySessionToken } from './sessions.ts';
-export { findOrCreateUser } from './users.ts';
+export { resolveUser, verifySessionToken } from './sessions.ts';

@@ -1,5 +1,5 @@
 export { resolveActor, resolveMemberContext } from './actors.ts';
-export { createBranch, getBranch, resolveBranchFilter, updateBranch } from './branches.ts';
+export { createBranch, getBranch, listBranchSubtreeIds, resolveBranchFilter, updateBranch } from './branches.ts';
 export { incrementCounter } from './counters.ts';
 export { resolveChangedBranchId, resolveOwningBranchId, resolveRecordBranchId } from './default-branch.ts';
 export { inviteMember } from './invitations.ts';

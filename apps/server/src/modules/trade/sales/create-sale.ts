@@ -15,14 +15,14 @@ import { hashRequest } from '#platform/idempotency.ts';
 import { ApiError, isApiError, type SaleInput, type StockDoc } from '@company-manager/contract';
 import { sumLineAmounts, sumMinor } from '@company-manager/domain';
 import { priceSaleLines } from './sale-lines.ts';
-import { checkCustomer, resolveAgentId, resolveSalePos } from './sale-parties.ts';
+import { checkCustomer, resolveSaleAgent, resolveSalePos } from './sale-parties.ts';
 import { resolveSaleTime } from './sale-time.ts';
 import { resolveViolations } from './violations.ts';
 
 async function buildSaleDraft(context: PostingContext, input: SaleInput, requestHash: Buffer): Promise<StockDocRecord> {
   const { id, posId, contactId = null, isOffline = false } = input;
   const pos = await resolveSalePos(context, input);
-  const agentId = await resolveAgentId(context, input);
+  const { agentId, violations: agentViolations } = await resolveSaleAgent(context, input);
   const time = resolveSaleTime(context, input);
   const pricing = await priceSaleLines(context, input, { date: time.date, customerId: contactId, agentId });
 
@@ -30,7 +30,7 @@ async function buildSaleDraft(context: PostingContext, input: SaleInput, request
   const unpaidMinor = totalMinor - sumMinor(input.payments.map((payment) => payment.amountMinor));
   const customerViolations = await checkCustomer(context, input, pos.branchId, unpaidMinor);
   const reviewReasons = resolveViolations(
-    [...pos.violations, ...time.violations, ...pricing.violations, ...customerViolations],
+    [...pos.violations, ...agentViolations, ...time.violations, ...pricing.violations, ...customerViolations],
     isOffline,
   );
   if (unpaidMinor < 0) {

@@ -1,4 +1,4 @@
-import { getMemberInScope } from '#modules/core/organisation';
+import { matchMemberScope } from '#modules/core/organisation';
 import { getContactBalance, matchContactScope } from '#modules/trade/contacts';
 import { matchPosScope } from '#modules/trade/inventory';
 import { createNotFoundError, requirePermission } from '#platform/access.ts';
@@ -6,13 +6,16 @@ import type { RequestContext } from '#platform/context.ts';
 import { ApiError, type SaleInput } from '@company-manager/contract';
 import { hasPermission } from '@company-manager/domain';
 import { sql } from 'kysely';
+import { hasManagedBranch, listFormerValues } from './former-access.ts';
 import type { Violation } from './violations.ts';
 
-/** A queued sale is also accepted at a POS from which the seller has since been unassigned. */
+/** A queued sale is also accepted at a POS that the seller has since lost. */
 export async function resolveSalePos(
-  { transaction, actor }: RequestContext,
+  context: RequestContext,
   input: SaleInput,
 ): Promise<{ branchId: string; warehouseId: string; violations: Violation[] }> {
+  const { transaction, actor } = context;
+  const wasAssigned = sql<boolean>`exists (select from pos_assignments where pos_id = id and member_id = ${actor.memberId})`;
   const pos = await transaction
     .selectFrom('posUnits')
     .select([
@@ -20,18 +23,16 @@ export async function resolveSalePos(
       'warehouseId',
       'active',
       sql<boolean>`${matchPosScope(actor)}`.as('isInScope'),
-      sql<boolean>`exists (select from pos_assignments where pos_id = id and member_id = ${actor.memberId})`.as(
-        'wasAssigned',
-      ),
+      wasAssigned.as('wasAssigned'),
     ])
     .where('id', '=', input.posId)
     .executeTakeFirstOrThrow(createNotFoundError);
-  if (!pos.isInScope && !(input.isOffline && pos.wasAssigned)) {
-    throw createNotFoundError();
-  }
 
   const violations: Violation[] = [];
   if (!pos.isInScope) {
+    if (!input.isOffline || !(pos.wasAssigned || (await hasManagedBranch(context, [pos.branchId])))) {
+      throw createNotFoundError();
+    }
     violations.push({ reviewReason: 'pos_unassigned' });
   }
   if (!pos.active) {
@@ -41,24 +42,42 @@ export async function resolveSalePos(
 }
 
 /** The agent is the seller, unless an Owner or manager names another member of their branches. */
-export async function resolveAgentId(context: RequestContext, { agentId }: SaleInput): Promise<string> {
-  if (!agentId || agentId === context.actor.memberId) {
-    return context.actor.memberId;
+export async function resolveSaleAgent(
+  context: RequestContext,
+  { agentId, isOffline }: SaleInput,
+): Promise<{ agentId: string; violations: Violation[] }> {
+  const { transaction, actor } = context;
+  if (!agentId || agentId === actor.memberId) {
+    return { agentId: actor.memberId, violations: [] };
   }
-  requirePermission(context.actor, 'sales.override');
-  return (await getMemberInScope(context, agentId)).id;
+  const agent = await transaction
+    .selectFrom('members')
+    .select(['branchIds', sql<boolean>`${matchMemberScope(actor)}`.as('isInScope')])
+    .where('id', '=', agentId)
+    .where('kind', '=', 'person')
+    .executeTakeFirst();
+  if (agent?.isInScope) {
+    return { agentId, violations: [] };
+  }
+
+  if (agent && isOffline) {
+    const formerBranchIds = await listFormerValues<string[]>(context, agentId, 'branch_ids');
+    if (await hasManagedBranch(context, [...agent.branchIds, ...formerBranchIds.flat()])) {
+      return { agentId, violations: [{ reviewReason: 'branch_changed' }] };
+    }
+  }
+  requirePermission(actor, 'sales.override');
+  throw createNotFoundError();
 }
 
-// The POS's own customers stay available to the queued sales of a seller who has since been unassigned.
-function getCustomerForUpdate({ transaction, actor }: RequestContext, contactId: string, posBranchId: string) {
-  return transaction
-    .selectFrom('contacts')
-    .select(['id', 'archived', 'creditLimitMinor'])
-    .where('id', '=', contactId)
-    .where('type', '=', 'customer')
-    .where(sql<boolean>`(branch_id is null or branch_id = ${posBranchId} or ${matchContactScope(actor)})`)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(createNotFoundError);
+async function wasCustomerAvailable(
+  context: RequestContext,
+  customer: { id: string; branchId: string | null },
+  posBranchId: string,
+): Promise<boolean> {
+  const branchIds = [customer.branchId, ...(await listFormerValues<string | null>(context, customer.id, 'branch_id'))];
+  const ownBranchIds = branchIds.filter((branchId) => branchId !== null);
+  return branchIds.includes(null) || branchIds.includes(posBranchId) || hasManagedBranch(context, ownBranchIds);
 }
 
 /** Checks that the sale's customer, if it needs or has one, may take `unpaidMinor` on account. */
@@ -68,6 +87,7 @@ export async function checkCustomer(
   posBranchId: string,
   unpaidMinor: number,
 ): Promise<Violation[]> {
+  const { transaction, actor } = context;
   if (!input.contactId) {
     if (unpaidMinor > 0) {
       throw new ApiError('customer_required');
@@ -75,14 +95,29 @@ export async function checkCustomer(
     return [];
   }
 
-  const { id, archived, creditLimitMinor } = await getCustomerForUpdate(context, input.contactId, posBranchId);
+  const isAvailable = sql<boolean>`(branch_id is null or branch_id = ${posBranchId} or ${matchContactScope(actor)})`;
+  const customer = await transaction
+    .selectFrom('contacts')
+    .select(['id', 'branchId', 'archived', 'creditLimitMinor', isAvailable.as('isAvailable')])
+    .where('id', '=', input.contactId)
+    .where('type', '=', 'customer')
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(createNotFoundError);
+
   const violations: Violation[] = [];
-  if (archived) {
+  if (!customer.isAvailable) {
+    if (!input.isOffline || !(await wasCustomerAvailable(context, customer, posBranchId))) {
+      throw createNotFoundError();
+    }
+    violations.push({ reviewReason: 'branch_changed' });
+  }
+  if (customer.archived) {
     violations.push({ reviewReason: 'customer_archived', error: new ApiError('customer_archived') });
   }
-  const isLimitOverridden = input.overrideCreditLimit && hasPermission(context.actor, 'sales.override');
+  const { creditLimitMinor } = customer;
+  const isLimitOverridden = input.overrideCreditLimit && hasPermission(actor, 'sales.override');
   if (unpaidMinor > 0 && creditLimitMinor !== null && !isLimitOverridden) {
-    const balanceMinor = await getContactBalance(context, id);
+    const balanceMinor = await getContactBalance(context, customer.id);
     if (balanceMinor + unpaidMinor > creditLimitMinor) {
       violations.push({
         reviewReason: 'credit_limit_exceeded',

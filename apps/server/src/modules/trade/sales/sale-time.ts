@@ -4,7 +4,7 @@ import { addDays, DAY_MS, getBusinessDate, hasPermission, MINUTE_MS } from '@com
 import type { Violation } from './violations.ts';
 
 const CLOCK_TOLERANCE_MS = 10 * MINUTE_MS;
-const MAX_PLAUSIBLE_QUEUE_AGE_MS = 60 * DAY_MS;
+export const MAX_QUEUE_AGE_DAYS = 60;
 
 /** Returns the sale's instant, which is never in the future, and its business date, which is never locked. */
 export function resolveSaleTime(
@@ -22,7 +22,7 @@ export function resolveSaleTime(
     violations.push({ reviewReason: 'wrong_clock', error });
   } else if (
     (isBackdatedBySeller && ageMs > CLOCK_TOLERANCE_MS) ||
-    (input.isOffline && ageMs > MAX_PLAUSIBLE_QUEUE_AGE_MS)
+    (input.isOffline && ageMs > MAX_QUEUE_AGE_DAYS * DAY_MS)
   ) {
     violations.push({ reviewReason: 'wrong_clock' });
   }

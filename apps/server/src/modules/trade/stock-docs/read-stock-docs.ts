@@ -22,7 +22,7 @@ function matchDocScope(actor: Actor): Expression<SqlBool> {
     : isOwnSale;
 }
 
-function selectStockDocs({ transaction, actor }: RequestContext) {
+function selectStockDocs({ transaction }: RequestContext) {
   return transaction
     .selectFrom('stockDocs')
     .selectAll()
@@ -32,13 +32,13 @@ function selectStockDocs({ transaction, actor }: RequestContext) {
       selectName('members', 'stockDocs.agentId').as('agentName'),
       selectName('warehouses', 'stockDocs.fromWarehouseId').as('fromWarehouseName'),
       selectName('warehouses', 'stockDocs.toWarehouseId').as('toWarehouseName'),
-    ])
-    .where(matchDocScope(actor));
+    ]);
 }
 
 export async function listStockDocs(context: RequestContext, query: StockDocQuery): Promise<Page<StockDocSummary>> {
   const { type, status, posId, contactId, originalDocId, needsReview, branch, search } = query;
   let docs = selectStockDocs(context)
+    .where(matchDocScope(context.actor))
     .where(matchValues({ type, status, posId, contactId, originalDocId, needsReview }))
     .where(matchDateRange('date', query));
   if (branch) {
@@ -52,6 +52,8 @@ export async function listStockDocs(context: RequestContext, query: StockDocQuer
 }
 
 export async function getStockDoc(context: RequestContext, docId: string): Promise<StockDoc> {
+  // The sender of a queued sale needs the response even if they have since lost its branch.
+  const isOwnQueuedSale = sql`(is_offline and stock_docs.created_by = ${context.actor.memberId})`;
   const { costMinor, ...doc } = await selectStockDocs(context)
     .select((builder) => [
       jsonArrayFrom(
@@ -72,6 +74,7 @@ export async function getStockDoc(context: RequestContext, docId: string): Promi
       ).as('payments'),
     ])
     .where('id', '=', docId)
+    .where(sql<SqlBool>`(${matchDocScope(context.actor)} or ${isOwnQueuedSale})`)
     .executeTakeFirstOrThrow(createNotFoundError);
   const { actor } = context;
   return {

@@ -9,9 +9,16 @@ import {
   type Shift,
   type ShiftFlagReason,
 } from '@company-manager/contract';
-import { DAY_MS, MINUTE_MS } from '@company-manager/domain';
+import { DAY_MS, MAX_SHIFT_DURATION_MS, MINUTE_MS } from '@company-manager/domain';
 import { getShift } from './read-shifts.ts';
-import { findOverlappingShift, insertShift, lockMemberShifts, updateShift } from './shift-records.ts';
+import {
+  findOpenShift,
+  findOverlappingShift,
+  insertShift,
+  lockMemberShifts,
+  updateShift,
+  type ShiftPeriod,
+} from './shift-records.ts';
 
 const CLOCK_TOLERANCE_MS = 10 * MINUTE_MS;
 const MAX_PLAUSIBLE_QUEUE_AGE_MS = 60 * DAY_MS;
@@ -36,8 +43,11 @@ function resolveClockEvent({ now }: RequestContext, event: ClockEvent, canStoreL
   return { instant: (ageMs < 0 ? now : reportedTime).toISOString(), lat, lng, flagReasons };
 }
 
-function getLaterInstant(left: string, right: string): string {
-  return left > right ? left : right;
+/** Limits `instant` to the time from the shift's start to the start of the member's next shift. */
+async function resolveClockOut(context: CompanyContext, shift: ShiftPeriod, instant: string): Promise<string> {
+  const clockOut = instant > shift.clockIn ? instant : shift.clockIn;
+  const nextShift = await findOverlappingShift(context, { ...shift, clockOut });
+  return nextShift?.clockIn ?? clockOut;
 }
 
 export async function recordClockIn(context: RequestContext, input: ClockInInput): Promise<Shift> {
@@ -56,7 +66,11 @@ export async function recordClockIn(context: RequestContext, input: ClockInInput
   const branchId = await resolveRecordBranchId(context, input.branchId);
   const { instant, lat, lng, flagReasons } = resolveClockEvent(context, input, member.locationConsent);
   const period = { id: input.id, memberId, clockIn: instant, clockOut: null };
-  const overlappingShift = await findOverlappingShift(context, period);
+  // A queued clock-in can arrive after a later day's shift. Its own end is not known yet, so the longest is assumed.
+  const assumedClockOut = new Date(Date.parse(instant) + MAX_SHIFT_DURATION_MS).toISOString();
+  const overlappingShift =
+    (await findOpenShift(context, memberId)) ??
+    (await findOverlappingShift(context, { ...period, clockOut: assumedClockOut }));
   if (overlappingShift) {
     throw new ApiError('already_on_shift', { openShiftId: overlappingShift.clockOut ? null : overlappingShift.id });
   }
@@ -86,7 +100,7 @@ export async function recordClockOut(context: RequestContext, shiftId: string, e
     flagReasons.push('wrong_clock');
   }
 
-  const clockOut = getLaterInstant(instant, shift.clockIn);
+  const clockOut = await resolveClockOut(context, shift, instant);
   await updateShift(context, shift, { clockOut, outLat: lat, outLng: lng }, flagReasons);
   return getShift(context, shiftId);
 }
@@ -94,14 +108,9 @@ export async function recordClockOut(context: RequestContext, shiftId: string, e
 /** Ends and flags the open shift of `memberId`, if there is one. The caller has authorised the departure. */
 export async function closeOpenShiftOfDepartedMember(context: CompanyContext, memberId: string): Promise<void> {
   await lockMemberShifts(context, memberId);
-  const shift = await context.transaction
-    .selectFrom('shifts')
-    .selectAll()
-    .where('memberId', '=', memberId)
-    .where('clockOut', 'is', null)
-    .executeTakeFirst();
+  const shift = await findOpenShift(context, memberId);
   if (shift) {
-    const clockOut = getLaterInstant(context.now.toISOString(), shift.clockIn);
+    const clockOut = await resolveClockOut(context, shift, context.now.toISOString());
     await updateShift(context, shift, { clockOut }, ['member_left']);
   }
 }

@@ -14,7 +14,16 @@ export function lockMemberShifts(context: CompanyContext, memberId: string): Pro
   return acquireAdvisoryLock(context, `shifts:${memberId}`);
 }
 
-/** Returns the member's latest other shift that overlaps `period`. An open shift has no upper bound. */
+export function findOpenShift({ transaction }: CompanyContext, memberId: string): Promise<ShiftRecord | undefined> {
+  return transaction
+    .selectFrom('shifts')
+    .selectAll()
+    .where('memberId', '=', memberId)
+    .where('clockOut', 'is', null)
+    .executeTakeFirst();
+}
+
+/** Returns the member's earliest other shift that overlaps `period`. An open shift has no upper bound. */
 export function findOverlappingShift(context: CompanyContext, period: ShiftPeriod): Promise<ShiftRecord | undefined> {
   return context.transaction
     .selectFrom('shifts')
@@ -22,7 +31,7 @@ export function findOverlappingShift(context: CompanyContext, period: ShiftPerio
     .where('memberId', '=', period.memberId)
     .where('id', '<>', period.id)
     .where(sql<SqlBool>`tstzrange(clock_in, clock_out) && tstzrange(${period.clockIn}, ${period.clockOut})`)
-    .orderBy('clockIn', 'desc')
+    .orderBy('clockIn')
     .limit(1)
     .executeTakeFirst();
 }
