@@ -5,7 +5,7 @@ const moduleOrder = Object.entries({
   core: ['auth', 'organisation', 'files', 'ledger'],
   workforce: ['attendance', 'location', 'compensation', 'performance-reviews', 'assets', 'offboarding'],
   trade: ['contacts', 'documents', 'catalogue', 'inventory', 'payments', 'stock-docs', 'sales'],
-  reporting: ['reports', 'financial-mode', 'dashboards', 'audit', 'imports', 'exports'],
+  reporting: ['reports', 'financial-mode', 'dashboards', 'imports', 'audit', 'exports'],
 }).flatMap(([group, names]) => names.map((name) => `${group}/${name}`));
 
 const rules = [

@@ -26,6 +26,7 @@ export const AUDIT_ENTITIES = {
   balance_adjustments: { label: 'Balance adjustment', permission: 'payments.manage' },
   accounts: { label: 'Account', permission: 'ledger.manage' },
   journal_entries: { label: 'Journal entry', permission: 'ledger.manage' },
+  imports: { label: 'Import', permission: 'company.manage' },
 } satisfies Record<string, { label: string; permission: Permission }>;
 export type AuditEntity = keyof typeof AUDIT_ENTITIES;
 

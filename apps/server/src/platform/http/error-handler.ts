@@ -10,7 +10,7 @@ const SOCKET_ERROR_CODE = /^(ECONN\w+|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E(HOST
 const CONNECTION_ERROR_MESSAGE =
   /^(Connection terminated|timeout exceeded when trying to connect|Client .* not queryable)/;
 
-function convertDatabaseError({ code = '', severity, table, constraint = '' }: pg.DatabaseError): ApiError {
+export function convertDatabaseError({ code = '', severity, table, constraint = '' }: pg.DatabaseError): ApiError {
   if (severity === 'FATAL' || TRANSIENT_SQLSTATE.test(code)) {
     return new ApiError('service_unavailable');
   }

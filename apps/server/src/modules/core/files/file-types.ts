@@ -4,7 +4,7 @@ import { fileTypeFromBuffer } from 'file-type';
 /** Enough for the magic number of every accepted type, and for the chunks that precede a PNG's pixels. */
 export const TYPE_SAMPLE_BYTES = 64 * 1024;
 
-const XLSX_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+export const XLSX_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
 const FILE_TYPES: { mimeType: string; extension: string; purposes: FilePurpose[] }[] = [
   { mimeType: 'application/pdf', extension: 'pdf', purposes: ['document'] },

@@ -58,20 +58,24 @@ async function hasJournalLines({ transaction }: RequestContext, accountId: strin
   return total !== undefined;
 }
 
+export function requireAllowedAccountChange(account: Account & { hasEntries: boolean }, changes: AccountUpdate): void {
+  const isRetyped = changes.type !== undefined && changes.type !== account.type;
+  if (account.systemKey !== null && (isRetyped || changes.archived)) {
+    throw new ApiError('system_account');
+  }
+  // A new type would change the statements of past periods.
+  if (isRetyped && account.hasEntries) {
+    throw new ApiError('account_has_entries');
+  }
+}
+
 export async function updateAccount(
   context: RequestContext,
   accountId: string,
   changes: AccountUpdate,
 ): Promise<Account> {
   const account = await getAccount(context, accountId);
-  const isRetyped = changes.type !== undefined && changes.type !== account.type;
-  if (account.systemKey !== null && (isRetyped || changes.archived)) {
-    throw new ApiError('system_account');
-  }
-  // A new type would change the statements of past periods.
-  if (isRetyped && (await hasJournalLines(context, accountId))) {
-    throw new ApiError('account_has_entries');
-  }
+  requireAllowedAccountChange({ ...account, hasEntries: await hasJournalLines(context, accountId) }, changes);
   return context.transaction
     .updateTable('accounts')
     .set({ name: account.name, ...changes })

@@ -1,12 +1,13 @@
 export { requireLedgerAccess } from './access.ts';
-export { getAccount } from './accounts.ts';
+export { getAccountLedger } from './account-ledger.ts';
+export { createAccount, getAccount, listAccounts, requireAllowedAccountChange, updateAccount } from './accounts.ts';
 export {
   CASH_ACCOUNT_BY_METHOD,
   createDefaultAccounts,
   getSystemAccountNames,
   type SystemKey,
 } from './default-accounts.ts';
-export { buildStoredReversal, getJournalEntry, selectJournalEntries } from './journal-entries.ts';
+export { buildStoredReversal, getJournalEntry, listJournalEntries, selectJournalEntries } from './journal-entries.ts';
 export {
   buildJournalStatements,
   buildReversalEntry,

@@ -1,5 +1,12 @@
 export { resolveActor, resolveMemberContext } from './actors.ts';
-export { createBranch, getBranch, listBranchSubtreeIds, resolveBranchFilter, updateBranch } from './branches.ts';
+export {
+  createBranch,
+  getBranch,
+  listBranchSubtreeIds,
+  listBranches,
+  resolveBranchFilter,
+  updateBranch,
+} from './branches.ts';
 export { incrementCounter } from './counters.ts';
 export { resolveChangedBranchId, resolveOwningBranchId, resolveRecordBranchId } from './default-branch.ts';
 export { inviteMember } from './invitations.ts';
@@ -8,11 +15,12 @@ export { getManagedMember, getMemberInScope, matchMemberScope, type MemberRecord
 export {
   extendLedgerCompleteness,
   lockCompany,
+  precheckOpenDate,
   requireOpenDate,
   updateLedgerSettings,
   type PostingContext,
 } from './posting-lock.ts';
-export { getMember } from './read-members.ts';
+export { getMember, listMembers, selectMemberBranches } from './read-members.ts';
 export { organisationModule } from './routes.ts';
 export { getStaffGroup } from './staff-groups.ts';
 export { markMemberAsLeft, updateMember } from './update-member.ts';

@@ -23,7 +23,12 @@ export async function lockCompany(
 }
 
 /** Refuses a business date that is in the future or not after the lock date. */
-export function requireOpenDate({ company, today }: PostingContext, date: string): void {
+export function requireOpenDate(context: PostingContext, date: string): void {
+  precheckOpenDate(context, date);
+}
+
+/** Like `requireOpenDate`, for a preview. Without the company lock, the result can change before a posting. */
+export function precheckOpenDate({ company, today }: CompanyContext, date: string): void {
   if (date > today) {
     throw new ApiError('date_in_future', { today });
   }

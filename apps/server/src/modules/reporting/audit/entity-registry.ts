@@ -1,5 +1,6 @@
 import { getAccount, getJournalEntry } from '#modules/core/ledger';
 import { getBranch, getMember, getStaffGroup } from '#modules/core/organisation';
+import { getImport } from '#modules/reporting/imports';
 import { getPriceRule, getProduct } from '#modules/trade/catalogue';
 import { getContact } from '#modules/trade/contacts';
 import { getDocument } from '#modules/trade/documents';
@@ -56,6 +57,7 @@ export const ENTITY_REGISTRY: Record<AuditEntity, EntityDefinition> = {
   balance_adjustments: { getRecord: getBalanceAdjustment },
   accounts: { getRecord: getAccount, nameColumn: 'name' },
   journal_entries: { getRecord: getJournalEntry, nameColumn: 'memo' },
+  imports: { getRecord: getImport, nameColumn: 'fileName' },
 };
 
 /** Returns the tables whose events belong to the history of `entity`. */

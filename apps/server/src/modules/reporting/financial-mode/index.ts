@@ -1,1 +1,2 @@
+export { getReconciliation } from './reconciliation.ts';
 export { financialModeModule } from './routes.ts';

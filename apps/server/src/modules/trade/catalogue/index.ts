@@ -1,5 +1,12 @@
-export { attachBoms } from './boms.ts';
-export { getPriceRule } from './price-rules.ts';
+export { attachBoms, getBom, setBom } from './boms.ts';
+export { createPriceRule, getPriceRule, requireValidPeriod, selectPriceRules, updatePriceRule } from './price-rules.ts';
 export { attachProducts } from './priced-products.ts';
-export { getProduct } from './products.ts';
+export {
+  createProducts,
+  getProduct,
+  listProducts,
+  updateProducts,
+  type NewProduct,
+  type ProductChange,
+} from './products.ts';
 export { catalogueModule } from './routes.ts';

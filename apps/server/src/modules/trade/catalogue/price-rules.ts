@@ -15,7 +15,7 @@ import {
 import { sql, type SqlBool } from 'kysely';
 import { getProduct } from './products.ts';
 
-function selectPriceRules({ transaction, actor }: RequestContext) {
+export function selectPriceRules({ transaction, actor }: RequestContext) {
   return transaction
     .selectFrom('priceRules')
     .innerJoin('products', 'products.id', 'priceRules.productId')
@@ -51,7 +51,7 @@ function getPriceRuleForUpdate(context: RequestContext, ruleId: string): Promise
     .executeTakeFirstOrThrow(createNotFoundError);
 }
 
-function requireValidPeriod({ validFrom, validTo }: Pick<PriceRuleInput, 'validFrom' | 'validTo'>): void {
+export function requireValidPeriod({ validFrom, validTo }: Pick<PriceRuleInput, 'validFrom' | 'validTo'>): void {
   if (validTo && validTo < validFrom) {
     throw createFieldError('validTo', 'Choose a date on or after the start');
   }

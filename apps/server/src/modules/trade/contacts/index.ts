@@ -1,6 +1,14 @@
 export { EMPTY_AGEING, buildAgeingQuery } from './ageing.ts';
 export { getContactBalance } from './balances.ts';
-export { getContact, getContactForUpdate, getContactInScope, type ContactRecord } from './contacts.ts';
+export {
+  createContact,
+  getContact,
+  getContactForUpdate,
+  getContactInScope,
+  listContacts,
+  updateContact,
+  type ContactRecord,
+} from './contacts.ts';
 export { contactsModule } from './routes.ts';
 export { matchContactScope, matchTradeBranches } from './scope.ts';
 export { resolveContactSearch } from './search.ts';

@@ -1,5 +1,14 @@
-export { getPosUnit, matchPosScope, selectPosUnits } from './pos-units.ts';
+export {
+  createPosUnit,
+  getPosUnit,
+  listPosUnits,
+  matchPosScope,
+  selectPosUnits,
+  selectPosUnitsWithSellers,
+  updatePosUnit,
+} from './pos-units.ts';
 export { inventoryModule } from './routes.ts';
+export { listStockLevels } from './stock-levels.ts';
 export {
   calculateAverageValue,
   planStockMovements,
@@ -7,4 +16,4 @@ export {
   type StockMovement,
 } from './stock-movements.ts';
 export { getTransferTarget } from './transfer-targets.ts';
-export { getWarehouse } from './warehouses.ts';
+export { createWarehouse, getWarehouse, selectWarehouses } from './warehouses.ts';

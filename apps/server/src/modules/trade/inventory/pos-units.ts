@@ -34,7 +34,7 @@ export function selectPosUnits({ transaction, actor }: RequestContext) {
     .where(matchPosScope(actor));
 }
 
-function selectPosUnitsWithSellers(context: RequestContext) {
+export function selectPosUnitsWithSellers(context: RequestContext) {
   return selectPosUnits(context).select((builder) =>
     jsonArrayFrom(
       builder

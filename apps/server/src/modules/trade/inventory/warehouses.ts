@@ -5,7 +5,7 @@ import { matchSearch } from '#platform/database/conditions.ts';
 import { fetchPage, sortByName } from '#platform/database/pagination.ts';
 import type { ListQuery, Page, Warehouse, WarehouseInput } from '@company-manager/contract';
 
-function selectWarehouses({ transaction, actor }: RequestContext) {
+export function selectWarehouses({ transaction, actor }: RequestContext) {
   return transaction
     .selectFrom('warehouses')
     .innerJoin('branches', 'branches.id', 'warehouses.branchId')

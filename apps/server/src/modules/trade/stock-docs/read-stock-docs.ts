@@ -35,7 +35,10 @@ function selectStockDocs({ transaction }: RequestContext) {
     ]);
 }
 
-export async function listStockDocs(context: RequestContext, query: StockDocQuery): Promise<Page<StockDocSummary>> {
+export async function listStockDocs(
+  context: RequestContext,
+  query: StockDocQuery,
+): Promise<Page<StockDocSummary & Pick<StockDoc, 'netMinor' | 'taxMinor' | 'note'>>> {
   const { type, status, posId, contactId, originalDocId, needsReview, branch, search } = query;
   let docs = selectStockDocs(context)
     .where(matchDocScope(context.actor))

@@ -20,7 +20,7 @@ export function isAssetInScope(actor: Actor, asset: Pick<Asset, 'branchId'>): bo
   return hasPermission(actor, 'assets.read') && isBranchInScope(actor, asset.branchId);
 }
 
-function matchReadableAssets(actor: Actor): Expression<SqlBool> {
+export function matchReadableAssets(actor: Actor): Expression<SqlBool> {
   const branchIds = hasPermission(actor, 'assets.read') ? actor.scopeBranchIds : [];
   return sql`(${matchBranches('assets.branchId', branchIds)} or assets.allocated_to_id = ${actor.memberId})`;
 }

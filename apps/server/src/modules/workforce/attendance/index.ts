@@ -1,4 +1,4 @@
 export { closeOpenShiftOfDepartedMember } from './clock-events.ts';
-export { getShift, getShiftTotals, selectShifts } from './read-shifts.ts';
+export { getShift, getShiftTotals, listShifts, selectShifts } from './read-shifts.ts';
 export { attendanceModule } from './routes.ts';
 export { expireShiftLocations, lockMemberShifts, updateShift, type ShiftRecord } from './shift-records.ts';

@@ -1,0 +1,233 @@
+import { resolveRecordBranchId } from '#modules/core/organisation';
+import { createContact, matchContactScope, updateContact } from '#modules/trade/contacts';
+import { createBalanceAdjustment } from '#modules/trade/payments';
+import { requirePermission } from '#platform/access.ts';
+import type { RequestContext } from '#platform/context.ts';
+import { matchIds } from '#platform/database/conditions.ts';
+import { selectName } from '#platform/database/names.ts';
+import { parseRequestValue } from '#platform/http/parse-request-value.ts';
+import { contactInputSchema, routes, type ContactType } from '@company-manager/contract';
+import { sql } from 'kysely';
+import { BOOLEAN, DATE, ID_COLUMN, MONEY, TEXT, type RowValues } from '../columns/column.ts';
+import { ROW_BY_ROW_WRITER, type Importer, type RowChange, type UseCaseCall } from '../planning/importer.ts';
+import { matchTexts, normalizeKey, RowMatcher } from '../planning/record-index.ts';
+import { BRANCH_COLUMN, EMAIL_COLUMN, listRowIds, loadBranchIndex } from '../planning/references.ts';
+import { isUnchanged, pickChanges } from '../planning/row-rules.ts';
+import { getOpeningBalanceByContactId, planOpeningBalance, type OpeningBalance } from './opening-balances.ts';
+
+const NAME_SYNONYMS = {
+  customer: ['Customer name', 'Client name', 'Customer', 'Client', 'Kunde', 'Cliente'],
+  supplier: ['Supplier name', 'Vendor name', 'Supplier', 'Vendor', 'Lieferant', 'Proveedor', 'Fournisseur'],
+};
+
+function buildColumns(type: ContactType) {
+  return {
+    name: {
+      ...TEXT,
+      label: 'Name',
+      isRequired: true,
+      synonyms: [
+        ...NAME_SYNONYMS[type],
+        'Company name',
+        'Business name',
+        'Full name',
+        'Company',
+        'Contact name',
+        'Nombre',
+        'Nom',
+        'Nome',
+      ],
+    },
+    taxId: {
+      ...TEXT,
+      label: 'Tax ID',
+      synonyms: [
+        'Tax number',
+        'Tax no',
+        'VAT number',
+        'VAT no',
+        'VAT ID',
+        'VAT',
+        'TIN',
+        'EIN',
+        'GSTIN',
+        'ABN',
+        'NIF',
+        'USt-IdNr',
+      ],
+      hint: `An existing tax ID updates that ${type}`,
+    },
+    phone: {
+      ...TEXT,
+      label: 'Phone',
+      synonyms: [
+        'Phone number',
+        'Phone no',
+        'Telephone',
+        'Tel',
+        'Mobile',
+        'Mobile number',
+        'Cell',
+        'Telefon',
+        'Teléfono',
+      ],
+    },
+    email: EMAIL_COLUMN,
+    creditLimitMinor: { ...MONEY, label: 'Credit limit', hint: 'Leave it blank for no limit. 0 allows no credit' },
+    branchName: BRANCH_COLUMN,
+    openingBalanceMinor: {
+      ...MONEY,
+      label: 'Opening balance',
+      synonyms: ['Starting balance', 'Balance brought forward', 'Balance'],
+      hint: type === 'customer' ? 'What the customer owes you' : 'What you owe the supplier',
+    },
+    openingDate: {
+      ...DATE,
+      label: 'Opening balance date',
+      field: 'date',
+      synonyms: ['Balance date'],
+      hint: 'Today if blank',
+    },
+    openingBranchName: { ...TEXT, label: 'Opening balance branch', hint: `For a ${type} that all branches share` },
+    archived: { ...BOOLEAN, label: 'Archived' },
+    id: ID_COLUMN,
+  };
+}
+
+type Columns = ReturnType<typeof buildColumns>;
+type Values = RowValues<Columns>;
+type StoredContact = Awaited<ReturnType<typeof listCandidates>>[number];
+
+async function listCandidates(context: RequestContext, type: ContactType, rows: Values[]) {
+  const taxIds = rows.map((row) => row.taxId);
+  const names = rows.filter((row) => !row.id && !row.taxId).map((row) => row.name);
+  const contacts = await context.transaction
+    .selectFrom('contacts')
+    .selectAll()
+    .select(selectName('branches', 'contacts.branchId').as('branchName'))
+    .select(sql<boolean>`${matchContactScope(context.actor)}`.as('isInScope'))
+    .where('type', '=', type)
+    .where((builder) =>
+      builder.or([matchIds('id', listRowIds(rows)), matchTexts('taxId', taxIds), matchTexts('name', names)]),
+    )
+    .orderBy('createdAt')
+    .execute();
+  const openingBalanceById = await getOpeningBalanceByContactId(context, contacts);
+  return contacts.map((contact) => ({ ...contact, openingBalanceMinor: openingBalanceById.get(contact.id) ?? 0 }));
+}
+
+function pickContactFields({ name, taxId, phone, email, creditLimitMinor, archived }: Values) {
+  return { name, taxId, phone, email: email?.toLowerCase(), creditLimitMinor, archived };
+}
+
+/**
+ * A row without a key never updates a contact, because two contacts can share a name. But if it equals a stored contact
+ * in every value, it was imported before. Each stored contact accounts for one such row.
+ */
+function createDuplicateCheck(contacts: StoredContact[]): (values: Values) => boolean {
+  const unclaimedByName = Map.groupBy(
+    contacts.filter((contact) => contact.isInScope),
+    (contact) => normalizeKey(contact.name),
+  );
+  return (values) => {
+    const { name = '', branchName, openingBalanceMinor } = values;
+    const comparedValues = { ...pickContactFields(values), branchName, openingBalanceMinor };
+    const candidates = unclaimedByName.get(normalizeKey(name)) ?? [];
+    const index = candidates.findIndex((contact) => !pickChanges(contact, comparedValues));
+    if (index >= 0) {
+      candidates.splice(index, 1);
+    }
+    return index >= 0;
+  };
+}
+
+type ContactFields = ReturnType<typeof pickContactFields> & { branchId: string | undefined };
+
+function planCreation(
+  type: ContactType,
+  fields: ContactFields,
+  balance: OpeningBalance | null,
+): RowChange<UseCaseCall> {
+  const input = parseRequestValue(contactInputSchema, { ...fields, type });
+  return {
+    outcome: 'created',
+    async write(context) {
+      const { id: contactId } = await createContact(context, input);
+      if (balance) {
+        await createBalanceAdjustment(context, { ...balance, contactId });
+      }
+      if (fields.archived) {
+        await updateContact(context, contactId, { archived: true });
+      }
+    },
+  };
+}
+
+function planUpdate(
+  stored: StoredContact,
+  fields: ContactFields,
+  balance: OpeningBalance | null,
+): RowChange<UseCaseCall> | null {
+  const changes = pickChanges(stored, fields);
+  if (!changes && !balance) {
+    return null;
+  }
+  const input = parseRequestValue(routes.updateContact.body, changes ?? {});
+  return {
+    outcome: 'updated',
+    async write(context) {
+      await updateContact(context, stored.id, input);
+      if (balance) {
+        await createBalanceAdjustment(context, { ...balance, contactId: stored.id });
+      }
+    },
+  };
+}
+
+export function createContactImporter(type: ContactType): Importer<Columns> {
+  return {
+    columns: buildColumns(type),
+    ...ROW_BY_ROW_WRITER,
+
+    async createPlanner(context, rows) {
+      const contacts = await listCandidates(context, type, rows);
+      const matcher = new RowMatcher('taxId', contacts, (contact) => contact.taxId);
+      const isDuplicate = createDuplicateCheck(contacts);
+      const branches = await loadBranchIndex(context);
+      const defaultBranchId = await resolveRecordBranchId(context, null);
+
+      return {
+        planRow(values, rowNumber) {
+          const { id, taxId, branchName, openingBranchName } = values;
+          const stored = matcher.matchRow(rowNumber, id, taxId);
+          if (!id && !taxId && isDuplicate(values)) {
+            return null;
+          }
+
+          const branchId = isUnchanged(stored?.branchName, branchName)
+            ? undefined
+            : branches.getId('branchName', branchName);
+          const balanceBranchId =
+            branches.getId('openingBranchName', openingBranchName) ?? branchId ?? stored?.branchId;
+          const balance = planOpeningBalance(
+            context,
+            {
+              amountMinor: values.openingBalanceMinor,
+              date: values.openingDate,
+              branchId: balanceBranchId ?? defaultBranchId,
+            },
+            stored?.openingBalanceMinor,
+          );
+          const fields = { ...pickContactFields(values), branchId };
+          if (!stored) {
+            return planCreation(type, fields, balance);
+          }
+          if (branchId && stored.branchId === null) {
+            requirePermission(context.actor, 'company.manage');
+          }
+          return planUpdate(stored, { ...fields, taxId: id ? taxId : undefined }, balance);
+        },
+      };
+    },
+  };
+}

@@ -1,0 +1,174 @@
+import { describe, expect, test } from 'vitest';
+import {
+  createBranch,
+  createMember,
+  createTestCompany,
+  generateEmail,
+  inviteMember,
+} from '../../../factories/companies.ts';
+import { importWorkbook, previewWorkbook } from '../../../factories/spreadsheets.ts';
+import { setUpTestServer } from '../../../support/test-server.ts';
+
+const server = setUpTestServer();
+
+describe('branches', () => {
+  test('a parent may follow its child in the sheet', async () => {
+    const { owner } = await createTestCompany(server);
+
+    await importWorkbook(server, owner, 'branches', [['Name', 'Parent'], ['Kiosk', 'North'], ['North']]);
+
+    const [kiosk, north] = (await owner.callRoute('listBranches')).items;
+    expect(kiosk.parentId).toBe(north.id);
+  });
+
+  test.each([
+    [
+      'form a cycle',
+      [
+        ['A', 'B'],
+        ['B', 'A'],
+      ],
+    ],
+    ['name an unknown parent', [['A', 'Nowhere']]],
+  ])('rows that %s are skipped', async (_name, rows) => {
+    const { owner } = await createTestCompany(server);
+
+    const { rowErrors } = await previewWorkbook(server, owner, 'branches', [['Name', 'Parent'], ...rows]);
+
+    expect(rowErrors).toMatchObject(rows.map(() => ({ columnName: 'Parent' })));
+  });
+});
+
+describe('points of sale', () => {
+  test('rows that name one new warehouse share it', async () => {
+    const { owner } = await createTestCompany(server);
+    await createBranch(owner);
+
+    await importWorkbook(server, owner, 'pos_units', [
+      ['Name', 'Warehouse'],
+      ['Till 1', 'Shop'],
+      ['Till 2', 'Shop'],
+    ]);
+
+    const [firstPos, secondPos] = (await owner.callRoute('listPosUnits')).items;
+    expect(secondPos).toMatchObject({ warehouseName: 'Shop', warehouseId: firstPos.warehouseId });
+  });
+
+  test('sellers are found by name or email address', async () => {
+    const { owner } = await createTestCompany(server);
+    await createBranch(owner);
+    const { email } = await inviteMember(owner, { name: 'Sam' });
+
+    await importWorkbook(server, owner, 'pos_units', [
+      ['Name', 'Sellers'],
+      ['Till', `Olivia, ${email}`],
+    ]);
+
+    expect((await owner.callRoute('listPosUnits')).items).toMatchObject([
+      { sellers: [{ name: 'Olivia' }, { name: 'Sam' }] },
+    ]);
+  });
+});
+
+describe('people', () => {
+  test('a person who is imported twice gets one invitation', async () => {
+    const { owner } = await createTestCompany(server);
+    const email = generateEmail();
+
+    await importWorkbook(server, owner, 'people', [
+      ['Name', 'Email'],
+      ['Sam', email],
+    ]);
+    await importWorkbook(server, owner, 'people', [
+      ['Name', 'Email'],
+      ['Samuel', email.toUpperCase()],
+    ]);
+
+    expect(server.mailer.messages.filter((message) => message.to === email)).toHaveLength(1);
+  });
+
+  test('a row sets the role and the branches', async () => {
+    const { owner } = await createTestCompany(server);
+    const { id, email } = await inviteMember(owner);
+    const branches = [await createBranch(owner, { name: 'North' }), await createBranch(owner, { name: 'Paris, Nord' })];
+
+    await importWorkbook(server, owner, 'people', [
+      ['Email', 'Role', 'Branches'],
+      [email, 'AGENT', 'North; Paris, Nord'],
+    ]);
+
+    expect(await owner.callRoute('getMember', { params: { id } })).toMatchObject({
+      role: 'agent',
+      branchIds: branches.map((branch) => branch.id),
+    });
+  });
+
+  test('a manager cannot add an Owner', async () => {
+    const { owner, company } = await createTestCompany(server);
+    const manager = await createMember(server, company, {
+      role: 'manager',
+      branchIds: [(await createBranch(owner)).id],
+    });
+
+    const result = await importWorkbook(server, manager.client, 'people', [
+      ['Name', 'Email', 'Role'],
+      ['Eve', generateEmail(), 'Owner'],
+    ]);
+
+    expect(result).toMatchObject({ rowsOk: 0, rowErrors: [{ columnName: 'Role' }] });
+  });
+});
+
+describe('compensation entries', () => {
+  const HEADER = ['Employee', 'Type', 'Amount', 'Date'];
+
+  test('a payroll that is imported twice counts once', async () => {
+    const { owner } = await createTestCompany(server);
+    const { id } = await inviteMember(owner, { name: 'Sam' });
+    const rows = [HEADER, ['Sam', 'Salary', 1000, '2026-03-01'], ['Sam', 'Advance', 300, '2026-03-02']];
+
+    await importWorkbook(server, owner, 'comp_entries', rows);
+    await importWorkbook(server, owner, 'comp_entries', rows);
+
+    expect((await owner.callRoute('getCompensation', { params: { id } })).balanceMinor).toBe(70_000);
+  });
+
+  test.each(['2026-01-31', '2026-03-16'])('the preview reports the closed date %s', async (date) => {
+    const { owner } = await createTestCompany(server);
+    await owner.callRoute('setLockDate', { body: { lockDate: '2026-01-31' } });
+
+    const { rowErrors } = await previewWorkbook(server, owner, 'comp_entries', [HEADER, ['Olivia', 'Bonus', 5, date]]);
+
+    expect(rowErrors).toMatchObject([{ columnName: 'Date' }]);
+  });
+});
+
+test('an asset is created, then updated by its tag', async () => {
+  const { owner } = await createTestCompany(server);
+  await importWorkbook(server, owner, 'assets', [
+    ['Tag', 'Name', 'Category', 'Cost', 'Purchased'],
+    ['V1', 'Van', 'Vehicles', 9000, '2025-06-30'],
+  ]);
+
+  await importWorkbook(server, owner, 'assets', [
+    ['Tag', 'Name'],
+    ['V1', 'Blue van'],
+  ]);
+
+  expect((await owner.callRoute('listAssets')).items).toMatchObject([
+    { name: 'Blue van', purchaseCostMinor: 900_000, purchaseDate: '2025-06-30' },
+  ]);
+});
+
+test('an account is added, but a system account is not retyped', async () => {
+  const { owner } = await createTestCompany(server, { financialMode: true });
+  const cash = (await owner.callRoute('listAccounts')).items.find((account) => account.systemKey === 'cash');
+
+  const result = await importWorkbook(server, owner, 'accounts', [
+    ['Code', 'Name', 'Type'],
+    [7777, 'Tips', 'Revenue'],
+    [cash.code, 'Cash', 'Expense'],
+  ]);
+
+  expect(result).toMatchObject({ createdCount: 1, rowErrors: [{ rowNumber: 3 }] });
+});
