@@ -10,6 +10,7 @@ import { useFormatters } from '../../formatting/use-formatters';
 import { useScreenTitle } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { useReportFilters } from '../organisation/use-report-filters';
+import { useExportButton } from '../spreadsheets/list-actions';
 import { LedgerLineRow } from './ledger-line-row';
 import { formatAccountName, formatSidedAmount } from './ledger-text';
 import { SourceTypeFilter } from './source-type-filter';
@@ -40,6 +41,7 @@ export function AccountLedgerScreen({ route }: ScreenProps<'AccountLedger'>) {
   const { data: account } = useRouteQuery('getAccount', { params });
   const { data: ledger } = useRouteQuery('getAccountLedger', { params, query: { ...query, limit: 1 } });
   useScreenTitle(account && formatAccountName(account));
+  useExportButton('account_ledger', { ...query, accountId: id });
 
   return (
     <ListScreen

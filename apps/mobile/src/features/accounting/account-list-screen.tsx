@@ -7,6 +7,7 @@ import { ListScreen } from '../../components/list/list-screen';
 import { ListRow } from '../../components/rows';
 import { useFormatters } from '../../formatting/use-formatters';
 import { useAppNavigation } from '../../navigation/hooks';
+import { useExportButton, useImportAction } from '../spreadsheets/list-actions';
 import { ACCOUNT_TYPE_LABELS, formatAccountName } from './ledger-text';
 
 export function AccountListScreen() {
@@ -15,11 +16,13 @@ export function AccountListScreen() {
   const [search, setSearch] = useState('');
   const [type, setType] = useState<AccountType>();
   const [archived, setArchived] = useState(false);
+  const query = { search, type, archived };
+  useExportButton('accounts', query);
   return (
     <ListScreen
       noun="account"
       icon="format-list-numbered"
-      query={useRouteList('listAccounts', { query: { search, type, archived } })}
+      query={useRouteList('listAccounts', { query })}
       onSearch={setSearch}
       filters={
         <>
@@ -35,6 +38,7 @@ export function AccountListScreen() {
       }
       isFiltered={search !== '' || type !== undefined || archived}
       onCreate={() => navigation.push('AccountForm')}
+      onImport={useImportAction('accounts')}
       renderItem={(account) => (
         <ListRow
           title={formatAccountName(account)}

@@ -10,6 +10,7 @@ import { useFormatters } from '../../formatting/use-formatters';
 import { useAppNavigation } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { useReportFilters } from '../organisation/use-report-filters';
+import { useExportButton } from '../spreadsheets/list-actions';
 import { formatBranchName } from './ledger-text';
 import { SourceTypeFilter } from './source-type-filter';
 
@@ -19,13 +20,15 @@ export function JournalScreen({ route }: ScreenProps<'Journal'>) {
   const filters = useReportFilters(route.params ?? { period: ALL_DATES });
   const [search, setSearch] = useState('');
   const [sourceType, setSourceType] = useState<SourceType>();
+  const query = { ...filters.query, search, sourceType };
+  useExportButton('journal', query);
   return (
     <ListScreen
       noun="manual entry"
       pluralNoun="entries"
       icon="book-open-outline"
       emptyMessage="Sales, purchases and payments are posted here automatically."
-      query={useRouteList('listJournalEntries', { query: { ...filters.query, search, sourceType } })}
+      query={useRouteList('listJournalEntries', { query })}
       onSearch={setSearch}
       filters={
         <>

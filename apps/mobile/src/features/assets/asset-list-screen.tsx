@@ -8,6 +8,7 @@ import { ListScreen } from '../../components/list/list-screen';
 import { bindListRoute, type PickerItem, type PickerSource } from '../../components/picker/picker-source';
 import { useAppNavigation } from '../../navigation/hooks';
 import { branchSource } from '../organisation/picker-sources';
+import { useExportButton, useImportAction } from '../spreadsheets/list-actions';
 import { AssetRow } from './asset-row';
 
 const STATUS_OPTIONS = createOptions(ASSET_STATUS_LABELS);
@@ -22,6 +23,7 @@ export function AssetListScreen() {
   const [category, setCategory] = useState<PickerItem>();
   const [branch, setBranch] = useState<PickerItem>();
   const query = { search, status, category: category?.name, branch: branch?.id };
+  useExportButton('assets', query);
 
   const filters = (
     <>
@@ -44,6 +46,7 @@ export function AssetListScreen() {
       isFiltered={Object.values(query).some(Boolean)}
       filters={canReadRegister && filters}
       onCreate={canCreate ? () => navigation.navigate('AssetForm') : undefined}
+      onImport={useImportAction('assets')}
       renderItem={(asset) => <AssetRow asset={asset} />}
     />
   );

@@ -10,6 +10,7 @@ import type { PickerItem } from '../../components/picker/picker-source';
 import { useAppNavigation, useScreenTitle } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { branchSource } from '../organisation/picker-sources';
+import { useExportButton } from '../spreadsheets/list-actions';
 import { ShiftRow, ShiftTotalsRow } from './shift-rows';
 
 const STATUS_OPTIONS = createOptions({ open: 'On shift', flagged: 'Flagged' });
@@ -42,6 +43,7 @@ export function ShiftListScreen({ route }: ScreenProps<'ShiftList'>) {
     isOpen: status === 'open' || undefined,
     flagged: status === 'flagged' || undefined,
   };
+  useExportButton('attendance', filter);
   return (
     <ListScreen
       noun="shift"

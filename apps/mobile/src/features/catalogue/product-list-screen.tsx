@@ -7,6 +7,7 @@ import { ListRow } from '../../components/rows';
 import { joinDetails } from '../../formatting/text';
 import { useFormatters } from '../../formatting/use-formatters';
 import { useAppNavigation } from '../../navigation/hooks';
+import { useExportButton, useImportAction } from '../spreadsheets/list-actions';
 
 export function ProductListScreen() {
   const navigation = useAppNavigation();
@@ -14,17 +15,20 @@ export function ProductListScreen() {
   const [search, setSearch] = useState('');
   const [archived, setArchived] = useState(false);
   const canCreate = usePermission('products.add');
+  const query = { search, archived };
+  useExportButton('products', query);
 
   return (
     <ListScreen
       noun="product"
       icon="tag-outline"
       emptyMessage="Products are shared by all branches."
-      query={useRouteList('listProducts', { query: { search, archived } })}
+      query={useRouteList('listProducts', { query })}
       onSearch={setSearch}
       isFiltered={search !== '' || archived}
       filters={<Chip label="Archived" isSelected={archived} onPress={() => setArchived(!archived)} />}
       onCreate={canCreate ? () => navigation.navigate('ProductForm') : undefined}
+      onImport={useImportAction('products')}
       renderItem={(product) => (
         <ListRow
           title={product.name}

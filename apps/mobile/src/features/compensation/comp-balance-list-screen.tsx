@@ -5,17 +5,20 @@ import { ListRow } from '../../components/rows';
 import { joinDetails, ROLE_LABELS } from '../../formatting/text';
 import { useFormatters } from '../../formatting/use-formatters';
 import { useAppNavigation } from '../../navigation/hooks';
+import { useExportButton } from '../spreadsheets/list-actions';
 
 export function CompBalanceListScreen() {
   const navigation = useAppNavigation();
   const { formatMoney } = useFormatters();
   const [search, setSearch] = useState('');
+  const query = { search };
+  useExportButton('comp_balances', query);
   return (
     <ListScreen
       noun="person"
       pluralNoun="people"
       icon="account-cash-outline"
-      query={useRouteList('listCompBalances', { query: { search } })}
+      query={useRouteList('listCompBalances', { query })}
       onSearch={setSearch}
       isFiltered={search !== ''}
       renderItem={({ memberId, memberName, memberRole, hasLeft, balanceMinor }) => (

@@ -5,6 +5,7 @@ import { DetailRow } from '../../components/rows';
 import { useFormatters } from '../../formatting/use-formatters';
 import { useAppNavigation } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
+import { useExportButton, useImportAction } from '../spreadsheets/list-actions';
 import { describeBalance } from './balance-text';
 import { CompEntryRow } from './comp-entry-row';
 import { useCompensation } from './queries';
@@ -14,6 +15,8 @@ export function CompLedgerScreen({ route }: ScreenProps<'CompLedger'>) {
   const navigation = useAppNavigation();
   const { formatMoney } = useFormatters();
   const { member, canManage, query } = useCompensation(memberId);
+  const importEntries = useImportAction('comp_entries');
+  useExportButton('comp_entries', { memberId });
   const header = member && query.data && (
     <>
       <DetailHeader
@@ -37,6 +40,7 @@ export function CompLedgerScreen({ route }: ScreenProps<'CompLedger'>) {
       query={useRouteList('getCompensation', { params: { id: memberId } })}
       header={header}
       onCreate={canManage ? () => navigation.navigate('CompEntryForm', { memberId }) : undefined}
+      onImport={canManage ? importEntries : undefined}
       renderItem={(entry) => <CompEntryRow entry={entry} />}
     />
   );

@@ -8,6 +8,7 @@ import { ListRow } from '../../components/rows';
 import { joinDetails } from '../../formatting/text';
 import { useFormatters } from '../../formatting/use-formatters';
 import { useAppNavigation } from '../../navigation/hooks';
+import { useExportButton, useImportAction } from '../spreadsheets/list-actions';
 
 const TYPE_OPTIONS = createOptions({ customer: 'Customers', supplier: 'Suppliers' });
 
@@ -19,12 +20,14 @@ export function ContactListScreen() {
   const [archived, setArchived] = useState(false);
   const canReadSuppliers = usePermission('contacts.read');
   const canCreate = usePermission(type === 'customer' ? 'customers.add' : 'contacts.manage');
+  const query = { type, search, archived };
+  useExportButton(`${type}s`, query);
 
   return (
     <ListScreen
       noun={type}
       icon="account-box-outline"
-      query={useRouteList('listContacts', { query: { type, search, archived } })}
+      query={useRouteList('listContacts', { query })}
       onSearch={setSearch}
       isFiltered={search !== '' || archived}
       filters={
@@ -34,6 +37,7 @@ export function ContactListScreen() {
         </>
       }
       onCreate={canCreate ? () => navigation.navigate('ContactForm', { type }) : undefined}
+      onImport={useImportAction(`${type}s`)}
       renderItem={(contact) => (
         <ListRow
           title={contact.name}

@@ -12,6 +12,7 @@ import { useAppNavigation, useScreenTitle } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
 import { useReportFilters } from '../organisation/use-report-filters';
+import { useExportButton } from '../spreadsheets/list-actions';
 import { ChartSection } from './charts/chart-section';
 import { describeChange } from './metric-change';
 import { MetricTile, TileGrid } from './metric-tile';
@@ -82,6 +83,7 @@ export function DashboardScreen({ route }: ScreenProps<'Dashboard'>) {
   const query = useRouteQuery('getDashboard', { params: { key: dashboardKey }, query: filters.query });
   const visibleDashboard = getVisibleData(query);
   useScreenTitle(DASHBOARD_TITLES[dashboardKey]);
+  useExportButton('dashboard', { ...filters.query, dashboardKey });
 
   if (visibleDashboard?.emptyReason) {
     return <FinancialModeExplanation />;

@@ -11,6 +11,7 @@ import { joinDetails } from '../../formatting/text';
 import { useAppNavigation } from '../../navigation/hooks';
 import { useReportFilters } from '../organisation/use-report-filters';
 import { currentOrFormerMemberSource } from '../people/picker-sources';
+import { useExportButton } from '../spreadsheets/list-actions';
 import { DETAIL_SCREEN_BY_ENTITY } from './detail-screens';
 import { EventRow } from './event-row';
 import { EventSheet } from './event-sheet';
@@ -50,13 +51,15 @@ export function AuditLogScreen() {
     value,
     label: AUDIT_ENTITIES[value].label,
   }));
+  const query = { ...reportFilters.query, actorId: actor?.id, entity };
+  useExportButton('audit_log', query);
 
   return (
     <>
       <ListScreen
         noun="change"
         icon="history"
-        query={useRouteList('listAuditEvents', { query: { ...reportFilters.query, actorId: actor?.id, entity } })}
+        query={useRouteList('listAuditEvents', { query })}
         isFiltered
         filters={
           <>

@@ -20,6 +20,7 @@ export const DETAIL_SCREEN_BY_ENTITY: Partial<Record<AuditEntity, Extract<keyof 
   warehouses: 'WarehouseDetail',
   pos_units: 'PosDetail',
   stock_docs: 'StockDocDetail',
+  imports: 'ImportDetail',
   accounts: 'AccountDetail',
   journal_entries: 'JournalEntryDetail',
 };

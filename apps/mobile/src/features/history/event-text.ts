@@ -4,7 +4,7 @@ import type { Formatters } from '../../formatting/use-formatters';
 const ACTION_LABELS = { create: 'Created', update: 'Changed', delete: 'Deleted' };
 const CHILD_ACTION_LABELS = { create: 'added', update: 'changed', delete: 'removed' };
 
-function formatValue(type: FieldChange['type'], value: FieldChange['after'], formatters: Formatters): string {
+export function formatValue(type: FieldChange['type'], value: FieldChange['after'], formatters: Formatters): string {
   if (value === null) {
     return 'None';
   }

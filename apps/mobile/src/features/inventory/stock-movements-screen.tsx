@@ -5,6 +5,7 @@ import { joinDetails } from '../../formatting/text';
 import { useFormatters } from '../../formatting/use-formatters';
 import { useAppNavigation, useScreenTitle } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
+import { useExportButton } from '../spreadsheets/list-actions';
 import { getDocTitle } from '../stock-docs/stock-doc-row';
 
 export function StockMovementsScreen({ route }: ScreenProps<'StockMovements'>) {
@@ -12,6 +13,7 @@ export function StockMovementsScreen({ route }: ScreenProps<'StockMovements'>) {
   const navigation = useAppNavigation();
   const { formatDate, formatMoney, formatQty } = useFormatters();
   useScreenTitle(`Movements of ${product.name}`);
+  useExportButton('stock_movements', { productId: product.id, warehouseId });
 
   return (
     <ListScreen

@@ -15,17 +15,20 @@ import { useAppNavigation } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { layout } from '../../theme';
 import { HistorySection } from '../history/history-section';
+import { useExportButton, useImportAction } from '../spreadsheets/list-actions';
 
 function StockSection({ warehouseId }: { warehouseId: string }) {
   const navigation = useAppNavigation();
   const { formatMoney, formatQty } = useFormatters();
   const [search, setSearch] = useState('');
+  const importStock = useImportAction('opening_stock');
+  useExportButton('stock_levels', { warehouseId, search });
   return (
     <>
       <Toolbar>
         <SearchField label="Search stock" onSearch={setSearch} />
       </Toolbar>
-      <Section title="Stock">
+      <Section title="Stock" action={importStock && { label: 'Import opening stock', onPress: importStock }}>
         <PagedRows
           query={useRouteList('listStockLevels', { query: { warehouseId, search, limit: 25 } })}
           emptyMessage={search ? 'No matching products.' : 'Post a purchase or an adjustment to add stock.'}

@@ -3,12 +3,14 @@ import { ListScreen } from '../../components/list/list-screen';
 import { ListRow } from '../../components/rows';
 import { Section } from '../../components/section';
 import { useAppNavigation } from '../../navigation/hooks';
+import { useExportButton, useImportAction } from '../spreadsheets/list-actions';
 import { BranchRow } from './branch-row';
 import { useBranchTree } from './queries';
 
 export function OrganisationScreen() {
   const navigation = useAppNavigation();
   const canManage = usePermission('company.manage');
+  useExportButton('branches');
   return (
     <>
       <ListRow icon="account-group-outline" title="People" onPress={() => navigation.navigate('PeopleList')} />
@@ -25,6 +27,7 @@ export function OrganisationScreen() {
         }
         query={useBranchTree()}
         onCreate={canManage ? () => navigation.navigate('BranchForm') : undefined}
+        onImport={useImportAction('branches')}
         renderItem={(branch) => <BranchRow branch={branch} depth={branch.depth} />}
       />
     </>

@@ -12,6 +12,7 @@ import { joinDetails, PAYMENT_METHOD_LABELS } from '../../formatting/text';
 import { useFormatters } from '../../formatting/use-formatters';
 import { useAppNavigation } from '../../navigation/hooks';
 import { useReportFilters } from '../organisation/use-report-filters';
+import { useExportButton } from '../spreadsheets/list-actions';
 import { getVoidStatus } from './payment-text';
 
 const DIRECTION_OPTIONS = createOptions({ in: 'Money in', out: 'Money out' });
@@ -25,6 +26,8 @@ export function PaymentListScreen() {
   const [direction, setDirection] = useState<Payment['direction']>();
   const [isChoosingType, setIsChoosingType] = useState(false);
   const filters = useReportFilters({ period: ALL_DATES });
+  const query = { ...filters.query, direction, search };
+  useExportButton('payments', query);
 
   return (
     <>
@@ -32,7 +35,7 @@ export function PaymentListScreen() {
         noun="payment"
         icon="cash-multiple"
         emptyMessage="Money from customers and to suppliers appears here."
-        query={useRouteList('listPayments', { query: { ...filters.query, direction, search } })}
+        query={useRouteList('listPayments', { query })}
         onSearch={setSearch}
         isFiltered={search !== '' || direction !== undefined || filters.isFiltered}
         filters={

@@ -13,6 +13,7 @@ import { ROLE_LABELS } from '../../formatting/text';
 import { useAppNavigation } from '../../navigation/hooks';
 import { spacing } from '../../theme';
 import { branchSource } from '../organisation/picker-sources';
+import { useExportButton, useImportAction } from '../spreadsheets/list-actions';
 import { PersonAvatar, PersonRow } from './person-row';
 
 const ROLE_OPTIONS = createOptions(ROLE_LABELS);
@@ -42,6 +43,8 @@ export function PeopleListScreen() {
   const [branch, setBranch] = useState<PickerItem>();
   const [status, setStatus] = useState<MemberStatus>();
   const isFiltered = [search, role, branch, status].some(Boolean);
+  const query = { search, role, status, branch: branch?.id };
+  useExportButton('people', query);
 
   return (
     <ListScreen
@@ -50,7 +53,7 @@ export function PeopleListScreen() {
       icon="account-group-outline"
       emptyMessage="Each person gets an email that tells them how to join."
       query={useRouteList('listMembers', {
-        query: { search, role, status, branch: branch?.id, excludeSelf: !isFiltered },
+        query: { ...query, excludeSelf: !isFiltered },
       })}
       header={isFiltered ? undefined : <ViewerRow />}
       onSearch={setSearch}
@@ -69,6 +72,7 @@ export function PeopleListScreen() {
         </>
       }
       onCreate={canInvite ? () => navigation.navigate('InviteForm') : undefined}
+      onImport={useImportAction('people')}
       renderItem={(member) => <PersonRow member={member} />}
     />
   );

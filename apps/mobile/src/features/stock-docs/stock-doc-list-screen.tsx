@@ -11,6 +11,7 @@ import { useAppNavigation } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { layout, spacing } from '../../theme';
 import { useReportFilters } from '../organisation/use-report-filters';
+import { useExportButton, useImportAction } from '../spreadsheets/list-actions';
 import { isOperationType } from './doc-types';
 import { StockDocRow } from './stock-doc-row';
 
@@ -34,6 +35,9 @@ function DocList({ types, posId }: { types: [StockDocType, ...StockDocType[]]; p
   const [search, setSearch] = useState('');
   const filters = useReportFilters({ period: ALL_DATES });
   const typeOptions = types.map((value) => ({ value, label: `${STOCK_DOC_TYPE_LABELS[value]}s` }));
+  const query = { ...filters.query, type, status, posId, search };
+  const importStock = useImportAction('opening_stock');
+  useExportButton('stock_docs', query);
 
   return (
     <View style={layout.fill}>
@@ -46,7 +50,7 @@ function DocList({ types, posId }: { types: [StockDocType, ...StockDocType[]]; p
         noun={STOCK_DOC_TYPE_LABELS[type].toLowerCase()}
         icon="package-variant"
         emptyMessage={EMPTY_MESSAGES[type]}
-        query={useRouteList('listStockDocs', { query: { ...filters.query, type, status, posId, search } })}
+        query={useRouteList('listStockDocs', { query })}
         onSearch={setSearch}
         isFiltered={search !== '' || status !== undefined || filters.isFiltered}
         filters={
@@ -62,6 +66,7 @@ function DocList({ types, posId }: { types: [StockDocType, ...StockDocType[]]; p
           </>
         }
         onCreate={canManage && isOperationType(type) ? () => navigation.push('StockDocForm', { type }) : undefined}
+        onImport={type === 'adjustment' ? importStock : undefined}
         renderItem={(doc) => <StockDocRow doc={doc} />}
       />
     </View>

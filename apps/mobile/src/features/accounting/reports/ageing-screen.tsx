@@ -7,6 +7,8 @@ import { useFormatters } from '../../../formatting/use-formatters';
 import { useAppNavigation, useScreenTitle } from '../../../navigation/hooks';
 import type { ScreenProps } from '../../../navigation/types';
 import { AGEING_BUCKET_LABELS } from '../../contacts/contact-text';
+import { AGEING_BUCKETS } from '../../contacts/balance-section';
+import { useExportButton } from '../../spreadsheets/list-actions';
 import { useAgeingRows } from '../queries';
 import { ReportHeader, useFiscalYearFilters } from './report-screen';
 
@@ -30,6 +32,7 @@ export function AgeingScreen({ route }: ScreenProps<'Ageing'>) {
   const rows = query.isPlaceholderData ? undefined : getVisibleData(query);
   const totals = rows?.[0]?.totals;
   useScreenTitle(AGEING_TITLES[contactType]);
+  useExportButton(`${contactType}_ageing`, filters.query);
 
   const header = (
     <>

@@ -10,6 +10,7 @@ import { useFormatters } from '../../../formatting/use-formatters';
 import { useAppNavigation } from '../../../navigation/hooks';
 import type { ScreenProps } from '../../../navigation/types';
 import { spacing } from '../../../theme';
+import { useExportButton } from '../../spreadsheets/list-actions';
 import { convertToExactBranch } from '../picker-sources';
 import { ReportScreen, useFiscalYearFilters } from './report-screen';
 import { buildBalanceSheetGroups, buildProfitAndLossGroups } from './statement-groups';
@@ -25,6 +26,7 @@ export function AggregatedStatementsScreen({ route }: ScreenProps<'AggregatedSta
   const { fiscalStart } = useMembership().company;
   const { getToday } = useFormatters();
   const filters = useFiscalYearFilters(route.params);
+  useExportButton('aggregated_statements', filters.query);
   const { selection } = filters;
   const [statementName, setStatementName] = useState<keyof Statements>('profitAndLoss');
   const isBalanceSheet = statementName === 'balanceSheet';

@@ -5,6 +5,7 @@ import { Section } from '../../../components/section';
 import { useFormatters } from '../../../formatting/use-formatters';
 import type { ScreenProps } from '../../../navigation/types';
 import type { ReportSelection } from '../../organisation/use-report-filters';
+import { useExportButton } from '../../spreadsheets/list-actions';
 import { SOURCE_TYPE_LABELS } from '../ledger-text';
 import { LedgerLinkRow, TotalRow } from './amount-rows';
 import { ReportScreen, useFiscalYearFilters } from './report-screen';
@@ -42,6 +43,7 @@ export function CashFlowScreen({ route }: ScreenProps<'CashFlow'>) {
   const filters = useFiscalYearFilters(route.params);
   const { selection } = filters;
   const { from } = selection.period;
+  useExportButton('cash_flow', filters.query);
   return (
     <ReportScreen
       title="Net cash flow"

@@ -9,6 +9,7 @@ import type { Status } from '../../../components/status-chip';
 import { useFormatters } from '../../../formatting/use-formatters';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { spacing } from '../../../theme';
+import { useExportButton } from '../../spreadsheets/list-actions';
 import { formatBranchName } from '../ledger-text';
 import { convertToExactBranch } from '../picker-sources';
 
@@ -68,6 +69,7 @@ function AccountComparison({ account }: { account: ReconciledAccount }) {
 }
 
 export function ReconciliationScreen() {
+  useExportButton('reconciliation');
   return (
     <DetailScreen query={useRouteQuery('getReconciliation', {})}>
       {({ isReconciled, accounts }) => (

@@ -6,6 +6,7 @@ import { Section } from '../../../components/section';
 import { useFormatters } from '../../../formatting/use-formatters';
 import { useAppNavigation } from '../../../navigation/hooks';
 import type { ScreenProps } from '../../../navigation/types';
+import { useExportButton } from '../../spreadsheets/list-actions';
 import { LedgerLinkRow, TotalRow } from './amount-rows';
 import { ReportScreen, useFiscalYearFilters } from './report-screen';
 import {
@@ -49,6 +50,7 @@ export function BalanceSheetScreen({ route }: ScreenProps<'BalanceSheet'>) {
   const { getToday } = useFormatters();
   const filters = useFiscalYearFilters(route.params);
   const { to = getToday(), branch } = filters.query;
+  useExportButton('balance_sheet', filters.query);
   return (
     <ReportScreen
       title="Total assets"
@@ -67,6 +69,7 @@ export function BalanceSheetScreen({ route }: ScreenProps<'BalanceSheet'>) {
 export function ProfitAndLossScreen({ route }: ScreenProps<'ProfitAndLoss'>) {
   const filters = useFiscalYearFilters(route.params);
   const { period, branch } = filters.selection;
+  useExportButton('profit_and_loss', filters.query);
   return (
     <ReportScreen
       title="Net profit"

@@ -1,6 +1,7 @@
 import { useRouteQuery } from '../../../api/hooks';
 import { Section } from '../../../components/section';
 import type { ScreenProps } from '../../../navigation/types';
+import { useExportButton } from '../../spreadsheets/list-actions';
 import { SOURCE_TYPE_LABELS } from '../ledger-text';
 import { LedgerLinkRow, TotalRow } from './amount-rows';
 import { ReportScreen, useFiscalYearFilters } from './report-screen';
@@ -10,6 +11,7 @@ export function TaxSummaryScreen({ route }: ScreenProps<'TaxSummary'>) {
   const filters = useFiscalYearFilters(route.params);
   const { selection } = filters;
   const { from } = selection.period;
+  useExportButton('tax_summary', filters.query);
   return (
     <ReportScreen
       title="Tax on sales less tax on purchases"

@@ -5,6 +5,7 @@ import { Section } from '../../../components/section';
 import { useFormatters, type Formatters } from '../../../formatting/use-formatters';
 import { useAppNavigation } from '../../../navigation/hooks';
 import type { ScreenProps } from '../../../navigation/types';
+import { useExportButton } from '../../spreadsheets/list-actions';
 import { formatAccountName, formatSidedAmount } from '../ledger-text';
 import { TotalRow } from './amount-rows';
 import { ReportScreen, useFiscalYearFilters } from './report-screen';
@@ -24,6 +25,7 @@ export function TrialBalanceScreen({ route }: ScreenProps<'TrialBalance'>) {
   const formatters = useFormatters();
   const filters = useFiscalYearFilters(route.params);
   const openJournal = () => navigation.push('Journal', filters.selection);
+  useExportButton('trial_balance', filters.query);
   return (
     <ReportScreen
       title="Debits less credits"
