@@ -25,8 +25,9 @@ CREATE TABLE imports (
 );
 CREATE INDEX ON imports (company_id, sequence_number);
 CALL enable_tenancy('imports');
-CALL enable_audit('imports', omitted_columns =>
-  '{sequence_number,entity,column_mapping,created_count,updated_count,unchanged_count,skipped_count,failure_count}');
+-- Updates are the job's progress, and the records that it writes have their own events.
+CALL enable_audit('imports', operations => 'INSERT', omitted_columns =>
+  '{sequence_number,entity,status,column_mapping,created_count,updated_count,unchanged_count,skipped_count,failure_count}');
 
 -- A row commits together with the records that it wrote, so the primary key stops a retried job from writing it twice.
 CREATE TABLE import_rows (

@@ -33,7 +33,7 @@ function PreviewSummary({ preview }: { preview: ImportPreview }) {
     const error = new ApiError('missing_columns', { columnNames: preview.missingColumnNames });
     return (
       <View style={layout.paddedStack}>
-        <Notice tone="error" message={getErrorMessage(error)} />
+        <Notice tone="error" message={`${getErrorMessage(error)} Only the first sheet is read.`} />
       </View>
     );
   }

@@ -7,7 +7,6 @@ import { useFormatters } from '../../../formatting/use-formatters';
 import { useAppNavigation, useScreenTitle } from '../../../navigation/hooks';
 import type { ScreenProps } from '../../../navigation/types';
 import { AGEING_BUCKET_LABELS } from '../../contacts/contact-text';
-import { AGEING_BUCKETS } from '../../contacts/balance-section';
 import { useExportButton } from '../../spreadsheets/list-actions';
 import { useAgeingRows } from '../queries';
 import { ReportHeader, useFiscalYearFilters } from './report-screen';

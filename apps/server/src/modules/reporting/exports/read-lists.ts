@@ -4,7 +4,8 @@ import { parseRequestValue } from '#platform/http/parse-request-value.ts';
 import type { ExportFilters, Page } from '@company-manager/contract';
 import type * as v from 'valibot';
 
-export const FETCH_SIZE = 1000;
+// Rows of a larger fetch would survive minor garbage collections, which makes V8 grow the heap.
+export const FETCH_SIZE = 200;
 
 export async function* readPages<Query, Item>(
   context: RequestContext,

@@ -1,4 +1,4 @@
-import { readFileBytes, type StoredFile } from '#modules/core/files';
+import { type StoredFile } from '#modules/core/files';
 import { requireLedgerAccess } from '#modules/core/ledger';
 import { requirePermission } from '#platform/access.ts';
 import type { CompanyContext, RequestContext } from '#platform/context.ts';
@@ -17,7 +17,7 @@ import { posUnitImporter } from './entities/pos-units.ts';
 import { priceRuleImporter } from './entities/price-rules.ts';
 import { productImporter } from './entities/products.ts';
 import type { Importer } from './planning/importer.ts';
-import { readSheet } from './workbook/read-sheet.ts';
+import { getSheet } from './workbook/sheet-cache.ts';
 
 export const IMPORTERS = {
   branches: branchImporter,
@@ -51,6 +51,6 @@ export async function readTable(
   file: StoredFile,
   { entity, columnMapping }: ImportSource,
 ): Promise<Table> {
-  const sheet = await readSheet(await readFileBytes(context, file));
+  const sheet = await getSheet(context.services, file);
   return buildTable(sheet, getImporter(entity).columns, context.company.currency, columnMapping);
 }

@@ -4,7 +4,8 @@ import { matchIds } from '#platform/database/conditions.ts';
 import { parseRequestValue } from '#platform/http/parse-request-value.ts';
 import { createFieldError, productInputSchema, routes } from '@company-manager/contract';
 import { hasPermission } from '@company-manager/domain';
-import { quoteText } from '../columns/cell-error.ts';
+import { sql, type SqlBool } from 'kysely';
+import { quoteText, removeUnstorableCharacters } from '../columns/cell-error.ts';
 import { BOOLEAN, ID_COLUMN, MONEY, PERCENT, TEXT, type RowValues } from '../columns/column.ts';
 import type { Importer } from '../planning/importer.ts';
 import { matchTexts, RowMatcher } from '../planning/record-index.ts';
@@ -69,12 +70,12 @@ const columns = {
 
 function listCandidates({ transaction }: RequestContext, rows: RowValues<typeof columns>[]) {
   const skus = rows.map((row) => row.sku);
-  const barcodes = rows.map((row) => row.barcode);
+  const barcodes = rows.map((row) => removeUnstorableCharacters(row.barcode ?? ''));
   return transaction
     .selectFrom('products')
     .selectAll()
     .where((builder) =>
-      builder.or([matchIds('id', listRowIds(rows)), matchTexts('sku', skus), matchTexts('barcode', barcodes)]),
+      builder.or([matchIds('id', listRowIds(rows)), matchTexts('sku', skus), sql<SqlBool>`barcode = any(${barcodes})`]),
     )
     .execute();
 }
