@@ -73,6 +73,17 @@ describe('form', () => {
     expect(screen.getByLabelText('Product name')).toHaveDisplayValue('Washer');
   });
 
+  test('warns on leaving that a save without a response may have succeeded', async () => {
+    networkMock.use(http.post('*/products', () => HttpResponse.error()));
+    await fillProductForm();
+    await pressControl('Save');
+    await screen.findByText(/^The server cannot be reached/);
+
+    await goBack();
+
+    expect(await screen.findByText(/may have been saved/)).toBeOnTheScreen();
+  });
+
   test('asks before discarding changes', async () => {
     await fillProductForm();
 

@@ -3,6 +3,7 @@ import { usePreventRemove, type NavigationAction } from '@react-navigation/nativ
 import { useRef, useState, type ReactNode } from 'react';
 import { FormProvider, useFormState, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { View } from 'react-native';
+import { ConnectionError } from '../../api/connection-error';
 import { getErrorMessage } from '../../api/error-messages';
 import { useAppNavigation } from '../../navigation/hooks';
 import { useIsOnline } from '../../offline/hooks';
@@ -50,6 +51,7 @@ export function FormScreen<Input extends FieldValues, Output, Result>({
   const { isRunning, runExclusively } = useExclusiveAction();
   const [errorMessage, setErrorMessage] = useState<string>();
   const [pendingExit, setPendingExit] = useState<NavigationAction>();
+  const [mayBeSaved, setMayBeSaved] = useState(false);
   const isSavedRef = useRef(false);
 
   usePreventRemove(Object.keys(dirtyFields).length > 0, ({ data }) =>
@@ -69,6 +71,9 @@ export function FormScreen<Input extends FieldValues, Output, Result>({
     } catch (error) {
       getFieldErrors(error).forEach(({ path, message }) => form.setError(path as FieldPath<Input>, { message }));
       setErrorMessage(getErrorMessage(error));
+      if (error instanceof ConnectionError || isApiError(error, 'service_unavailable')) {
+        setMayBeSaved(true);
+      }
     }
   }
 
@@ -112,7 +117,11 @@ export function FormScreen<Input extends FieldValues, Output, Result>({
       {pendingExit && (
         <ConfirmationDialog
           title="Discard your changes?"
-          message="What you entered has not been saved."
+          message={
+            mayBeSaved
+              ? 'The server did not answer, so this may have been saved. Check before you enter it again.'
+              : 'What you entered has not been saved.'
+          }
           confirmLabel="Discard"
           cancelLabel="Keep editing"
           onConfirm={() => navigation.dispatch(pendingExit)}
