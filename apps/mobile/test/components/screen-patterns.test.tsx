@@ -74,8 +74,8 @@ describe('form', () => {
   });
 
   test('warns on leaving that a save without a response may have succeeded', async () => {
-    networkMock.use(http.post('*/products', () => HttpResponse.error()));
     await fillProductForm();
+    networkMock.use(http.post('*/products', () => HttpResponse.error()));
     await pressControl('Save');
     await screen.findByText(/^The server cannot be reached/);
 
