@@ -1,4 +1,5 @@
 import type { DashboardField, DashboardTable } from '@company-manager/contract';
+import { usePermission } from '../../api/session-hooks';
 import { ListRow } from '../../components/rows';
 import { Section } from '../../components/section';
 import { joinDetails } from '../../formatting/text';
@@ -12,7 +13,9 @@ export function ReportTable({ table }: { table: DashboardTable }) {
   const navigation = useAppNavigation();
   const formatValue = useValueFormatter();
   const { title, entity, columns, rows, rowCount } = table;
-  const detailScreen = DETAIL_SCREEN_BY_ENTITY[entity];
+  // A seller's own Sales lists products, but only the catalogue's readers may open one.
+  const canOpenRows = usePermission('catalogue.read') || entity !== 'products';
+  const detailScreen = canOpenRows ? DETAIL_SCREEN_BY_ENTITY[entity] : undefined;
   const valueColumn = columns.find(({ valueType }) => valueType !== 'text' && valueType !== 'instant');
   const detailColumns = columns.filter((column) => column.key !== 'name' && column !== valueColumn);
   const shownCount = rowCount > rows.length && `${rows.length} of ${formatValue(rowCount, 'number')}`;
@@ -22,7 +25,7 @@ export function ReportTable({ table }: { table: DashboardTable }) {
       {rows.map(({ id, values }, index) => {
         const formatCell = ({ key, valueType }: DashboardField) => formatValue(values[key], valueType);
         const details = detailColumns.map((column) =>
-          column.valueType === 'text' ? formatCell(column) : `${column.label} ${formatCell(column)}`,
+          column.valueType === 'text' ? formatCell(column) : `${column.label}\u00a0${formatCell(column)}`,
         );
         return (
           <ListRow

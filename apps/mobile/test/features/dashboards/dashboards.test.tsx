@@ -1,7 +1,7 @@
 import { DAY_MS } from '@company-manager/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createTestCompany } from '../../../../server/test/factories/companies.ts';
-import { buildCashSale, createTestShop } from '../../../../server/test/factories/trade.ts';
+import { buildCashSale, createSeller, createTestShop } from '../../../../server/test/factories/trade.ts';
 import { createTestTeam, startShift } from '../../../../server/test/factories/workforce.ts';
 import { launchAppAs, pressControls } from '../../support/app-driver';
 import { backend } from '../../support/backend';
@@ -40,6 +40,17 @@ test('a report row opens its record', async () => {
   await pressControls(/^Sales, Net sales/, 'Bolt, Quantity 5 · Margin €30.00, €50.00');
 
   expect(await screen.findByText(/BOLT-10/)).toBeOnTheScreen();
+});
+
+test('a product row is not a button for an agent, who cannot read the catalogue', async () => {
+  const { company, pos, product } = await createTestShop(backend);
+  const { client: agent } = await createSeller(backend, company, pos);
+  await agent.callRoute('createSale', buildCashSale({ pos, product }));
+  await launchAppAs(agent);
+
+  await pressControls(/^Sales, Net sales/);
+
+  expect(await screen.findByLabelText(/^Bolt, Quantity 1/)).not.toHaveProp('role', 'button');
 });
 
 test('Finance explains why it is empty in operational mode', async () => {
