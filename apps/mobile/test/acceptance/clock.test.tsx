@@ -23,11 +23,18 @@ describe('2. Double clock-in', () => {
     expect(await screen.findByText(/already on shift/)).toBeOnTheScreen();
   });
 
+  test('shows the open shift on the second phone', async () => {
+    await clockInOnTwoPhones();
+
+    expect(await screen.findByText('On shift on another phone')).toBeOnTheScreen();
+  });
+
   test('offers to clock out on the second phone', async () => {
     const employee = await clockInOnTwoPhones();
 
     await pressControl('Clock out');
 
+    await screen.findByText('Ready to start');
     await waitFor(async () =>
       expect((await employee.callRoute('listShifts')).items).toMatchObject([{ clockOut: expect.any(String) }]),
     );

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useRouteQuery } from '../../api/hooks';
 import { useMembership } from '../../api/session-hooks';
 import { BottomBar } from '../../components/bottom-bar';
 import { Button } from '../../components/button';
@@ -19,15 +20,31 @@ import { getCommandStatus } from '../queue/command-status';
 import { PersonAttendanceSection } from './person-attendance-section';
 import { useClockActions } from './use-clock-actions';
 
-function RunningShiftHeader({ clockIn }: { clockIn: string }) {
+function RunningShiftHeader({ title, clockIn }: { title: string; clockIn: string }) {
   const { formatDateTime } = useFormatters();
   const nowMs = useCurrentTime(1000);
   return (
     <DetailHeader
-      title="On shift"
+      title={title}
       figure={formatElapsedTime(clockIn, nowMs)}
       caption={`Since ${formatDateTime(clockIn)}`}
     />
+  );
+}
+
+function IdleHeader() {
+  return <DetailHeader title="Ready to start" figure="0:00:00" caption="No shift is running on this phone" />;
+}
+
+/** Shows the open shift that the server holds for the member, if there is one. */
+function ServerShiftHeader({ memberId }: { memberId: string }) {
+  const query = useRouteQuery('listShifts', { query: { memberId, isOpen: true } });
+  // A cached response may hold the shift that this phone has just ended.
+  const openShift = query.isSuccess && query.isFetchedAfterMount ? query.data.items[0] : undefined;
+  return openShift ? (
+    <RunningShiftHeader title="On shift on another phone" clockIn={openShift.clockIn} />
+  ) : (
+    <IdleHeader />
   );
 }
 
@@ -45,27 +62,32 @@ function SharingRow() {
   );
 }
 
+function useUnsentClockEvents() {
+  const { companyId } = useMembership();
+  return useQueuedCommands().filter(
+    (command) => command.companyId === companyId && ['clockIn', 'clockOut'].includes(command.routeName),
+  );
+}
+
 function UnsentClockEventRows() {
   const navigation = useAppNavigation();
-  const { companyId } = useMembership();
   const { formatDateTime } = useFormatters();
-  return useQueuedCommands()
-    .filter((command) => command.companyId === companyId && ['clockIn', 'clockOut'].includes(command.routeName))
-    .map((command) => (
-      <ListRow
-        key={command.id}
-        icon="clock-outline"
-        title={command.title}
-        subtitle={command.rejectionMessage ?? formatDateTime(command.createdAt)}
-        status={getCommandStatus(command)}
-        onPress={() => navigation.navigate('Queue')}
-      />
-    ));
+  return useUnsentClockEvents().map((command) => (
+    <ListRow
+      key={command.id}
+      icon="clock-outline"
+      title={command.title}
+      subtitle={command.rejectionMessage ?? formatDateTime(command.createdAt)}
+      status={getCommandStatus(command)}
+      onPress={() => navigation.navigate('Queue')}
+    />
+  ));
 }
 
 export function ClockScreen() {
   const { memberId, hasConsent } = useClockState();
   const { shift, conflictingShiftId, errorMessage, isRunning, startShift, endShift } = useClockActions();
+  const hasPendingEvents = useUnsentClockEvents().length > 0 || isRunning;
   const [isAskingConsent, setIsAskingConsent] = useState(false);
 
   function handleConsentDecision(isAgreed: boolean) {
@@ -86,11 +108,8 @@ export function ClockScreen() {
   return (
     <View style={layout.fill}>
       <ScrollScreen>
-        {shift ? (
-          <RunningShiftHeader clockIn={shift.clockIn} />
-        ) : (
-          <DetailHeader title="Ready to start" figure="0:00:00" caption="No shift is running on this phone" />
-        )}
+        {shift && <RunningShiftHeader title="On shift" clockIn={shift.clockIn} />}
+        {!shift && (hasPendingEvents ? <IdleHeader /> : <ServerShiftHeader memberId={memberId} />)}
         <SharingRow />
         {!isRunning && <UnsentClockEventRows />}
         <PersonAttendanceSection memberId={memberId} />
