@@ -20,6 +20,14 @@ test('the demo ledger reconciles', async () => {
   expect((await owner.callRoute('getReconciliation')).isReconciled).toBe(true);
 });
 
+test('the demo has new and lapsed customers', async () => {
+  const accountant = await signInUser(server, 'accountant@demo.example');
+
+  const { tables } = await accountant.callRoute('getDashboard', { params: { key: 'customers' } });
+
+  expect(tables.filter((table) => table.rowCount === 0)).toEqual([]);
+});
+
 test('seeding again creates no second company', async () => {
   await seedDemoCompany(server.services);
 

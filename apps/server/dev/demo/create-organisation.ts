@@ -40,8 +40,13 @@ async function addPerson(
   return { memberId, client };
 }
 
-async function createShop(owner: ApiClient, signIn: SignIn, data: BranchData, startDate: string): Promise<DemoShop> {
-  const { id: branchId } = await owner.callRoute('createBranch', { body: { name: data.name } });
+async function createShop(
+  owner: ApiClient,
+  signIn: SignIn,
+  data: BranchData,
+  { parentId, startDate }: { parentId?: string; startDate: string },
+): Promise<DemoShop> {
+  const { id: branchId } = await owner.callRoute('createBranch', { body: { name: data.name, parentId } });
   const { id: departmentId } = await owner.callRoute('createDepartment', { body: { branchId, name: 'Sales' } });
   await owner.callRoute('createPosition', { body: { branchId, name: data.seller.position } });
   const seller = await addPerson(owner, signIn, { ...data.seller, branchIds: [branchId], departmentId });
@@ -75,7 +80,7 @@ export async function createOrganisation(signIn: SignIn, startDate: string, time
     body: {
       name: 'Demo Coffee Traders',
       currency: 'EUR',
-      fiscalStart: '2026-01-01',
+      fiscalStart: `${startDate.slice(0, 7)}-01`,
       timeZone,
       ownerName: 'Olivia Hart',
     },
@@ -103,7 +108,8 @@ export async function createOrganisation(signIn: SignIn, startDate: string, time
 
   const shops: DemoShop[] = [];
   for (const data of BRANCHES) {
-    shops.push(await createShop(owner, signIn, data, startDate));
+    const parentId = shops.find((shop) => shop.data.name === data.parentName)?.pos.branchId;
+    shops.push(await createShop(owner, signIn, data, { parentId, startDate }));
   }
   return { owner, purchasedProducts, giftBox, shops };
 }

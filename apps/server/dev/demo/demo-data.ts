@@ -41,6 +41,7 @@ export interface PersonData {
 
 export interface BranchData {
   name: string;
+  parentName?: string;
   posName: string;
   supplierName: string;
   customerNames: string[];
@@ -71,6 +72,7 @@ export const BRANCHES: BranchData[] = [
   },
   {
     name: 'Riverside',
+    parentName: 'Harbour',
     posName: 'Delivery van',
     supplierName: 'Andes Cooperative',
     customerNames: ['Mill Street Deli', 'Rowing Club', 'Willow Guest House', 'Market Canteen'],

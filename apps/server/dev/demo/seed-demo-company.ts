@@ -9,9 +9,9 @@ import { createOrganisation, type DemoCompany, type DemoShop } from './create-or
 import { DEMO_OWNER_EMAIL } from './demo-data.ts';
 import type { DemoDay } from './demo-day.ts';
 import { createPriceRules, simulateSales, simulateStockCorrections, simulateWeeklyTrade } from './simulate-trade.ts';
-import { simulateMonthlyStaffRecords, simulateShift } from './simulate-workforce.ts';
+import { simulateMonthlyStaffRecords, simulateShift, simulateWeeklyAssetUsage } from './simulate-workforce.ts';
 
-const PAST_DAY_COUNT = 88;
+const PAST_DAY_COUNT = 94;
 const HOUR_MS = 60 * MINUTE_MS;
 
 /** Shops open from 9 to 17, local time. Today they opened 3 hours ago, so that people are on shift at any hour. */
@@ -45,6 +45,7 @@ async function simulateShopDay(company: DemoCompany, shop: DemoShop, day: DemoDa
   }
   if (day.index % 7 === 0) {
     await simulateWeeklyTrade(company, shop);
+    await simulateWeeklyAssetUsage(company.owner, shop, day);
   }
   const isSunday = new Date(day.date).getUTCDay() === 0;
   if (!isSunday || day.isToday) {

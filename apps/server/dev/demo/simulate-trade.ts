@@ -7,6 +7,8 @@ import { createIntegerGenerator, type DemoDay } from './demo-day.ts';
 
 const TARGET_STOCK_QTY = 90;
 const WHOLESALE_DISCOUNT_MINOR = 300;
+const LAPSED_CUSTOMER_END_DAY_INDEX = 5;
+const NEW_CUSTOMER_START_DAY_INDEX = 75;
 
 async function postOperation(owner: ApiClient, body: StockDocInput): Promise<void> {
   await owner.callRoute('postStockDoc', { params: await owner.callRoute('createStockDoc', { body }) });
@@ -84,6 +86,14 @@ export async function simulateStockCorrections({
   }
 }
 
+/** The last customer lapses, and the one before is new in the final month. */
+function listActiveCustomers(customers: DemoShop['customers'], day: DemoDay): DemoShop['customers'] {
+  if (day.index < LAPSED_CUSTOMER_END_DAY_INDEX) {
+    return customers.toSpliced(-2, 1);
+  }
+  return customers.slice(0, day.index < NEW_CUSTOMER_START_DAY_INDEX ? -2 : -1);
+}
+
 /** Sends the day's sales as a queue would. A few are then returned or voided, and one of today's needs review. */
 export async function simulateSales(
   { owner, purchasedProducts }: DemoCompany,
@@ -91,9 +101,9 @@ export async function simulateSales(
   day: DemoDay,
 ): Promise<void> {
   const generateInteger = createIntegerGenerator(`${pos.name}:${day.index}`);
-  // The last customer stops buying after two weeks.
-  const activeCustomers = day.index < 14 ? customers : customers.slice(0, -1);
+  const activeCustomers = listActiveCustomers(customers, day);
   const saleCount = 3 + generateInteger(3) + Math.floor(day.index / 45);
+  const saleIntervalMs = Math.floor((day.closingTimeMs - day.openingTimeMs) / saleCount);
 
   for (let saleIndex = 0; saleIndex < saleCount; saleIndex++) {
     const customer = activeCustomers[generateInteger(2 * activeCustomers.length)];
@@ -121,7 +131,9 @@ export async function simulateSales(
         id: randomUUID(),
         posId: pos.id,
         contactId: customer?.id,
-        occurredAt: new Date(day.openingTimeMs + generateInteger(day.closingTimeMs - day.openingTimeMs)).toISOString(),
+        occurredAt: new Date(
+          day.openingTimeMs + saleIndex * saleIntervalMs + generateInteger(saleIntervalMs),
+        ).toISOString(),
         isOffline: true,
         lines,
         payments: isOnAccount ? [] : [{ method: generateInteger(2) ? 'cash' : 'card', amountMinor }],

@@ -43,10 +43,10 @@ export async function simulateShift(shop: DemoShop, day: DemoDay): Promise<void>
   }
 }
 
-/** Records a month's pay, review and asset usage. The commission is left unpaid. */
+/** Records a month's pay and review. The commission is left unpaid. */
 export async function simulateMonthlyStaffRecords(
   owner: ApiClient,
-  { seller: { memberId }, assetId, data }: DemoShop,
+  { seller: { memberId }, data }: DemoShop,
   { date, index }: DemoDay,
 ): Promise<void> {
   const generateInteger = createIntegerGenerator(`${data.name}:${index}`);
@@ -61,8 +61,16 @@ export async function simulateMonthlyStaffRecords(
   await owner.callRoute('createPerformanceReview', {
     body: { memberId, score: 3 + generateInteger(3), note: 'Monthly check-in' },
   });
+}
+
+export async function simulateWeeklyAssetUsage(
+  owner: ApiClient,
+  { seller: { memberId }, assetId, data }: DemoShop,
+  { index }: DemoDay,
+): Promise<void> {
+  const generateInteger = createIntegerGenerator(`${data.name}:${index}`);
   await owner.callRoute('createAssetUsage', {
     params: { id: assetId },
-    body: { memberId, note: 'Regular use', hours: 60 + generateInteger(80) },
+    body: { memberId, note: 'Regular use', hours: 12 + generateInteger(20) },
   });
 }
