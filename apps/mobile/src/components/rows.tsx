@@ -48,7 +48,7 @@ interface ListRowProps {
   value?: string;
   status?: Status;
   leading?: ReactNode;
-  /** Replaces the chevron of a pressable row that has no value. Pass null for neither. */
+  /** Replaces the chevron of a pressable row that has no value or status. Pass null for neither. */
   trailing?: ReactNode;
   onPress?: () => void;
 }
@@ -56,7 +56,7 @@ interface ListRowProps {
 /** One record of a list, or one entry of a menu. */
 export function ListRow({ title, subtitle, icon, value, status, leading, trailing, onPress }: ListRowProps) {
   const { colors } = useAppTheme();
-  const hasChevron = onPress && !value && trailing === undefined;
+  const hasChevron = onPress && !value && !status && trailing === undefined;
   return (
     <RowFrame label={[title, subtitle, value, status?.label].filter(Boolean).join(', ')} onPress={onPress}>
       {leading}

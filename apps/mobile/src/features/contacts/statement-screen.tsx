@@ -49,7 +49,7 @@ export function StatementScreen({ route }: ScreenProps<'ContactStatement'>) {
     query: { from: period.from, to: period.to },
   });
   const title = `Statement for ${contact.name}`;
-  useScreenTitle(title);
+  useScreenTitle(contact.name);
 
   const shareStatement = (statement: ContactStatement) =>
     printer.sharePdf(renderStatementHtml(statement, { companyName: company.name, contact, period }, formatters), title);

@@ -12,7 +12,7 @@ export function StockMovementsScreen({ route }: ScreenProps<'StockMovements'>) {
   const { product, warehouseId } = route.params;
   const navigation = useAppNavigation();
   const { formatDate, formatMoney, formatQty } = useFormatters();
-  useScreenTitle(`Movements of ${product.name}`);
+  useScreenTitle(product.name);
   useExportButton('stock_movements', { productId: product.id, warehouseId });
 
   return (

@@ -1,17 +1,17 @@
 import type { SellerPos } from '@company-manager/contract';
-import { useState } from 'react';
-import { View } from 'react-native';
+import { useLayoutEffect, useState } from 'react';
 import { IconButton } from '../../components/button';
 import { Chip } from '../../components/chip';
 import { FilterRow } from '../../components/list/filters';
 import { OptionSheet } from '../../components/picker/option-sheet';
 import { useAppNavigation } from '../../navigation/hooks';
-import { spacing } from '../../theme';
+import { useAppTheme } from '../../theme';
 import { useCartStore, useSellerPos } from './cart-provider';
 import { useCustomerPicker } from './party-pickers';
 
 export function SaleHeader({ pos }: { pos: SellerPos }) {
   const navigation = useAppNavigation();
+  const { colors } = useAppTheme();
   const store = useCartStore();
   const { posUnits } = useSellerPos();
   const customerPicker = useCustomerPicker();
@@ -24,8 +24,22 @@ export function SaleHeader({ pos }: { pos: SellerPos }) {
     { label: 'Clear cart', value: () => store.getState().clearCart() },
   ];
 
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      headerRight: () => (
+        <IconButton
+          label="More actions"
+          icon="dots-vertical"
+          color={colors.onHeader}
+          onPress={() => setOpenSheet('actions')}
+        />
+      ),
+    });
+    return () => navigation.setOptions({ headerRight: undefined });
+  }, [navigation, colors.onHeader]);
+
   return (
-    <View style={{ flexDirection: 'row', paddingRight: spacing.lg }}>
+    <>
       <FilterRow>
         <Chip
           label={customerPicker.label}
@@ -36,7 +50,6 @@ export function SaleHeader({ pos }: { pos: SellerPos }) {
         />
         <Chip label={pos.name} icon="storefront-outline" onPress={() => setOpenSheet('pos')} />
       </FilterRow>
-      <IconButton label="More actions" icon="dots-vertical" onPress={() => setOpenSheet('actions')} />
       {customerPicker.sheet}
       {openSheet === 'pos' && (
         <OptionSheet
@@ -50,6 +63,6 @@ export function SaleHeader({ pos }: { pos: SellerPos }) {
       {openSheet === 'actions' && (
         <OptionSheet title={pos.name} options={actions} onSelect={(runAction) => runAction()} onClose={closeSheet} />
       )}
-    </View>
+    </>
   );
 }
