@@ -21,10 +21,14 @@ const TYPE_PATTERNS: [RegExp, FieldChange['type']][] = [
 const IRREGULAR_LABELS: Record<string, string> = {
   branchIds: 'Branches',
   docId: 'Document',
+  isOffline: 'Recorded offline',
+  isOpening: 'Opening stock',
+  memberId: 'Person',
   originalDocId: 'Original document',
   posId: 'Point of sale',
   qty: 'Quantity',
   scopeId: 'Applies to',
+  signerMemberId: 'Signer',
   sku: 'SKU',
   taxId: 'Tax ID',
 };

@@ -62,7 +62,7 @@ describe("a record's history", () => {
       childLabel: 'Seller',
       changes: [
         { label: 'Active', after: 'No' },
-        { label: 'Member', after: 'Sam' },
+        { label: 'Person', after: 'Sam' },
       ],
     });
   });
