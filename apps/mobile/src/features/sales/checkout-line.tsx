@@ -2,6 +2,7 @@ import { sumQty } from '@company-manager/domain';
 import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
+import { useMembership } from '../../api/session-hooks';
 import { IconButton } from '../../components/button';
 import { Icon } from '../../components/icon';
 import { SecondaryText } from '../../components/text';
@@ -14,6 +15,7 @@ import { LineSheet } from './line-sheet';
 
 export function CheckoutLine({ line }: { line: PricedLine }) {
   const { colors } = useAppTheme();
+  const { company } = useMembership();
   const formatters = useFormatters();
   const updateLine = useCart((state) => state.updateLine);
   const [isEditing, setIsEditing] = useState(false);
@@ -32,7 +34,7 @@ export function CheckoutLine({ line }: { line: PricedLine }) {
       </View>
       <View style={layout.row}>
         <SecondaryText variant="bodySmall" style={layout.fill}>
-          {describeLine(line, formatters)}
+          {describeLine(line, company, formatters)}
         </SecondaryText>
         <View style={[styles.stepper, { backgroundColor: colors.surfaceVariant }]}>
           <IconButton

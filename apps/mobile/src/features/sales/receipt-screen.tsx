@@ -58,7 +58,7 @@ export function ReceiptScreen({ route }: ScreenProps<'Receipt'>) {
             <ListRow
               key={index}
               title={line.productName}
-              subtitle={describeLine(line, formatters)}
+              subtitle={describeLine(line, receipt, formatters)}
               value={formatMoney(line.totalMinor)}
             />
           ))}

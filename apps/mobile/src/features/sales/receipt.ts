@@ -6,11 +6,13 @@ import type { Formatters } from '../../formatting/use-formatters';
 import { describeLine, type DescribedLine } from '../stock-docs/line-sections';
 import type { PricedCart } from './cart';
 
-type ReceiptLine = DescribedLine & Pick<StockDocLine, 'productId' | 'taxRatePercent' | 'taxMinor'>;
+type ReceiptLine = DescribedLine & Pick<StockDocLine, 'productId' | 'taxMinor'>;
 
 /** A sale as the customer sees it. It can be built from the cart alone, so an unsent sale has one too. */
 export interface Receipt
-  extends LineAmounts, Pick<StockDoc, 'id' | 'number' | 'occurredAt' | 'posName' | 'contactName' | 'agentName'> {
+  extends
+    LineAmounts,
+    Pick<StockDoc, 'id' | 'number' | 'occurredAt' | 'posName' | 'contactName' | 'agentName' | 'pricesIncludeTax'> {
   lines: ReceiptLine[];
   payments: { method: PaymentMethod; amountMinor: number }[];
   changeMinor: number;
@@ -46,7 +48,9 @@ export function renderReceiptHtml(receipt: Receipt, companyName: string, formatt
     </tr>`;
   const renderLine = (line: ReceiptLine) =>
     renderRow(
-      html`${line.productName}<br /><small>${describeLine({ ...line, priceSource: null }, formatters)}</small>`,
+      html`${line.productName}<br /><small
+          >${describeLine({ ...line, priceSource: null }, receipt, formatters)}</small
+        >`,
       line.totalMinor,
     );
   const taxRates = [...new Set(receipt.lines.map((line) => line.taxRatePercent))].filter((rate) => rate > 0);

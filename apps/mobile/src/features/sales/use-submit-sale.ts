@@ -52,6 +52,7 @@ export function useSubmitSale(): (checkout: Checkout) => Promise<Receipt> {
       posName: pos.name,
       contactName: customer?.name ?? null,
       agentName: agent?.name ?? sellerName,
+      pricesIncludeTax: company.pricesIncludeTax,
       lines: buildReceiptLines(cart),
       payments,
       changeMinor,

@@ -6,16 +6,28 @@ import { useFormatters, type Formatters } from '../../formatting/use-formatters'
 
 export type DescribedLine = Pick<
   StockDocLine,
-  'productName' | 'qty' | 'unit' | 'unitPriceMinor' | 'priceSource' | 'discountPercent' | 'totalMinor'
+  | 'productName'
+  | 'qty'
+  | 'unit'
+  | 'unitPriceMinor'
+  | 'priceSource'
+  | 'discountPercent'
+  | 'taxRatePercent'
+  | 'totalMinor'
 >;
 
-/** Returns text such as `2 kg × €8.00 · Customer price · 10% off`. */
-export function describeLine(line: DescribedLine, { formatMoney, formatQty }: Formatters): string {
+/** Returns text such as `2 kg × €8.00 · Customer price · 10% off · plus 7% tax`. */
+export function describeLine(
+  line: DescribedLine,
+  { pricesIncludeTax }: { pricesIncludeTax: boolean },
+  { formatMoney, formatQty }: Formatters,
+): string {
   const qtyText = formatQty(line.qty, line.unit);
   return joinDetails(
     line.unitPriceMinor === null ? qtyText : `${qtyText} × ${formatMoney(line.unitPriceMinor)}`,
     line.priceSource && PRICE_SOURCE_LABELS[line.priceSource],
     line.discountPercent > 0 && `${formatQty(line.discountPercent)}% off`,
+    !pricesIncludeTax && line.taxRatePercent > 0 && `plus ${formatQty(line.taxRatePercent)}% tax`,
   );
 }
 

@@ -96,7 +96,7 @@ function LineSection({ doc, shortLines }: { doc: StockDoc; shortLines: ShortLine
           <ListRow
             key={line.id}
             title={line.productName}
-            subtitle={joinDetails(describeLine(line, formatters), line.reason)}
+            subtitle={joinDetails(describeLine(line, doc, formatters), line.reason)}
             value={hasAmounts ? formatters.formatMoney(line.totalMinor) : undefined}
             status={shortage ? { label: shortage, tone: 'error' } : undefined}
             onPress={canOpenProduct ? () => navigation.push('ProductDetail', { id: line.productId }) : undefined}
