@@ -9,10 +9,12 @@ import { createInterface } from 'node:readline';
 import { text as readText } from 'node:stream/consumers';
 import PostalMime from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
+import manifest from '../../../package.json' with { type: 'json' };
 import { ApiClient, createFetchTransport } from './api-client.ts';
 import { createTemporaryDatabase, dropDatabase } from './databases.ts';
 import { RecordingMailer } from './recording-mailer.ts';
 
+const HEAP_OPTIONS = manifest.scripts.start.split(' ').filter((argument) => /^--(max|heap)-/.test(argument));
 const MAIN_PATH = path.resolve(import.meta.dirname, '../src/main.ts');
 
 async function findFreePort(): Promise<number> {
@@ -74,7 +76,7 @@ export async function createTemporaryInstallation(existingDatabaseUrl?: string):
     mailer,
     async startProcess({ port, onLogLine } = {}) {
       const url = new URL(`http://127.0.0.1:${port ?? (await findFreePort())}`);
-      const childProcess = spawn(process.execPath, [MAIN_PATH], {
+      const childProcess = spawn(process.execPath, [...HEAP_OPTIONS, MAIN_PATH], {
         env: { ...process.env, ...environment, HOST: url.hostname, PORT: url.port, PUBLIC_URL: url.origin },
         stdio: ['ignore', 'pipe', 'inherit'],
       });

@@ -31,11 +31,14 @@ export function selectPriceRules({ transaction, actor }: RequestContext) {
 
 export function listPriceRules(context: RequestContext, query: PriceRuleQuery): Promise<Page<PriceRule>> {
   requirePermission(context.actor, 'catalogue.read');
-  const rules = selectPriceRules(context)
-    .where(matchValues({ productId: query.productId, scopeId: query.scopeId }))
-    .where((builder) =>
-      builder.or(['products', 'contacts', 'members'].map((table) => matchSearch(`${table}.searchText`, query.search))),
-    );
+  const { productId, scopeId, search } = query;
+  let rules = selectPriceRules(context).where(matchValues({ productId, scopeId }));
+  if (search) {
+    const selectMatchingIds = (table: string) =>
+      sql`select id from ${sql.table(table)} where ${matchSearch('searchText', search)}`;
+    rules = rules.where(sql<SqlBool>`(product_id in (${selectMatchingIds('products')})
+      or scope_id in (${selectMatchingIds('contacts')} union all ${selectMatchingIds('members')}))`);
+  }
   return fetchPage(rules, query, { columns: ['sequenceNumber'], direction: 'desc' });
 }
 
