@@ -78,7 +78,7 @@ export const queryBooleanSchema = v.pipe(
   v.transform((value) => String(value) === 'true'),
 );
 
-export const listQuerySchema = v.object({
+export const pageQuerySchema = v.object({
   cursor: v.optional(createTextSchema(4000)),
   limit: v.optional(
     v.pipe(
@@ -90,8 +90,9 @@ export const listQuerySchema = v.object({
     ),
     50,
   ),
-  search: v.optional(nameSchema),
 });
+
+export const listQuerySchema = v.object({ ...pageQuerySchema.entries, search: v.optional(nameSchema) });
 export type ListQuery = v.InferOutput<typeof listQuerySchema>;
 
 /** Both dates are inclusive, and `branch` includes its descendants. */

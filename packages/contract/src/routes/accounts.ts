@@ -6,6 +6,7 @@ import {
   idSchema,
   listQuerySchema,
   nameSchema,
+  pageQuerySchema,
   queryBooleanSchema,
   reportQuerySchema,
 } from '../fields.ts';
@@ -70,7 +71,7 @@ const accountQuerySchema = v.object({
 export type AccountQuery = v.InferOutput<typeof accountQuerySchema>;
 
 const accountLedgerQuerySchema = v.object({
-  ...v.omit(listQuerySchema, ['search']).entries,
+  ...pageQuerySchema.entries,
   ...reportQuerySchema.entries,
   exactBranch: v.optional(
     v.pipe(

@@ -11,6 +11,7 @@ import {
   listQuerySchema,
   nameSchema,
   noteSchema,
+  pageQuerySchema,
 } from '../fields.ts';
 import type { RouteTable } from '../route.ts';
 
@@ -101,7 +102,6 @@ const assetUsageSchema = v.object({
 });
 export type AssetUsage = v.InferOutput<typeof assetUsageSchema>;
 
-const pageQuerySchema = v.omit(listQuerySchema, ['search']);
 const assetAction = { method: 'POST', params: idParamsSchema, response: assetSchema } as const;
 
 export const assetRoutes = {

@@ -1,6 +1,6 @@
 import { hasPermission, type Permission, type Role } from '@company-manager/domain';
 import * as v from 'valibot';
-import { createPageSchema, idSchema, listQuerySchema, reportQuerySchema } from '../fields.ts';
+import { createPageSchema, idSchema, pageQuerySchema, reportQuerySchema } from '../fields.ts';
 import type { RouteTable } from '../route.ts';
 
 /** The tables whose records have a history. A role with `permission` may read every field of the table. */
@@ -67,8 +67,6 @@ const auditEventSchema = v.object({
   changes: v.array(fieldChangeSchema),
 });
 export type AuditEvent = v.InferOutput<typeof auditEventSchema>;
-
-const pageQuerySchema = v.omit(listQuerySchema, ['search']);
 
 const auditQuerySchema = v.object({
   ...pageQuerySchema.entries,

@@ -4,8 +4,8 @@ import {
   emailSchema,
   emptyResponseSchema,
   idParamsSchema,
-  listQuerySchema,
   nameSchema,
+  pageQuerySchema,
 } from '../fields.ts';
 import type { RouteTable } from '../route.ts';
 
@@ -67,7 +67,7 @@ export const authRoutes = {
     path: '/auth/sessions',
     summary: "List the caller's signed-in devices",
     access: 'user',
-    query: v.omit(listQuerySchema, ['search']),
+    query: pageQuerySchema,
     response: createPageSchema(deviceSessionSchema),
   },
   revokeSession: {

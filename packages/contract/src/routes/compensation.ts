@@ -7,6 +7,7 @@ import {
   idSchema,
   listQuerySchema,
   noteSchema,
+  pageQuerySchema,
   positiveAmountSchema,
 } from '../fields.ts';
 import type { RouteTable } from '../route.ts';
@@ -105,7 +106,7 @@ export const compensationRoutes = {
     path: '/members/:id/compensation',
     summary: "Read a person's balance and entries, newest first",
     params: idParamsSchema,
-    query: v.omit(listQuerySchema, ['search']),
+    query: pageQuerySchema,
     response: compensationSchema,
   },
   listCompBalances: {

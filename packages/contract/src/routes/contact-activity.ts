@@ -4,8 +4,8 @@ import {
   dateSchema,
   emptyResponseSchema,
   idParamsSchema,
-  listQuerySchema,
   noteSchema,
+  pageQuerySchema,
   reportQuerySchema,
 } from '../fields.ts';
 import type { RouteTable } from '../route.ts';
@@ -100,7 +100,7 @@ export const contactActivityRoutes = {
     path: '/contacts/:id/timeline',
     summary: "List a contact's documents, payments and notes, newest first",
     params: idParamsSchema,
-    query: v.omit(listQuerySchema, ['search']),
+    query: pageQuerySchema,
     response: createPageSchema(contactActivitySchema),
   },
   createContactNote: {

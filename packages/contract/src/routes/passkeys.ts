@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { createPageSchema, emptyResponseSchema, idParamsSchema, listQuerySchema, nameSchema } from '../fields.ts';
+import { createPageSchema, emptyResponseSchema, idParamsSchema, nameSchema, pageQuerySchema } from '../fields.ts';
 import type { RouteTable } from '../route.ts';
 import { sessionTokenSchema } from './auth.ts';
 
@@ -83,7 +83,7 @@ export const passkeyRoutes = {
     path: '/auth/passkeys',
     summary: "List the caller's passkeys",
     access: 'user',
-    query: v.omit(listQuerySchema, ['search']),
+    query: pageQuerySchema,
     response: createPageSchema(passkeySchema),
   },
   deletePasskey: {

@@ -5,8 +5,8 @@ import {
   emptyResponseSchema,
   idParamsSchema,
   idSchema,
-  listQuerySchema,
   noteSchema,
+  pageQuerySchema,
 } from '../fields.ts';
 import type { RouteTable } from '../route.ts';
 
@@ -41,7 +41,7 @@ export const performanceReviewRoutes = {
     path: '/members/:id/performance-reviews',
     summary: "List a person's reviews, newest first",
     params: idParamsSchema,
-    query: v.omit(listQuerySchema, ['search']),
+    query: pageQuerySchema,
     response: createPageSchema(performanceReviewSchema),
   },
   getPerformanceReview: {

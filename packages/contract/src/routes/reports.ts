@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { createPageSchema, listQuerySchema, reportQuerySchema } from '../fields.ts';
+import { createPageSchema, pageQuerySchema, reportQuerySchema } from '../fields.ts';
 import type { RouteTable } from '../route.ts';
 import { accountSchema, periodAmountEntries, sourceTypeSchema } from './accounts.ts';
 import { AGEING_BUCKETS, contactAgeingSchema } from './contact-activity.ts';
@@ -81,7 +81,7 @@ export type TaxSummary = v.InferOutput<typeof taxSummarySchema>;
 const asOfQuerySchema = v.omit(reportQuerySchema, ['from']);
 
 const ageingQuerySchema = v.object({
-  ...v.omit(listQuerySchema, ['search']).entries,
+  ...pageQuerySchema.entries,
   ...asOfQuerySchema.entries,
   contactType: v.optional(contactTypeSchema, 'customer'),
   bucket: v.optional(
