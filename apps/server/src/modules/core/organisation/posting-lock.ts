@@ -1,6 +1,7 @@
 import type { CompanyContext, RequestContext } from '#platform/context.ts';
 import { ApiError, type Company } from '@company-manager/contract';
 import { sql } from 'kysely';
+import { rejectFutureDate } from './future-date.ts';
 
 /** A context whose `company.financialMode` and `company.lockDate` cannot change before the transaction ends. */
 export interface PostingContext extends RequestContext {
@@ -28,10 +29,9 @@ export function requireOpenDate(context: PostingContext, date: string): void {
 }
 
 /** Like `requireOpenDate`, for a preview. Without the company lock, the result can change before a posting. */
-export function precheckOpenDate({ company, today }: CompanyContext, date: string): void {
-  if (date > today) {
-    throw new ApiError('date_in_future', { today });
-  }
+export function precheckOpenDate(context: CompanyContext, date: string): void {
+  rejectFutureDate(context, date);
+  const { company } = context;
   if (company.lockDate !== null && date <= company.lockDate) {
     throw new ApiError('period_locked', { lockDate: company.lockDate });
   }

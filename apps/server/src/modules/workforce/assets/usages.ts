@@ -1,4 +1,4 @@
-import { getMemberInScope } from '#modules/core/organisation';
+import { getMemberInScope, rejectFutureDate } from '#modules/core/organisation';
 import { createNotFoundError, requirePermission } from '#platform/access.ts';
 import type { RequestContext } from '#platform/context.ts';
 import { matchValues } from '#platform/database/conditions.ts';
@@ -39,9 +39,7 @@ export async function createAssetUsage(
     throw new ApiError('invalid_asset_status', { status: asset.status });
   }
   const date = input.date ?? today;
-  if (date > today) {
-    throw new ApiError('date_in_future', { today });
-  }
+  rejectFutureDate(context, date);
 
   const usage = await transaction
     .insertInto('assetUsages')

@@ -1,4 +1,4 @@
-import { getManagedMember } from '#modules/core/organisation';
+import { getManagedMember, rejectFutureDate } from '#modules/core/organisation';
 import { createNotFoundError, requirePermission } from '#platform/access.ts';
 import type { RequestContext } from '#platform/context.ts';
 import { selectName } from '#platform/database/names.ts';
@@ -23,12 +23,6 @@ function selectReviews({ transaction }: RequestContext) {
 async function requireReviewAccess(context: RequestContext, memberId: string): Promise<void> {
   if (memberId !== context.actor.memberId) {
     await getManagedMember(context, memberId);
-  }
-}
-
-function rejectFutureDate({ today }: RequestContext, date: string): void {
-  if (date > today) {
-    throw new ApiError('date_in_future', { today });
   }
 }
 
