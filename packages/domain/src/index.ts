@@ -1,5 +1,6 @@
 export * from './compensation.ts';
 export * from './dates.ts';
+export * from './event-time.ts';
 export * from './line-amounts.ts';
 export * from './location.ts';
 export * from './money.ts';

@@ -4,7 +4,7 @@ import { MINUTE_MS } from './dates.ts';
 export const MAX_SHIFT_DURATION_MS = 16 * 60 * MINUTE_MS;
 export const LOCATION_RETENTION_DAYS = 90;
 
-const POINT_INTERVAL_MS = 5 * MINUTE_MS;
+export const POINT_INTERVAL_MS = 5 * MINUTE_MS;
 const POINT_DISTANCE_M = 100;
 const EARTH_RADIUS_M = 6_371_000;
 const RADIANS_PER_DEGREE = Math.PI / 180;

@@ -1,9 +1,8 @@
+import { MINUTE_MS } from '@company-manager/domain';
 import { createTestTeam, endShift, listTrailPoints, startShift } from '../../../server/test/factories/workforce.ts';
 import { createFakeDevice } from '../fakes/fake-device';
 import { backend } from '../support/backend';
 import { startServices, startServicesAs } from '../support/services';
-
-const MINUTE_MS = 60_000;
 
 /** Clocks Sam in on a phone without a connection. `buildFix` takes the minutes since that clock-in. */
 async function startOfflineShift({ hoursAgo = 10 } = {}) {

@@ -1,10 +1,9 @@
-import { MINUTE_MS } from '@company-manager/domain';
+import { MINUTE_MS, POINT_INTERVAL_MS } from '@company-manager/domain';
 import { randomUUID } from 'node:crypto';
 import type { ApiClient } from '../api-client.ts';
 import type { DemoShop } from './create-organisation.ts';
 import { createIntegerGenerator, type DemoDay } from './demo-day.ts';
 
-const POINT_INTERVAL_MS = 5 * MINUTE_MS;
 const POINTS_PER_ROUTE = 100;
 
 function calculatePosition({ data: { route } }: DemoShop, pointIndex: number): { lat: number; lng: number } {

@@ -9,7 +9,7 @@ import {
   type Shift,
   type ShiftFlagReason,
 } from '@company-manager/contract';
-import { DAY_MS, MAX_SHIFT_DURATION_MS, MINUTE_MS } from '@company-manager/domain';
+import { CLOCK_TOLERANCE_MS, DAY_MS, MAX_QUEUE_AGE_DAYS, MAX_SHIFT_DURATION_MS } from '@company-manager/domain';
 import { getShift } from './read-shifts.ts';
 import {
   findOpenShift,
@@ -20,9 +20,6 @@ import {
   type ShiftPeriod,
 } from './shift-records.ts';
 
-const CLOCK_TOLERANCE_MS = 10 * MINUTE_MS;
-const MAX_PLAUSIBLE_QUEUE_AGE_MS = 60 * DAY_MS;
-
 /** Returns the event's instant, which is never in the future, the coordinates that may be stored, and its flags. */
 function resolveClockEvent({ now }: RequestContext, event: ClockEvent, canStoreLocation: boolean) {
   const { lat = null, lng = null } = canStoreLocation ? event : {};
@@ -32,7 +29,7 @@ function resolveClockEvent({ now }: RequestContext, event: ClockEvent, canStoreL
 
   const reportedTime = event.occurredAt ? new Date(event.occurredAt) : now;
   const ageMs = now.getTime() - reportedTime.getTime();
-  const maxAgeMs = event.isOffline === false ? CLOCK_TOLERANCE_MS : MAX_PLAUSIBLE_QUEUE_AGE_MS;
+  const maxAgeMs = event.isOffline === false ? CLOCK_TOLERANCE_MS : MAX_QUEUE_AGE_DAYS * DAY_MS;
   const flagReasons: ShiftFlagReason[] = [];
   if (ageMs < -CLOCK_TOLERANCE_MS || ageMs > maxAgeMs) {
     flagReasons.push('wrong_clock');
