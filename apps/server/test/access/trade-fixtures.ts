@@ -10,22 +10,6 @@ import {
 } from '../factories/trade.ts';
 import { PRIVATE_MARKER } from './scenario.ts';
 
-/** Expected statuses for a private record, by who may use the route. */
-export const FOR_MANAGERS = { otherOwner: 404, otherManager: 404, employee: 403, accountant: 403 };
-export const FOR_MANAGERS_AND_ACCOUNTANTS = { ...FOR_MANAGERS, accountant: 200 };
-export const FOR_ANY_ROLE = { ...FOR_MANAGERS_AND_ACCOUNTANTS, employee: 404 };
-/** A list that every role may call, and that omits the private records. */
-export const SCOPED_LIST = { otherOwner: 200, otherManager: 200, employee: 200, accountant: 200 };
-
-/** Returns a `buildInput` for a route whose `id` is that of the fixture `recordName`. */
-export function bindRecord(recordName, body) {
-  return (fixtures) => ({ params: { id: fixtures[recordName].id }, body });
-}
-
-export function buildManagerCase(name, status, buildInput) {
-  return { name, caller: 'otherManager', status, buildInput };
-}
-
 export async function createTradeFixtures({ owner, branch, otherBranch }) {
   const privateFields = { name: PRIVATE_MARKER, branchId: branch.id };
   const product = await createProduct(owner);

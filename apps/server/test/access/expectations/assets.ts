@@ -1,5 +1,6 @@
 import { buildAllocationInput, buildAssetInput, createAllocatedAsset, createAsset } from '../../factories/assets.ts';
 import { inviteMember } from '../../factories/companies.ts';
+import { buildManagerCase } from '../cases.ts';
 import { PRIVATE_MARKER } from '../scenario.ts';
 
 export async function createFixtures({ owner, branch, otherBranch, members }) {
@@ -19,10 +20,6 @@ const anyMember = { otherOwner: 200, otherManager: 200, employee: 200 };
 const buildInput = ({ asset }) => ({ params: asset });
 const readable = { otherOwner: 404, otherManager: 404, employee: 404, accountant: 200, buildInput };
 const managed = { otherOwner: 404, otherManager: 404, employee: 403, accountant: 403, buildInput };
-
-function buildManagerCase(name, status, buildInput) {
-  return { name, caller: 'otherManager', status, buildInput };
-}
 
 export const expectations = {
   listAssets: {

@@ -1,10 +1,4 @@
-import {
-  bindRecord,
-  buildManagerCase,
-  FOR_ANY_ROLE,
-  FOR_MANAGERS_AND_ACCOUNTANTS,
-  SCOPED_LIST,
-} from '../trade-fixtures.ts';
+import { bindRecord, buildManagerCase, FOR_ANY_ROLE, FOR_MANAGERS_AND_ACCOUNTANTS, SCOPED_LIST } from '../cases.ts';
 
 export { createTradeFixtures as createFixtures } from '../trade-fixtures.ts';
 

@@ -1,4 +1,5 @@
 import { createMember, generateEmail, inviteMember } from '../../factories/companies.ts';
+import { buildManagerCase } from '../cases.ts';
 import { PRIVATE_MARKER } from '../scenario.ts';
 
 export async function createFixtures({ server, company, owner, branch, otherBranch }) {
@@ -21,10 +22,6 @@ const buildMemberInput = ({ member }) => ({ params: member });
 const buildReviewInput = ({ review }) => ({ params: review });
 const buildInvitationInput = ({ invitee }) => ({ params: { memberId: invitee.id } });
 const buildInviteInput = (fields) => ({ body: { name: 'Kim', email: generateEmail(), role: 'agent', ...fields } });
-
-function buildManagerCase(name, status, buildInput) {
-  return { name, caller: 'otherManager', status, buildInput };
-}
 
 export const expectations = {
   listMemberNames: anyMember,

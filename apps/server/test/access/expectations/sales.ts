@@ -1,5 +1,6 @@
 import { inviteMember } from '../../factories/companies.ts';
 import { buildCashSale, createContact, createPos, createProduct, postPurchase } from '../../factories/trade.ts';
+import { buildManagerCase } from '../cases.ts';
 import { PRIVATE_MARKER } from '../scenario.ts';
 
 export async function createFixtures({ owner, branch, otherBranch }) {
@@ -19,10 +20,10 @@ export async function createFixtures({ owner, branch, otherBranch }) {
 }
 
 /** A sale at the manager's own POS, with the fields from `buildFields`. */
-function buildManagerCase(name, status, buildFields) {
+function buildManagerSaleCase(name, status, buildFields) {
   const buildInput = (fixtures) =>
     buildCashSale({ pos: fixtures.otherPos, product: fixtures.product, ...buildFields(fixtures) });
-  return { name, caller: 'otherManager', status, buildInput };
+  return buildManagerCase(name, status, buildInput);
 }
 
 export const expectations = {
@@ -33,11 +34,11 @@ export const expectations = {
     accountant: 403,
     buildInput: ({ pos, product }) => buildCashSale({ pos, product }),
     extraCases: [
-      buildManagerCase('every id in scope', 200, () => ({})),
-      buildManagerCase('contactId out of scope', 404, ({ customer }) => ({ contactId: customer.id })),
-      buildManagerCase('agentId out of scope', 404, ({ agent }) => ({ agentId: agent.id })),
-      buildManagerCase('queued sale with posId out of scope', 404, ({ pos }) => ({ pos, isOffline: true })),
-      buildManagerCase("id of another branch's sale", 409, ({ sale }) => ({ id: sale.id })),
+      buildManagerSaleCase('every id in scope', 200, () => ({})),
+      buildManagerSaleCase('contactId out of scope', 404, ({ customer }) => ({ contactId: customer.id })),
+      buildManagerSaleCase('agentId out of scope', 404, ({ agent }) => ({ agentId: agent.id })),
+      buildManagerSaleCase('queued sale with posId out of scope', 404, ({ pos }) => ({ pos, isOffline: true })),
+      buildManagerSaleCase("id of another branch's sale", 409, ({ sale }) => ({ id: sale.id })),
     ],
   },
   getSaleDataChanges: { otherOwner: 200, otherManager: 200, employee: 200 },

@@ -6,7 +6,7 @@ import {
   FOR_MANAGERS,
   FOR_MANAGERS_AND_ACCOUNTANTS,
   SCOPED_LIST,
-} from '../trade-fixtures.ts';
+} from '../cases.ts';
 
 export { createTradeFixtures as createFixtures } from '../trade-fixtures.ts';
 

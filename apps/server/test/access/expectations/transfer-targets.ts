@@ -1,4 +1,4 @@
-import { bindRecord } from '../trade-fixtures.ts';
+import { bindRecord } from '../cases.ts';
 
 // Every manager may read a warehouse's id and name as a transfer target, but not its branch.
 export async function createFixtures({ owner, branch }) {

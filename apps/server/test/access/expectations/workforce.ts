@@ -7,6 +7,7 @@ import {
   startShift,
   uploadPoints,
 } from '../../factories/workforce.ts';
+import { buildManagerCase } from '../cases.ts';
 import { PRIVATE_MARKER } from '../scenario.ts';
 
 export async function createFixtures({ server, company, owner, branch, otherBranch }) {
@@ -31,7 +32,7 @@ const hidden = { otherOwner: 404, otherManager: 404, employee: 404 };
 const managed = { ...hidden, employee: 403 };
 
 function buildBranchCases(buildInput) {
-  return [{ name: 'branch out of scope', caller: 'otherManager', status: 404, buildInput }];
+  return [buildManagerCase('branch out of scope', 404, buildInput)];
 }
 
 const branchFilterCases = buildBranchCases(({ branch }) => ({ query: { branch: branch.id } }));
