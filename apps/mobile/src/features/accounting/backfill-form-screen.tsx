@@ -5,16 +5,16 @@ import { useRouteMutation } from '../../api/hooks';
 import { useMembership } from '../../api/session-hooks';
 import { DateField } from '../../components/form/fields';
 import { FormScreen } from '../../components/form/form-screen';
+import { useClientId } from '../../components/form/use-client-id';
 import { useSchemaForm } from '../../components/form/use-schema-form';
 import { formatDate } from '../../formatting/dates';
 import type { ScreenProps } from '../../navigation/types';
-import { useServices } from '../../services/context';
 
 export function BackfillFormScreen({ route }: ScreenProps<'BackfillForm'>) {
   const { firstEventDate } = route.params;
   const { lockDate } = useMembership().company;
   const form = useSchemaForm(backfillInputSchema, {
-    id: useServices().adapters.createUuid(),
+    id: useClientId(),
     startDate: lockDate && lockDate >= firstEventDate ? addDays(lockDate, 1) : firstEventDate,
   });
   const createBackfill = useRouteMutation('createBackfill');

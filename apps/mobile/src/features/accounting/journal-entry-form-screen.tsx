@@ -7,11 +7,11 @@ import { Button, IconButton } from '../../components/button';
 import { DateField, MoneyField, TextField } from '../../components/form/fields';
 import { FormScreen } from '../../components/form/form-screen';
 import { PickerField } from '../../components/form/picker-field';
+import { useClientId } from '../../components/form/use-client-id';
 import { useSchemaForm } from '../../components/form/use-schema-form';
 import { DetailRow } from '../../components/rows';
 import { useFormatters, type Formatters } from '../../formatting/use-formatters';
 import { useAppNavigation } from '../../navigation/hooks';
-import { useServices } from '../../services/context';
 import { layout, spacing } from '../../theme';
 import { branchSource } from '../organisation/picker-sources';
 import { manualAccountSource } from './picker-sources';
@@ -39,7 +39,7 @@ export function JournalEntryFormScreen() {
   const navigation = useAppNavigation();
   const formatters = useFormatters();
   const form = useSchemaForm(journalEntryInputSchema, {
-    id: useServices().adapters.createUuid(),
+    id: useClientId(),
     date: formatters.getToday(),
     lines: [EMPTY_LINE, EMPTY_LINE],
   });

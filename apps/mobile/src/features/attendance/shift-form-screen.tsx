@@ -5,11 +5,11 @@ import { useMembership } from '../../api/session-hooks';
 import { TextField } from '../../components/form/fields';
 import { FormScreen } from '../../components/form/form-screen';
 import { PickerField } from '../../components/form/picker-field';
+import { useClientId } from '../../components/form/use-client-id';
 import { useSchemaForm } from '../../components/form/use-schema-form';
 import type { PickerSource } from '../../components/picker/picker-source';
 import { useFormatters } from '../../formatting/use-formatters';
 import type { ScreenProps } from '../../navigation/types';
-import { useServices } from '../../services/context';
 import { branchSource } from '../organisation/picker-sources';
 import { memberSource } from '../people/picker-sources';
 import { InstantField } from './instant-field';
@@ -26,11 +26,10 @@ function createManagedMemberSource(role: Role): PickerSource<MemberName> {
 }
 
 export function ShiftFormScreen({ route }: ScreenProps<'ShiftForm'>) {
-  const { adapters } = useServices();
   const { role, company } = useMembership();
   const yesterday = addDays(useFormatters().getToday(), -1);
   const form = useSchemaForm(shiftInputSchema, {
-    id: adapters.createUuid(),
+    id: useClientId(),
     memberId: route.params.memberId,
     clockIn: convertToInstant({ date: yesterday, time: '09:00' }, company.timeZone).toISOString(),
     clockOut: convertToInstant({ date: yesterday, time: '17:00' }, company.timeZone).toISOString(),

@@ -6,12 +6,12 @@ import { createOptions } from '../../components/chip';
 import { ChoiceField, DateField, MoneyField, TextField } from '../../components/form/fields';
 import { FormScreen } from '../../components/form/form-screen';
 import { PickerField } from '../../components/form/picker-field';
+import { useClientId } from '../../components/form/use-client-id';
 import { useSchemaForm } from '../../components/form/use-schema-form';
 import { PAYMENT_METHOD_LABELS } from '../../formatting/text';
 import { useFormatters } from '../../formatting/use-formatters';
 import { useScreenTitle } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
-import { useServices } from '../../services/context';
 import { branchSource } from '../organisation/picker-sources';
 import { useCompensation } from './queries';
 
@@ -26,11 +26,10 @@ const KIND_HINTS: Record<CompEntryKind, string> = {
 
 export function CompEntryFormScreen({ route }: ScreenProps<'CompEntryForm'>) {
   const { memberId } = route.params;
-  const { adapters } = useServices();
   const { formatMoney, getToday } = useFormatters();
   const { member, query } = useCompensation(memberId);
   const form = useSchemaForm(compEntryInputSchema, {
-    id: adapters.createUuid(),
+    id: useClientId(),
     memberId,
     kind: 'salary',
     method: 'cash',

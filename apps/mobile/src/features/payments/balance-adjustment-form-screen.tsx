@@ -7,10 +7,10 @@ import { ChoiceField, DateField, MoneyField, TextField } from '../../components/
 import { FormScreen } from '../../components/form/form-screen';
 import { PickerField } from '../../components/form/picker-field';
 import { SwitchInput } from '../../components/form/switch-input';
+import { useClientId } from '../../components/form/use-client-id';
 import { useSchemaForm } from '../../components/form/use-schema-form';
 import { useFormatters } from '../../formatting/use-formatters';
 import type { ScreenProps } from '../../navigation/types';
-import { useServices } from '../../services/context';
 import { branchSource } from '../organisation/picker-sources';
 import { ContactField } from './payment-fields';
 
@@ -22,9 +22,8 @@ const KIND_HINTS = {
 
 export function BalanceAdjustmentFormScreen({ route }: ScreenProps<'BalanceAdjustmentForm'>) {
   const { contact } = route.params;
-  const { adapters } = useServices();
   const { getToday } = useFormatters();
-  const [id] = useState(() => adapters.createUuid());
+  const id = useClientId();
   const [isCredit, setIsCredit] = useState(false);
   const form = useSchemaForm(balanceAdjustmentInputSchema, {
     id,

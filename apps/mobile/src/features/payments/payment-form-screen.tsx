@@ -1,22 +1,20 @@
 import { PAYMENT_LABELS, paymentInputSchema, SETTLING_DIRECTIONS } from '@company-manager/contract';
-import { useState } from 'react';
 import { useRouteMutation } from '../../api/hooks';
 import { ChoiceField, DateField, TextField } from '../../components/form/fields';
 import { FormScreen } from '../../components/form/form-screen';
 import { PickerField } from '../../components/form/picker-field';
+import { useClientId } from '../../components/form/use-client-id';
 import { useSchemaForm } from '../../components/form/use-schema-form';
 import { useFormatters } from '../../formatting/use-formatters';
 import type { ScreenProps } from '../../navigation/types';
-import { useServices } from '../../services/context';
 import { branchSource } from '../organisation/picker-sources';
 import { AmountFields, ContactField } from './payment-fields';
 import { REFUND_DIRECTIONS } from './payment-text';
 
 export function PaymentFormScreen({ route }: ScreenProps<'PaymentForm'>) {
   const { contactType, initialValues } = route.params;
-  const { adapters } = useServices();
   const { getToday } = useFormatters();
-  const [id] = useState(() => adapters.createUuid());
+  const id = useClientId();
   const form = useSchemaForm(paymentInputSchema, {
     id,
     date: getToday(),

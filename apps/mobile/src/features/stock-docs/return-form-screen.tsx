@@ -8,11 +8,11 @@ import { FieldFrame } from '../../components/form/field-frame';
 import { ChoiceField, DecimalField, TextField } from '../../components/form/fields';
 import { FormScreen } from '../../components/form/form-screen';
 import { SwitchInput } from '../../components/form/switch-input';
+import { useClientId } from '../../components/form/use-client-id';
 import { useSchemaForm } from '../../components/form/use-schema-form';
 import { useFormatters } from '../../formatting/use-formatters';
 import { useAppNavigation, useScreenTitle } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
-import { useServices } from '../../services/context';
 import { PAYMENT_METHOD_OPTIONS } from '../payments/payment-text';
 import { FormTotal } from './form-total';
 
@@ -49,9 +49,8 @@ function calculateReturnTotal(returnableLines: StockDocRemainder['lines'], enter
 export function ReturnFormScreen({ route }: ScreenProps<'ReturnForm'>) {
   const { doc, remainder } = route.params;
   const navigation = useAppNavigation();
-  const { adapters } = useServices();
   const { formatMoney, formatQty } = useFormatters();
-  const [id] = useState(() => adapters.createUuid());
+  const id = useClientId();
   const [isRefunded, setIsRefunded] = useState(remainder.dueMinor <= 0);
   const returnableLines = remainder.lines.filter((line) => line.qty > 0);
   const form = useSchemaForm(createReturnFormSchema(remainder), {

@@ -8,7 +8,6 @@ import {
   type StockDocUpdate,
   type StockOperationType,
 } from '@company-manager/contract';
-import { useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import * as v from 'valibot';
@@ -16,12 +15,12 @@ import { useRouteMutation } from '../../api/hooks';
 import { DateField, SwitchField, TextField } from '../../components/form/fields';
 import { FormScreen } from '../../components/form/form-screen';
 import { PickerField } from '../../components/form/picker-field';
+import { useClientId } from '../../components/form/use-client-id';
 import { useSchemaForm } from '../../components/form/use-schema-form';
 import { Notice } from '../../components/notice';
 import { useFormatters } from '../../formatting/use-formatters';
 import { useAppNavigation, useScreenTitle } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
-import { useServices } from '../../services/context';
 import { spacing } from '../../theme';
 import { supplierSource } from '../contacts/picker-sources';
 import { transferTargetSource, warehouseSource } from '../inventory/picker-sources';
@@ -102,9 +101,9 @@ function getDraftValues({ date, note, isOpening, lines, ...draft }: StockDoc) {
 export function StockDocFormScreen({ route }: ScreenProps<'StockDocForm'>) {
   const { type, isOpening, draft } = route.params;
   const navigation = useAppNavigation();
-  const { adapters } = useServices();
   const { getToday } = useFormatters();
-  const [id] = useState(() => draft?.id ?? adapters.createUuid());
+  const newDocId = useClientId();
+  const id = draft?.id ?? newDocId;
   const initialValues = draft ? getDraftValues(draft) : { date: getToday(), isOpening, lines: [] };
   const form = useSchemaForm(stockDocInputSchema, { ...initialValues, type });
   const saveDraft = useSaveDraft(id, draft !== undefined);
