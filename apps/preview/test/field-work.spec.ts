@@ -84,7 +84,7 @@ test("a manager clocks in, follows the team, closes a shift and records an emplo
     await app.pressControls(/^Advance,/, 'Void');
     await app.fillFields({ Reason: 'Wrong person' });
     await app.pressControls('Void entry');
-    await expect(app.getControl('Void reason, Wrong person')).toBeVisible();
+    await expect(app.getControl('Reason, Wrong person')).toBeVisible();
     await app.captureScreen('comp-entry-detail');
   });
 });

@@ -6,6 +6,8 @@ import { useMembership } from '../../api/session-hooks';
 import { ActionButton } from '../../components/action-button';
 import { DetailHeader, DetailScreen } from '../../components/detail-screen';
 import { DetailRow } from '../../components/rows';
+import { VoidRows } from '../../components/void-rows';
+import { getVoidStatus } from '../../components/void-status';
 import { joinDetails, PAYMENT_METHOD_LABELS } from '../../formatting/text';
 import { useFormatters } from '../../formatting/use-formatters';
 import { useAppNavigation } from '../../navigation/hooks';
@@ -44,9 +46,7 @@ export function CompEntryDetailScreen({ route: { params } }: ScreenProps<'CompEn
           <DetailHeader
             title={COMP_ENTRY_KIND_LABELS[entry.kind]}
             figure={formatMoney(entry.amountMinor)}
-            status={
-              entry.status === 'voided' ? { label: 'Voided', tone: 'error' } : { label: 'Posted', tone: 'success' }
-            }
+            status={getVoidStatus(entry.status === 'voided') ?? { label: 'Posted', tone: 'success' }}
             caption={joinDetails(formatDate(entry.date), entry.branchName ?? 'Company')}
           />
           <DetailRow
@@ -56,8 +56,7 @@ export function CompEntryDetailScreen({ route: { params } }: ScreenProps<'CompEn
           />
           <DetailRow label="Paid by" value={entry.method && PAYMENT_METHOD_LABELS[entry.method]} />
           <DetailRow label="Note" value={entry.note} />
-          <DetailRow label="Voided on" value={entry.voidDate && formatDate(entry.voidDate)} />
-          <DetailRow label="Void reason" value={entry.voidReason} />
+          <VoidRows record={entry} />
           {entry.status === 'posted' &&
             canManageCompensation(viewer, { id: entry.memberId, role: entry.memberRole }) && (
               <VoidEntryButton entry={entry} />

@@ -6,10 +6,10 @@ import { ConfirmationDialog } from '../../components/confirmation-dialog';
 import { PagedRows } from '../../components/list/paged-rows';
 import { ListRow } from '../../components/rows';
 import { Section } from '../../components/section';
+import { getVoidStatus } from '../../components/void-status';
 import { joinDetails } from '../../formatting/text';
 import { useFormatters } from '../../formatting/use-formatters';
 import { useAppNavigation } from '../../navigation/hooks';
-import { getVoidStatus } from '../payments/payment-text';
 import { getActivityTitle } from './contact-text';
 import { openTransaction } from './open-transaction';
 

@@ -1,12 +1,12 @@
 import { DOCUMENT_KIND_LABELS } from '@company-manager/contract';
 import { View } from 'react-native';
 import { useRouteMutation, useRouteQuery } from '../../api/hooks';
+import { DeleteButton } from '../../components/delete-button';
 import { DetailHeader, DetailScreen } from '../../components/detail-screen';
 import { joinDetails } from '../../formatting/text';
 import type { ScreenProps } from '../../navigation/types';
 import { layout, spacing } from '../../theme';
 import { HistorySection } from '../history/history-section';
-import { DeleteButton } from '../organisation/delete-button';
 import { DraftActions, SigningActions } from './document-actions';
 import { formatExpiry, getDocumentStatus } from './document-text';
 import { FilePanel } from './file-panel';

@@ -1,6 +1,7 @@
 import type { Branch, StaffGroupTable } from '@company-manager/contract';
 import { useRouteList, useRouteMutation, useRouteQuery } from '../../api/hooks';
 import { usePermission } from '../../api/session-hooks';
+import { DeleteButton } from '../../components/delete-button';
 import { DetailHeader, DetailScreen } from '../../components/detail-screen';
 import { PagedRows } from '../../components/list/paged-rows';
 import { DetailRow, ListRow } from '../../components/rows';
@@ -10,7 +11,6 @@ import { useAppNavigation } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { HistorySection } from '../history/history-section';
 import { BranchRow } from './branch-row';
-import { DeleteButton } from './delete-button';
 import { PeopleSection } from './people-section';
 import { useBranchTree } from './queries';
 import { STAFF_GROUP_KINDS } from './staff-group-kinds';

@@ -1,13 +1,13 @@
 import type { StaffGroupTable } from '@company-manager/contract';
 import { useRouteMutation, useRouteQuery } from '../../api/hooks';
 import { usePermission } from '../../api/session-hooks';
+import { DeleteButton } from '../../components/delete-button';
 import { DetailHeader, DetailScreen } from '../../components/detail-screen';
 import { DetailRow, ListRow } from '../../components/rows';
 import { formatCount } from '../../formatting/text';
 import { useAppNavigation } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { HistorySection } from '../history/history-section';
-import { DeleteButton } from './delete-button';
 import { PeopleSection } from './people-section';
 import { STAFF_GROUP_KINDS } from './staff-group-kinds';
 

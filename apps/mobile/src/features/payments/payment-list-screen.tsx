@@ -8,12 +8,12 @@ import { OptionFilter } from '../../components/list/filters';
 import { ListScreen } from '../../components/list/list-screen';
 import { OptionSheet } from '../../components/picker/option-sheet';
 import { ListRow } from '../../components/rows';
+import { getVoidStatus } from '../../components/void-status';
 import { joinDetails, PAYMENT_METHOD_LABELS } from '../../formatting/text';
 import { useFormatters } from '../../formatting/use-formatters';
 import { useAppNavigation } from '../../navigation/hooks';
 import { useReportFilters } from '../organisation/use-report-filters';
 import { useExportButton } from '../spreadsheets/list-actions';
-import { getVoidStatus } from './payment-text';
 
 const DIRECTION_OPTIONS = createOptions({ in: 'Money in', out: 'Money out' });
 const CONTACT_TYPE_OPTIONS = createOptions({ customer: 'From or to a customer', supplier: 'To or from a supplier' });

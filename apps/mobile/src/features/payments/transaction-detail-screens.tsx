@@ -11,6 +11,8 @@ import { usePermission } from '../../api/session-hooks';
 import { ActionButton } from '../../components/action-button';
 import { DetailHeader, DetailScreen } from '../../components/detail-screen';
 import { DetailRow } from '../../components/rows';
+import { VoidRows } from '../../components/void-rows';
+import { getVoidStatus } from '../../components/void-status';
 import { PAYMENT_METHOD_LABELS } from '../../formatting/text';
 import { useFormatters } from '../../formatting/use-formatters';
 import { useAppNavigation } from '../../navigation/hooks';
@@ -18,8 +20,6 @@ import type { ScreenProps } from '../../navigation/types';
 import { layout } from '../../theme';
 import { ContactRow } from '../contacts/contact-row';
 import { HistorySection } from '../history/history-section';
-import { getVoidStatus } from './payment-text';
-import { VoidRows } from './void-rows';
 
 interface TransactionDetailProps extends PropsWithChildren {
   title: string;

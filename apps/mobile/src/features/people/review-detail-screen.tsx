@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useRouteMutation, useRouteQuery } from '../../api/hooks';
 import { useMembership, usePermission } from '../../api/session-hooks';
+import { DeleteButton } from '../../components/delete-button';
 import { DetailHeader, DetailScreen } from '../../components/detail-screen';
 import { DetailRow } from '../../components/rows';
 import { Section } from '../../components/section';
@@ -11,7 +12,6 @@ import { useAppNavigation } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { layout } from '../../theme';
 import { HistorySection } from '../history/history-section';
-import { DeleteButton } from '../organisation/delete-button';
 
 function ReviewDetail({ review }: { review: PerformanceReview }) {
   const { id, memberId, memberName, reviewerId, reviewerName, score, note, date } = review;

@@ -4,10 +4,11 @@ import { usePermission } from '../../api/session-hooks';
 import { PagedRows } from '../../components/list/paged-rows';
 import { DetailRow, ListRow } from '../../components/rows';
 import { Section } from '../../components/section';
+import { getVoidStatus } from '../../components/void-status';
 import { joinDetails, PAYMENT_METHOD_LABELS } from '../../formatting/text';
 import { useFormatters } from '../../formatting/use-formatters';
 import { useAppNavigation } from '../../navigation/hooks';
-import { getVoidStatus, REFUND_DIRECTIONS } from '../payments/payment-text';
+import { REFUND_DIRECTIONS } from '../payments/payment-text';
 import { StockDocRow } from './stock-doc-row';
 
 /** Unlinked payments, refunds and write-offs also settle a document, so no more than the contact's balance is open. */

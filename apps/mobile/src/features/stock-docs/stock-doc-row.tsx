@@ -1,6 +1,7 @@
 import { STOCK_DOC_TYPE_LABELS, type StockDocSummary } from '@company-manager/contract';
 import { ListRow } from '../../components/rows';
 import type { Status } from '../../components/status-chip';
+import { VOIDED_STATUS } from '../../components/void-status';
 import { joinDetails } from '../../formatting/text';
 import { useFormatters } from '../../formatting/use-formatters';
 import { useAppNavigation } from '../../navigation/hooks';
@@ -9,7 +10,7 @@ import { CONTACT_TYPE_BY_DOC_TYPE } from './doc-types';
 const STATUSES: Record<StockDocSummary['status'], Status> = {
   draft: { label: 'Draft', tone: 'neutral' },
   posted: { label: 'Posted', tone: 'success' },
-  voided: { label: 'Voided', tone: 'error' },
+  voided: VOIDED_STATUS,
 };
 
 export function getDocStatus(doc: StockDocSummary): Status {

@@ -1,6 +1,6 @@
 import { type Payment } from '@company-manager/contract';
-import { DetailRow } from '../../components/rows';
-import { useFormatters } from '../../formatting/use-formatters';
+import { useFormatters } from '../formatting/use-formatters';
+import { DetailRow } from './rows';
 
 export function VoidRows({ record }: { record: Pick<Payment, 'voidDate' | 'voidReason'> }) {
   const { formatDate } = useFormatters();

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import { ActionButton } from '../../components/action-button';
-import { useAppNavigation } from '../../navigation/hooks';
-import { layout } from '../../theme';
+import { useAppNavigation } from '../navigation/hooks';
+import { layout } from '../theme';
+import { ActionButton } from './action-button';
 
 interface DeleteButtonProps {
   noun: string;
