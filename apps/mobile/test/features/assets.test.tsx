@@ -4,7 +4,7 @@ import { createTestTeam } from '../../../server/test/factories/workforce.ts';
 import { fillFields, launchAppAs, pressControls } from '../support/app-driver';
 import { backend } from '../support/backend';
 
-test('a holder logs usage from their profile, and sees no management action', async () => {
+test('a holder logs usage from their profile', async () => {
   const { owner, employee, member } = await createTestTeam(backend);
   await createAllocatedAsset(owner, member, { name: 'Van' });
   await launchAppAs(employee);
@@ -14,6 +14,16 @@ test('a holder logs usage from their profile, and sees no management action', as
   await pressControls('Save');
 
   expect(await screen.findByText('2.5 h')).toBeOnTheScreen();
+});
+
+test('a holder sees no management action', async () => {
+  const { owner, employee, member } = await createTestTeam(backend);
+  await createAllocatedAsset(owner, member, { name: 'Van' });
+  await launchAppAs(employee);
+
+  await pressControls('More tab', 'My profile', /^Van,/);
+  await screen.findByLabelText('Log usage');
+
   expect(screen.queryAllByLabelText(/^(Edit|Retire|Mark as returned)$/)).toEqual([]);
 });
 

@@ -23,7 +23,7 @@ function queueBackfill(owner, fields = {}) {
   return owner.callRoute('createBackfill', { body: { startDate: '2026-03-01', ...fields } });
 }
 
-async function getStatus(owner) {
+async function getLatestBackfillStatus(owner) {
   return (await owner.callRoute('getLedgerStatus')).latestBackfill.status;
 }
 
@@ -111,7 +111,7 @@ describe('the job', () => {
         .forUpdate()
         .execute();
       jobRun = server.runPendingJobs();
-      await expect.poll(() => getStatus(owner), { timeout: 20_000 }).toBe('running');
+      await expect.poll(() => getLatestBackfillStatus(owner), { timeout: 20_000 }).toBe('running');
       await callback();
     });
     await jobRun;
@@ -133,7 +133,7 @@ describe('the job', () => {
 
     await runDuringBackfill(shop, () => shop.owner.callRoute('updateCompany', { body: { name: 'Renamed' } }));
 
-    expect(await getStatus(shop.owner)).toBe('done');
+    expect(await getLatestBackfillStatus(shop.owner)).toBe('done');
   });
 
   test('is not started again while it runs', async () => {
@@ -158,7 +158,7 @@ describe('the job', () => {
 
     await server.runScheduledJob('resume_backfill_ledger');
 
-    expect(await getStatus(owner)).toBe('done');
+    expect(await getLatestBackfillStatus(owner)).toBe('done');
   });
 
   test('is marked as failed after three errors', async () => {
@@ -171,6 +171,6 @@ describe('the job', () => {
       await server.runScheduledJob('resume_backfill_ledger');
     }
 
-    expect(await getStatus(owner)).toBe('failed');
+    expect(await getLatestBackfillStatus(owner)).toBe('failed');
   });
 });

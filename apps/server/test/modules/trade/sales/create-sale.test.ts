@@ -137,16 +137,25 @@ describe('idempotency', () => {
 });
 
 describe('numbers and dates', () => {
-  test('numbers sales per POS, and a rejected sale leaves no gap', async () => {
+  test('numbers sales per POS', async () => {
     const { owner, pos, product } = await createTestShop(server, { qty: 5 });
     const secondPos = await createPos(owner, { branchId: pos.branchId, warehouseId: pos.warehouseId });
     const numbers = [];
 
-    for (const sale of [{ pos }, { pos, qty: 99 }, { pos: secondPos }, { pos }]) {
-      numbers.push((await owner.sendRequest('createSale', buildCashSale({ product, ...sale }))).body.number);
+    for (const salePos of [pos, secondPos, pos]) {
+      numbers.push((await owner.callRoute('createSale', buildCashSale({ pos: salePos, product }))).number);
     }
 
-    expect(numbers).toEqual(['S1-000001', undefined, 'S2-000001', 'S1-000002']);
+    expect(numbers).toEqual(['S1-000001', 'S2-000001', 'S1-000002']);
+  });
+
+  test('a rejected sale leaves no gap in the numbers', async () => {
+    const { owner, pos, product } = await createTestShop(server, { qty: 5 });
+    await owner.sendRequest('createSale', buildCashSale({ pos, product, qty: 99 }));
+
+    const sale = await owner.callRoute('createSale', buildCashSale({ pos, product }));
+
+    expect(sale.number).toBe('S1-000001');
   });
 
   test("dates a sale in the company's time zone", async () => {

@@ -6,17 +6,26 @@ import { INITIAL_TIME, setUpTestServer } from '../../../support/test-server.ts';
 const server = setUpTestServer();
 
 describe('clock-in', () => {
-  test("keeps a past time, and uses the member's branch and the company's date", async () => {
-    const { employee, branch } = await createTestTeam(server, { timeZone: 'Asia/Tokyo' });
+  test('keeps a past time without a flag', async () => {
+    const { employee } = await createTestTeam(server);
 
     const shift = await startShift(employee, { occurredAt: '2026-03-14T23:00:00.000Z' });
 
-    expect(shift).toMatchObject({
-      clockIn: '2026-03-14T23:00:00.000Z',
-      date: '2026-03-15',
-      branchId: branch.id,
-      flagged: false,
-    });
+    expect(shift).toMatchObject({ clockIn: '2026-03-14T23:00:00.000Z', flagged: false });
+  });
+
+  test("dates the shift in the company's time zone", async () => {
+    const { employee } = await createTestTeam(server, { timeZone: 'Asia/Tokyo' });
+
+    const shift = await startShift(employee, { occurredAt: '2026-03-14T23:00:00.000Z' });
+
+    expect(shift.date).toBe('2026-03-15');
+  });
+
+  test("defaults to the member's branch", async () => {
+    const { employee, branch } = await createTestTeam(server);
+
+    expect((await startShift(employee)).branchId).toBe(branch.id);
   });
 
   test('accepts one of several concurrent requests', async () => {
