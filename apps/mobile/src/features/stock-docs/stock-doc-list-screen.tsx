@@ -3,13 +3,13 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useRouteList } from '../../api/hooks';
 import { usePermission } from '../../api/session-hooks';
-import { Chip, createOptions } from '../../components/chip';
+import { ChipGroup, createOptions } from '../../components/chip';
 import { ALL_DATES } from '../../components/list/date-range-filter';
-import { FilterRow, OptionFilter, Toolbar } from '../../components/list/filters';
+import { OptionFilter, Toolbar } from '../../components/list/filters';
 import { ListScreen } from '../../components/list/list-screen';
 import { useAppNavigation } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
-import { layout } from '../../theme';
+import { layout, spacing } from '../../theme';
 import { useReportFilters } from '../organisation/use-report-filters';
 import { useExportButton, useImportAction } from '../spreadsheets/list-actions';
 import { isOperationType } from './doc-types';
@@ -34,6 +34,7 @@ function DocList({ types, posId }: { types: [StockDocType, ...StockDocType[]]; p
   const [status, setStatus] = useState<StockDoc['status']>();
   const [search, setSearch] = useState('');
   const filters = useReportFilters({ period: ALL_DATES });
+  const typeOptions = types.map((value) => ({ value, label: `${STOCK_DOC_TYPE_LABELS[value]}s` }));
   const query = { ...filters.query, type, status, posId, search };
   const importStock = useImportAction('opening_stock');
   useExportButton('stock_docs', query);
@@ -41,16 +42,9 @@ function DocList({ types, posId }: { types: [StockDocType, ...StockDocType[]]; p
   return (
     <View style={layout.fill}>
       <Toolbar>
-        <FilterRow>
-          {types.map((value) => (
-            <Chip
-              key={value}
-              label={`${STOCK_DOC_TYPE_LABELS[value]}s`}
-              isSelected={value === type}
-              onPress={() => setType(value)}
-            />
-          ))}
-        </FilterRow>
+        <View style={{ paddingHorizontal: spacing.lg }}>
+          <ChipGroup options={typeOptions} value={type} onChange={setType} />
+        </View>
       </Toolbar>
       <ListScreen
         noun={STOCK_DOC_TYPE_LABELS[type].toLowerCase()}
