@@ -1,6 +1,6 @@
-import { Pressable, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { layout, useAppTheme } from '../../theme';
+import { layout, spacing, useAppTheme } from '../../theme';
 import { IconButton } from '../button';
 import { Icon, type IconName } from '../icon';
 import { FieldFrame, useInputBoxStyle, type FieldFrameProps } from './field-frame';
@@ -35,6 +35,7 @@ export function SelectInput({
             layout.row,
             layout.fill,
             boxStyle,
+            styles.compactBox,
             pressed && { backgroundColor: colors.surfaceVariant },
           ]}
         >
@@ -50,3 +51,8 @@ export function SelectInput({
     </FieldFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  // Keeps a date on one line in a half-width field at 320 points.
+  compactBox: { gap: 0, paddingRight: spacing.sm },
+});
