@@ -4,9 +4,11 @@ import { listStockDocs } from '#modules/trade/stock-docs';
 import { matchBranches } from '#platform/access.ts';
 import type { RequestContext } from '#platform/context.ts';
 import { matchDateRange, matchIds, matchValues } from '#platform/database/conditions.ts';
+import { fetchPage } from '#platform/database/pagination.ts';
 import { parseRequestValue } from '#platform/http/parse-request-value.ts';
-import { routes, STOCK_DOC_TYPE_LABELS, type ExportFilters } from '@company-manager/contract';
+import { reportQuerySchema, routes, STOCK_DOC_TYPE_LABELS, type ExportFilters } from '@company-manager/contract';
 import { sql } from 'kysely';
+import * as v from 'valibot';
 import { FETCH_SIZE, readList, readPages } from '../read-lists.ts';
 import { createSheet, defineColumn, type ExportSheet, type ExportSource } from '../sheet.ts';
 
@@ -86,6 +88,28 @@ function buildDocSheets(context: RequestContext, filters: ExportFilters, title: 
   ];
 }
 
+const movementQuerySchema = v.object({ ...routes.listStockLevels.query.entries, ...reportQuerySchema.entries });
+
+/** Lists the movements of all products, each product's in posting order. */
+async function listMovements(context: RequestContext, query: v.InferOutput<typeof movementQuerySchema>) {
+  const { productId, warehouseId, branch } = query;
+  const movements = context.transaction
+    .selectFrom('stockMovements')
+    .innerJoin('warehouses', 'warehouses.id', 'stockMovements.warehouseId')
+    .innerJoin('products', 'products.id', 'stockMovements.productId')
+    .innerJoin('stockDocs', 'stockDocs.id', 'stockMovements.docId')
+    .select(['number', 'type', 'stockMovements.date', 'sku', 'unit', 'qty', 'valueMinor'])
+    .select([
+      'warehouses.name as warehouseName',
+      'products.name as productName',
+      sql<boolean>`event = 'void'`.as('isVoid'),
+    ])
+    .where(matchBranches('warehouses.branchId', await resolveBranchFilter(context, branch)))
+    .where(matchValues({ productId, warehouseId }))
+    .where(matchDateRange('stockMovements.date', query));
+  return fetchPage(movements, query, { columns: ['productId', 'stockMovements.id'], direction: 'asc' });
+}
+
 export const stockSources = {
   sales: (context, filters, title) => buildDocSheets(context, { ...filters, type: 'sale' }, title),
   stock_docs: buildDocSheets,
@@ -94,26 +118,8 @@ export const stockSources = {
     return [createSheet(title, STOCK_COLUMNS, readList(context, routes.listStockLevels, listStockLevels, filters))];
   },
 
-  async stock_movements(context, filters, title) {
-    const { productId, warehouseId, branch } = filters;
-    // The first fetch sorts every matching movement.
-    await sql`set local statement_timeout = '2min'`.execute(context.transaction);
-    const movements = context.transaction
-      .selectFrom('stockMovements')
-      .innerJoin('warehouses', 'warehouses.id', 'stockMovements.warehouseId')
-      .innerJoin('products', 'products.id', 'stockMovements.productId')
-      .innerJoin('stockDocs', 'stockDocs.id', 'stockMovements.docId')
-      .select(['number', 'type', 'stockMovements.date', 'sku', 'unit', 'qty', 'valueMinor'])
-      .select([
-        'warehouses.name as warehouseName',
-        'products.name as productName',
-        sql<boolean>`event = 'void'`.as('isVoid'),
-      ])
-      .where(matchBranches('warehouses.branchId', await resolveBranchFilter(context, branch)))
-      .where(matchValues({ productId, warehouseId }))
-      .where(matchDateRange('stockMovements.date', filters))
-      .orderBy('stockMovements.id');
+  stock_movements(context, filters, title) {
     const columns = { ...DOC_REFERENCE_COLUMNS, isVoid: defineColumn('Void', 'enum'), ...STOCK_COLUMNS };
-    return [createSheet(title, columns, movements.stream(FETCH_SIZE))];
+    return [createSheet(title, columns, readList(context, { query: movementQuerySchema }, listMovements, filters))];
   },
 } satisfies Record<string, ExportSource>;
