@@ -12,7 +12,7 @@ export { resolveChangedBranchId, resolveOwningBranchId, resolveRecordBranchId } 
 export { rejectFutureDate } from './future-date.ts';
 export { inviteMember } from './invitations.ts';
 export { setLocationConsent } from './location-consent.ts';
-export { getManagedMember, getMemberInScope, matchMemberScope, type MemberRecord } from './member-scope.ts';
+export { getManagedMember, getMemberInScope, matchMemberScope } from './member-scope.ts';
 export {
   extendLedgerCompleteness,
   lockCompany,
