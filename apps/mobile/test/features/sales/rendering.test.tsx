@@ -1,14 +1,17 @@
 import { screen } from '@testing-library/react-native';
+import { http, HttpResponse } from 'msw';
 import { createProduct, createTestShop } from '../../../../server/test/factories/trade.ts';
 import { ListRow } from '../../../src/components/rows';
 import { launchAppAs, pressControl, pressControls, restartApp } from '../../support/app-driver';
 import { backend } from '../../support/backend';
+import { setUpNetworkMock } from '../../support/network-mock';
 
 jest.mock('../../../src/components/rows', () => ({
   ...jest.requireActual('../../../src/components/rows'),
   ListRow: jest.fn(),
 }));
 const ActualListRow = jest.requireActual('../../../src/components/rows').ListRow;
+const networkMock = setUpNetworkMock();
 
 beforeEach(() => ListRow.mockImplementation(ActualListRow));
 
@@ -20,6 +23,7 @@ async function openSaleScreenOffline() {
   await pressControl('Sell tab');
   await screen.findByText('Nut');
   device.network.setConnected(false);
+  networkMock.use(http.all('*', () => HttpResponse.error()));
   await restartApp(device);
   await pressControl('Sell tab');
   await screen.findByText('Nut');
