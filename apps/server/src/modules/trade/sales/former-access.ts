@@ -3,8 +3,8 @@
 import { listBranchSubtreeIds } from '#modules/core/organisation';
 import type { RequestContext } from '#platform/context.ts';
 import type { Role } from '@company-manager/domain';
+import { MAX_QUEUE_AGE_DAYS } from '@company-manager/domain';
 import { sql } from 'kysely';
-import { MAX_QUEUE_AGE_DAYS } from './sale-time.ts';
 
 /** Returns the values that `column` of a record has had in the last `MAX_QUEUE_AGE_DAYS`, without the current one. */
 export async function listFormerValues<Value>(

@@ -1,10 +1,14 @@
 import type { PostingContext } from '#modules/core/organisation';
 import { ApiError, type SaleInput } from '@company-manager/contract';
-import { addDays, DAY_MS, getBusinessDate, hasPermission, MINUTE_MS } from '@company-manager/domain';
+import {
+  addDays,
+  CLOCK_TOLERANCE_MS,
+  DAY_MS,
+  getBusinessDate,
+  hasPermission,
+  MAX_QUEUE_AGE_DAYS,
+} from '@company-manager/domain';
 import type { Violation } from './violations.ts';
-
-const CLOCK_TOLERANCE_MS = 10 * MINUTE_MS;
-export const MAX_QUEUE_AGE_DAYS = 60;
 
 /** Returns the sale's instant, which is never in the future, and its business date, which is never locked. */
 export function resolveSaleTime(
