@@ -1,7 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { http, HttpResponse } from 'msw';
 import { createTestShop } from '../../../server/test/factories/trade.ts';
 import { launchAppAs, pressControl, pressControls, restartApp } from '../support/app-driver';
 import { backend } from '../support/backend';
+import { setUpNetworkMock } from '../support/network-mock';
+
+const networkMock = setUpNetworkMock();
 
 /** Sells one of 10 bolts for 50.00 in an app that was started without a connection. */
 async function sellOffline() {
@@ -10,6 +14,7 @@ async function sellOffline() {
   await pressControl('Sell tab');
   await screen.findByText('Bolt');
   device.network.setConnected(false);
+  networkMock.use(http.all('*', () => HttpResponse.error()));
   await restartApp(device);
   await pressControls('Sell tab', /^Bolt,/, /^Charge/, 'Confirm €50.00', 'New sale');
   return device;
@@ -22,6 +27,7 @@ describe('12. Offline sale', () => {
     await pressControls('Sell tab', 'More actions', 'Sales history');
     await screen.findByLabelText(/^Sale,.*€50.00, Not sent yet/);
 
+    networkMock.resetHandlers();
     device.network.setConnected(true);
 
     await screen.findByLabelText(/^Sale S1-000001/);
