@@ -6,7 +6,6 @@ import type { CompanyErrors } from './routes/company.ts';
 import type { ContactErrors } from './routes/contacts.ts';
 import type { DepartmentErrors } from './routes/departments.ts';
 import type { DocumentErrors } from './routes/documents.ts';
-import type { ExportErrors } from './routes/exports.ts';
 import type { FileErrors } from './routes/files.ts';
 import type { FinancialModeErrors } from './routes/financial-mode.ts';
 import type { ImportErrors } from './routes/imports.ts';
@@ -44,7 +43,6 @@ export type ErrorDataByCode = CommonErrors &
   ContactErrors &
   DepartmentErrors &
   DocumentErrors &
-  ExportErrors &
   FileErrors &
   FinancialModeErrors &
   ImportErrors &

@@ -5,8 +5,6 @@ import type { RouteTable } from '../route.ts';
 import { fileDownloadSchema } from './files.ts';
 import { IMPORT_ENTITIES, importEntitySchema, isPermissionUsable } from './imports.ts';
 
-export type ExportErrors = object;
-
 export const EXPORT_TYPES = {
   branches: { ...IMPORT_ENTITIES.branches, permission: 'people.readNames' },
   people: { ...IMPORT_ENTITIES.people, permission: 'people.readNames' },

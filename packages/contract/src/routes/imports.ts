@@ -6,7 +6,7 @@ import {
   createTextSchema,
   idParamsSchema,
   idSchema,
-  listQuerySchema,
+  pageQuerySchema,
 } from '../fields.ts';
 import type { RouteTable } from '../route.ts';
 
@@ -153,7 +153,7 @@ export const importRoutes = {
     method: 'GET',
     path: '/imports',
     summary: "List the caller's imports, newest first. An Owner gets everyone's",
-    query: v.omit(listQuerySchema, ['search']),
+    query: pageQuerySchema,
     response: createPageSchema(importSummarySchema),
   },
   getImport: {

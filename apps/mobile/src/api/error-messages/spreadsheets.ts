@@ -1,7 +1,7 @@
-import type { ExportErrors, ImportErrors } from '@company-manager/contract';
+import type { ImportErrors } from '@company-manager/contract';
 import type { ErrorMessages } from './types';
 
-export const spreadsheetErrorMessages: ErrorMessages<ExportErrors & ImportErrors> = {
+export const spreadsheetErrorMessages: ErrorMessages<ImportErrors> = {
   not_xlsx:
     'This file is not an Excel workbook (.xlsx), or it is damaged. Open it, save it as .xlsx and choose it again.',
   workbook_password_protected: 'This workbook is protected with a password. Save a copy without one, and choose that.',
