@@ -1,3 +1,4 @@
+import XLSX from '@e965/xlsx';
 import { describe, expect, test } from 'vitest';
 import { DATE, MONEY, PERCENT, QTY, TEXT } from '../../../../src/modules/reporting/imports/columns/column.ts';
 import { convertCell } from '../../../../src/modules/reporting/imports/workbook/convert-cell.ts';
@@ -5,9 +6,9 @@ import { buildNumberCell } from '../../../factories/spreadsheets.ts';
 
 /** Parses the first of a column's `values`. */
 function parseFirstValue(columnType, values, { currency = 'EUR', isDate1904 = false } = {}) {
-  const cells = values.map((value) =>
-    convertCell(value.t ? value : { t: typeof value === 'number' ? 'n' : 's', v: value }, isDate1904),
-  );
+  const cells = values
+    .map((value) => (value.t ? value : { t: typeof value === 'number' ? 'n' : 's', v: value }))
+    .map((source) => convertCell({ ...source, w: XLSX.utils.format_cell(source) }, isDate1904));
   return columnType.createParser(cells, { currency, isDate1904 })(cells[0]);
 }
 
@@ -43,6 +44,16 @@ describe('amounts', () => {
 
   test('rounds a calculated amount as its cell displays it', () => {
     expect(parseFirstValue(MONEY, [buildNumberCell(12.345, '#,##0.00 "€"')])).toBe(1235);
+  });
+
+  test('rejects a cell whose format shows another currency than the rest of its column', () => {
+    const cells = [buildNumberCell(2, '[$$-409]#,##0.00'), buildNumberCell(3, '#,##0.00 "€"')];
+
+    expect(() => parseFirstValue(MONEY, cells)).toThrow('This cell shows $');
+  });
+
+  test('ignores a currency format that the whole column has', () => {
+    expect(parseFirstValue(MONEY, [buildNumberCell(2, '"$"0.00'), buildNumberCell(3, '"$"0.00')])).toBe(200);
   });
 
   test.each([
@@ -87,6 +98,10 @@ describe('percentages', () => {
     expect(parseFirstValue(PERCENT, [value])).toBe(expectedPercent);
   });
 
+  test('rejects an amount of money', () => {
+    expect(() => parseFirstValue(PERCENT, [buildNumberCell(1.9, '0.00 "€"')])).toThrow('amount of money');
+  });
+
   test('rejects a column of fractions without a percent sign', () => {
     expect(() => parseFirstValue(PERCENT, [0.19, 0.07])).toThrow('Write 19% or 0.19%');
   });
@@ -112,6 +127,7 @@ describe('dates', () => {
     [['03/04/26', '25/04/26', '04/25/26'], /ambiguous/],
     [['31/02/2026'], /not a date/],
     [[2026], /not a date/],
+    [[buildNumberCell(2026, 'dd/mm/yyyy')], /only a year/],
   ])('rejects the first of %j', (values, expectedMessage) => {
     expect(() => parseFirstValue(DATE, values)).toThrow(expectedMessage);
   });
@@ -121,6 +137,12 @@ describe('text', () => {
   test.each([
     ['00123', '00123'],
     [buildNumberCell(123, '00000'), '00123'],
+    [buildNumberCell(5, '"SKU-"0'), 'SKU-5'],
+    [buildNumberCell(712345678, '\\0#########'), '0712345678'],
+    [buildNumberCell(491511234567, '+0'), '+491511234567'],
+    [buildNumberCell(1.1, '0.00'), '1.10'],
+    [buildNumberCell(4006381333931, '0.00'), '4006381333931'],
+    [buildNumberCell(4006381333931, '0'), '4006381333931'],
     [4006381333931, '4006381333931'],
     [buildNumberCell(4006381333931, '0.00E+00'), '4006381333931'],
     [buildNumberCell(1200, '#,##0'), '1200'],

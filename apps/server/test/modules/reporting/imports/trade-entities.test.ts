@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { createBranch, createMember, createTestCompany } from '../../../factories/companies.ts';
 import { getClosingBalances } from '../../../factories/ledger.ts';
-import { importWorkbook } from '../../../factories/spreadsheets.ts';
+import { downloadWorkbook, importWorkbook } from '../../../factories/spreadsheets.ts';
 import { createContact, createPos, createPriceRule, createProduct, getStockLevel } from '../../../factories/trade.ts';
 import { setUpTestServer } from '../../../support/test-server.ts';
 
@@ -101,6 +101,54 @@ describe('contacts', () => {
     await importWorkbook(server, owner, 'customers', BALANCE_ROWS);
 
     expect(await getClosingBalances(owner)).toMatchObject({ receivable: 15050, opening_equity: -15050 });
+  });
+
+  test('a row with a corrected phone does not post its opening balance again', async () => {
+    const { owner } = await createCatalogue();
+    const header = ['Name', 'Phone', 'Opening balance'];
+    await importWorkbook(server, owner, 'customers', [header, ['Sol', '555', 30]]);
+
+    const result = await importWorkbook(server, owner, 'customers', [header, ['Sol', '556', 30]]);
+
+    expect(result).toMatchObject({ createdCount: 0, rowErrors: [{ columnName: 'Name' }] });
+  });
+
+  test('rows that share a name match their contacts in any order', async () => {
+    const { owner } = await createTestCompany(server);
+    await createContact(owner, { name: 'Ali', phone: '555' });
+    await createContact(owner, { name: 'Ali' });
+
+    const result = await importWorkbook(server, owner, 'customers', [['Name', 'Phone'], ['Ali'], ['Ali', '555']]);
+
+    expect(result.unchangedCount).toBe(2);
+  });
+
+  test('a name in another letter case adds no contact', async () => {
+    const { owner } = await createTestCompany(server);
+    await createContact(owner, { name: 'Ali' });
+
+    expect((await importWorkbook(server, owner, 'customers', [['Name'], ['ALI']])).unchangedCount).toBe(1);
+  });
+
+  test('a row of totals is skipped again in the download of skipped rows', async () => {
+    const { owner } = await createCatalogue();
+    const { id } = await importWorkbook(server, owner, 'customers', [...BALANCE_ROWS, ['Total', null, 150.5]]);
+    const bytes = await downloadWorkbook(server, await owner.callRoute('getFailedRows', { params: { id } }));
+
+    expect(await importWorkbook(server, owner, 'customers', bytes)).toMatchObject({ createdCount: 0, skippedCount: 1 });
+  });
+
+  test("a manager does not repeat a shared contact's opening balance in their own branch", async () => {
+    const { owner, company } = await createCatalogue();
+    await createContact(owner, { name: 'Luna', taxId: 'T1' });
+    const rows = BALANCE_ROWS.slice(0, 2);
+    await importWorkbook(server, owner, 'customers', rows);
+    const south = await createBranch(owner, { name: 'South' });
+    const { client } = await createMember(server, company, { role: 'manager', branchIds: [south.id] });
+
+    const result = await importWorkbook(server, client, 'customers', rows);
+
+    expect(result).toMatchObject({ rowsOk: 0, rowErrors: [{ columnName: 'Opening balance' }] });
   });
 
   test('a different opening balance is a row error', async () => {

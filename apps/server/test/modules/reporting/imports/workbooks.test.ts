@@ -145,14 +145,28 @@ describe('row errors', () => {
     expect(rowErrors).toMatchObject([{ columnName: 'Credit limit', message: '“none” is not an amount in EUR' }]);
   });
 
-  test('include a row of totals', async () => {
+  test.each([
+    ['a plain label', ['Total', 5]],
+    ['a longer label', ['Total outstanding', 5]],
+    ['a sum of its column', ['Итого', { t: 'n', v: 5, f: 'SUM(B2:B2)' }]],
+    ["a table's total", ['All', { t: 'n', v: 5, f: 'SUBTOTAL(109,Table1[Credit limit])' }]],
+  ])('include a row of totals with %s', async (_name, totalsRow) => {
     const { rowErrors } = await previewWorkbook(server, owner, 'customers', [
       ['Name', 'Credit limit'],
       ['Luna', 5],
-      ['Total', 5],
+      totalsRow,
     ]);
 
     expect(rowErrors).toMatchObject([{ rowNumber: 3, message: expect.stringContaining('totals') }]);
+  });
+
+  test.each([
+    ['a name that starts with Total', ['Total Energies', 5]],
+    ['a sum of another column', ['Luna', { t: 'n', v: 5, f: 'SUM(D2:D9)' }]],
+  ])('exclude %s', async (_name, row) => {
+    const { rowErrors } = await previewWorkbook(server, owner, 'customers', [['Name', 'Credit limit'], row]);
+
+    expect(rowErrors).toEqual([]);
   });
 
   test('include text that the database cannot store', async () => {
@@ -172,6 +186,24 @@ describe('column mapping', () => {
     const preview = await previewWorkbook(server, owner, 'customers', rows, { columnMapping: { name: 1 } });
 
     expect(listParsedValues(preview)).toEqual([['Company']]);
+  });
+
+  test('does not take a customer number for the name', async () => {
+    const preview = await previewWorkbook(server, owner, 'customers', [
+      ['Customer #', 'Company', 'Phone #'],
+      [1, 'Luna', '555'],
+    ]);
+
+    expect(listParsedValues(preview)).toEqual([['Luna', '555']]);
+  });
+
+  test('does not take a tax amount for the rate', async () => {
+    const preview = await previewWorkbook(server, owner, 'products', [
+      [...HEADER, 'VAT (€)'],
+      [...ROW, 1.9],
+    ]);
+
+    expect(listParsedValues(preview)).toEqual([['007', 'Té 緑茶', 250]]);
   });
 
   test.each([

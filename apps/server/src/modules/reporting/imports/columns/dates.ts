@@ -18,6 +18,8 @@ const MONTH_FIRST_PATTERN = /^(?<month>\d{1,2})[-/.] ?(?<day>\d{1,2})[-/.] ?(?<y
 // A date cell that lost its format shows its day number. These are about 1954 to 2064, which excludes a bare year.
 const MIN_UNFORMATTED_SERIAL = 20_000;
 const MAX_UNFORMATTED_SERIAL = 60_000;
+// A bare year or a time in a date cell is a day number, which falls before this date in both date systems.
+const MIN_DATE_CELL = '1910-01-01';
 const TWO_DIGIT_YEAR_PIVOT = 70;
 
 function parseDateText(text: string, numericPattern: RegExp): string | undefined {
@@ -46,6 +48,9 @@ export function createDateParser(cells: Cell[], { isDate1904 }: { isDate1904: bo
   return (cell) => {
     if (cell.type === 'number' && cell.value >= MIN_UNFORMATTED_SERIAL && cell.value <= MAX_UNFORMATTED_SERIAL) {
       return convertSerialToDate(cell.value, isDate1904);
+    }
+    if (cell.type === 'date' && cell.text < MIN_DATE_CELL) {
+      throw new CellError('This cell holds only a year or a time. Write the date like 2026-01-31');
     }
     const [date, otherDate] = listDates(getDateText(cell));
     if (!date) {

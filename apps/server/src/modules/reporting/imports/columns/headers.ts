@@ -11,12 +11,16 @@ export interface Header {
   indexByKey: IndexByKey;
 }
 
-/** Keeps the sign or code of a foreign currency, so that `Price (USD)` does not match in a company that uses EUR. */
+/**
+ * Keeps the sign or code of a foreign currency, so that `Price (USD)` does not match in a company that uses EUR. Expands
+ * `#`, so that `Customer #` does not match `Customer`.
+ */
 function normalizeHeader(text: string, currencyPattern: RegExp): string {
   return text
     .replace(currencyPattern, '')
     .normalize('NFKD')
     .toLowerCase()
+    .replace(/(?<=\p{L}\s*)#/gu, 'number')
     .replace(/\((required|optional)\)|[^\p{L}\p{N}\p{Sc}]/gu, '');
 }
 
@@ -25,9 +29,12 @@ function matchHeaders(row: SheetRow, columns: ColumnSet, currencyPattern: RegExp
   const cellsByHeader = Map.groupBy(row.cells, ([, cell]) => normalizeHeader(cell.text, currencyPattern));
   const indexByKey: IndexByKey = new Map();
   let score = 0;
-  for (const [key, { label, synonyms = [] }] of Object.entries(columns)) {
+  for (const [key, { label, format, synonyms = [] }] of Object.entries(columns)) {
     const matches = [label, ...synonyms].map((name) => cellsByHeader.get(normalizeHeader(name, currencyPattern)));
-    const [firstCell, secondCell] = matches.find(Boolean) ?? [];
+    // `VAT (€)` is an amount, not a rate.
+    const [firstCell, secondCell] = (matches.find(Boolean) ?? []).filter(
+      ([, cell]) => format !== 'percent' || !currencyPattern.test(cell.text),
+    );
     if (firstCell) {
       score += matches[0] ? 2 : 1;
     }

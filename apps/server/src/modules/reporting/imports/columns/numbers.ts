@@ -65,6 +65,10 @@ function rejectPercentCell(cell: Cell): void {
   }
 }
 
+function getCurrencySign(cell: Cell): string | undefined {
+  return cell.type === 'number' ? cell.currencySign?.normalize('NFKC') : undefined;
+}
+
 export function createQtyParser(cells: Cell[]): (cell: Cell) => number {
   const parseDecimal = createDecimalParser(cells, 'a number');
   return (cell) => {
@@ -76,9 +80,16 @@ export function createQtyParser(cells: Cell[]): (cell: Cell) => number {
 /** Returns minor units. Excess decimals are rounded only if the cell's format shows the amount rounded that way. */
 export function createMoneyParser(cells: Cell[], { currency }: { currency: string }): (cell: Cell) => number {
   const exponent = getCurrencyExponent(currency);
-  const parseDecimal = createDecimalParser(cells, `an amount in ${currency}`, buildCurrencyPattern(currency));
+  const currencyPattern = buildCurrencyPattern(currency);
+  const parseDecimal = createDecimalParser(cells, `an amount in ${currency}`, currencyPattern);
+  // One sign on a whole column can be the default of the spreadsheet's locale, so only mixed signs name currencies.
+  const hasMixedSigns = new Set(cells.map(getCurrencySign)).size > 1;
   return (cell) => {
     rejectPercentCell(cell);
+    const sign = getCurrencySign(cell);
+    if (hasMixedSigns && sign && !currencyPattern.test(sign)) {
+      throw new CellError(`This cell shows ${sign}. Enter the amount in ${currency} and format it as a number`);
+    }
     const amountMinor = shiftDecimalPoint(parseDecimal(cell), exponent);
     if (Math.abs(amountMinor) > MAX_AMOUNT_MINOR) {
       throw new CellError('This amount is too large');
@@ -100,6 +111,9 @@ export function createPercentParser(cells: Cell[]): (cell: Cell) => number {
   const hasWholePercentages = cells.some((cell) => !hasPercentSign(cell) && Number.parseFloat(cell.text) > 1);
 
   return (cell) => {
+    if (getCurrencySign(cell) && !hasPercentSign(cell)) {
+      throw new CellError('This cell holds an amount of money. Enter a percentage');
+    }
     const value = parseDecimal(cell);
     if (value > 0 && value < 1 && !hasPercentSign(cell) && !hasWholePercentages) {
       throw new CellError(`${quoteText(cell.text)} is ambiguous. Write ${shiftDecimalPoint(value, 2)}% or ${value}%`);

@@ -3,6 +3,7 @@ import type { Cell, SheetRow } from '../workbook/sheet.ts';
 import { CellError } from './cell-error.ts';
 import type { CellValue, Column, RowValues } from './column.ts';
 import { createRowError, type Table } from './table.ts';
+import { isTotalsRow, TOTALS_ROW_MESSAGE } from './totals.ts';
 
 export interface ParsedRow {
   rowNumber: number;
@@ -13,16 +14,6 @@ export interface ParsedRow {
 const BLANK_PLACEHOLDER = /^([-–—]+|n\/a|n\.a\.|null)$/i;
 // These are not blank in other columns: a credit limit of "none" could mean no limit or no credit.
 const BLANK_TEXT_PLACEHOLDER = /^(none|unknown|\?+)$/i;
-const TOTAL_LABEL = /^((grand |sub-? ?)?totals?|sum|summe|gesamt|totale|totaal):?$/i;
-
-function isTotalsRow({ cells }: SheetRow): boolean {
-  const [firstCell, ...otherCells] = cells.values();
-  return (
-    TOTAL_LABEL.test(firstCell?.text ?? '') &&
-    otherCells.length > 0 &&
-    otherCells.every((cell) => /^\D{0,4}[\d\s.,'’]+\D{0,4}$/.test(cell.text))
-  );
-}
 
 function isPlaceholder({ text }: Cell, { isRequired, format }: Column): boolean {
   return !isRequired && (BLANK_PLACEHOLDER.test(text) || (format === 'text' && BLANK_TEXT_PLACEHOLDER.test(text)));
@@ -57,11 +48,11 @@ export function parseRows(table: Table, currency: string): ParsedRow[] {
 
   return table.dataRows.map((row) => {
     const { rowNumber } = row;
-    if (isTotalsRow(row)) {
+    if (isTotalsRow(table, row)) {
       return {
         rowNumber,
         values: {},
-        errors: [createRowError(table, rowNumber, '', 'This looks like a row of totals')],
+        errors: [createRowError(table, rowNumber, '', TOTALS_ROW_MESSAGE)],
       };
     }
     const parsedRow: ParsedRow = { rowNumber, values: {}, errors: [] };

@@ -10,9 +10,10 @@ import { contactInputSchema, routes, type ContactType } from '@company-manager/c
 import { sql } from 'kysely';
 import { BOOLEAN, DATE, ID_COLUMN, MONEY, TEXT, type RowValues } from '../columns/column.ts';
 import { ROW_BY_ROW_WRITER, type Importer, type RowChange, type UseCaseCall } from '../planning/importer.ts';
-import { matchTexts, normalizeKey, RowMatcher } from '../planning/record-index.ts';
+import { matchTexts, RowMatcher } from '../planning/record-index.ts';
 import { BRANCH_COLUMN, EMAIL_COLUMN, listRowIds, loadBranchIndex } from '../planning/references.ts';
 import { isUnchanged, pickChanges } from '../planning/row-rules.ts';
+import { createDuplicateCheck } from './duplicate-contacts.ts';
 import { getOpeningBalanceByContactId, planOpeningBalance, type OpeningBalance } from './opening-balances.ts';
 
 const NAME_SYNONYMS = {
@@ -42,6 +43,7 @@ function buildColumns(type: ContactType) {
       ...TEXT,
       label: 'Tax ID',
       synonyms: [
+        'Tax ID number',
         'Tax number',
         'Tax no',
         'VAT number',
@@ -64,10 +66,13 @@ function buildColumns(type: ContactType) {
         'Phone number',
         'Phone no',
         'Telephone',
+        'Telephone number',
         'Tel',
+        'Tel number',
         'Mobile',
         'Mobile number',
         'Cell',
+        'Cell number',
         'Telefon',
         'Teléfono',
       ],
@@ -118,27 +123,6 @@ async function listCandidates(context: RequestContext, type: ContactType, rows: 
 
 function pickContactFields({ name, taxId, phone, email, creditLimitMinor, archived }: Values) {
   return { name, taxId, phone, email: email?.toLowerCase(), creditLimitMinor, archived };
-}
-
-/**
- * A row without a key never updates a contact, because two contacts can share a name. But if it equals a stored contact
- * in every value, it was imported before. Each stored contact accounts for one such row.
- */
-function createDuplicateCheck(contacts: StoredContact[]): (values: Values) => boolean {
-  const unclaimedByName = Map.groupBy(
-    contacts.filter((contact) => contact.isInScope),
-    (contact) => normalizeKey(contact.name),
-  );
-  return (values) => {
-    const { name = '', branchName, openingBalanceMinor } = values;
-    const comparedValues = { ...pickContactFields(values), branchName, openingBalanceMinor };
-    const candidates = unclaimedByName.get(normalizeKey(name)) ?? [];
-    const index = candidates.findIndex((contact) => !pickChanges(contact, comparedValues));
-    if (index >= 0) {
-      candidates.splice(index, 1);
-    }
-    return index >= 0;
-  };
 }
 
 type ContactFields = ReturnType<typeof pickContactFields> & { branchId: string | undefined };
@@ -192,15 +176,15 @@ export function createContactImporter(type: ContactType): Importer<Columns> {
     async createPlanner(context, rows) {
       const contacts = await listCandidates(context, type, rows);
       const matcher = new RowMatcher('taxId', contacts, (contact) => contact.taxId);
-      const isDuplicate = createDuplicateCheck(contacts);
+      const isDuplicate = createDuplicateCheck(contacts.filter((contact) => contact.isInScope));
       const branches = await loadBranchIndex(context);
       const defaultBranchId = await resolveRecordBranchId(context, null);
 
       return {
         planRow(values, rowNumber) {
-          const { id, taxId, branchName, openingBranchName } = values;
+          const { id, taxId, branchName, openingBranchName, openingBalanceMinor } = values;
           const stored = matcher.matchRow(rowNumber, id, taxId);
-          if (!id && !taxId && isDuplicate(values)) {
+          if (!id && !taxId && isDuplicate({ ...pickContactFields(values), branchName, openingBalanceMinor })) {
             return null;
           }
 
@@ -209,12 +193,14 @@ export function createContactImporter(type: ContactType): Importer<Columns> {
             : branches.getId('branchName', branchName);
           const balanceBranchId =
             branches.getId('openingBranchName', openingBranchName) ?? branchId ?? stored?.branchId;
+          // A shared contact may already have this balance in a branch that the actor cannot see.
+          const mayHaveHiddenBalance = stored?.branchId === null && context.actor.scopeBranchIds !== null;
           const balance = planOpeningBalance(
             context,
             {
-              amountMinor: values.openingBalanceMinor,
+              amountMinor: openingBalanceMinor,
               date: values.openingDate,
-              branchId: balanceBranchId ?? defaultBranchId,
+              branchId: balanceBranchId ?? (mayHaveHiddenBalance ? null : defaultBranchId),
             },
             stored?.openingBalanceMinor,
           );

@@ -48,7 +48,7 @@ export function planOpeningBalance(
   if (!branchId) {
     throw createFieldError(
       'openingBalanceMinor',
-      'An opening balance belongs to a branch. Name one in a Branch column',
+      'An opening balance belongs to a branch. Name one in an “Opening balance branch” column',
     );
   }
   precheckOpenDate(context, parseRequestValue(postingDateSchema, { date }).date);

@@ -62,7 +62,11 @@ const columns = {
     label: 'Tax rate',
     synonyms: ['Tax rate percent', 'VAT rate', 'GST rate', 'Tax', 'VAT', 'GST', 'MwSt', 'IVA', 'TVA'],
   },
-  barcode: { ...TEXT, label: 'Barcode', synonyms: ['EAN', 'EAN-13', 'GTIN', 'UPC'] },
+  barcode: {
+    ...TEXT,
+    label: 'Barcode',
+    synonyms: ['Barcode number', 'EAN', 'EAN number', 'EAN-13', 'GTIN', 'UPC', 'UPC number'],
+  },
   isManufactured: { ...BOOLEAN, label: 'Manufactured', synonyms: ['Is manufactured'] },
   archived: { ...BOOLEAN, label: 'Archived' },
   id: ID_COLUMN,

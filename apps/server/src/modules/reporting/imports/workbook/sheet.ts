@@ -8,11 +8,14 @@ export const HEADER_SEARCH_ROW_COUNT = 30;
 
 export interface NumberCell {
   type: 'number';
-  /** The digits, with the leading zeros that `numberFormat` shows. */
+  /** The number as an identifier: with the zeros and literal text that `numberFormat` adds, and no digit lost. */
   text: string;
   value: number;
   numberFormat: string;
   isPercent: boolean;
+  /** The currency sign or code that `numberFormat` shows. */
+  currencySign: string | undefined;
+  formula: string | undefined;
   /** The decimals that `numberFormat` rounds to, if it is a fixed count. */
   displayedDecimalCount: number | null;
 }
