@@ -7,8 +7,15 @@ import type { DB } from './schema.ts';
 /** An INSERT, UPDATE or DELETE that has not been executed. */
 export type Statement = RawBuilder<unknown>;
 
-export function convertToSnakeCase(key: string): string {
-  return key.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+const snakeCaseByName = new Map<string, string>();
+
+export function convertToSnakeCase(name: string): string {
+  let snakeCaseName = snakeCaseByName.get(name);
+  if (!snakeCaseName) {
+    snakeCaseName = name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+    snakeCaseByName.set(name, snakeCaseName);
+  }
+  return snakeCaseName;
 }
 
 function encodeValue(value: unknown): unknown {
@@ -20,13 +27,13 @@ function encodeValue(value: unknown): unknown {
  * that only some rows set is null in the others.
  */
 export function buildInsert<Table extends keyof DB>(table: Table, rows: Insertable<DB[Table]>[]): Statement[] {
-  const columnByKey = new Map<string, string>();
+  const columnNames = new Set<string>();
   const records = rows.map((row) => {
     const record: Record<string, unknown> = {};
     for (const [key, value] of Object.entries(row)) {
       if (value !== undefined) {
-        const column = columnByKey.get(key) ?? convertToSnakeCase(key);
-        columnByKey.set(key, column);
+        const column = convertToSnakeCase(key);
+        columnNames.add(column);
         record[column] = encodeValue(value);
       }
     }
@@ -35,7 +42,7 @@ export function buildInsert<Table extends keyof DB>(table: Table, rows: Insertab
   if (records.length === 0) {
     return [];
   }
-  const columns = sql.raw([...columnByKey.values()].map(pg.escapeIdentifier).join());
+  const columns = sql.raw([...columnNames].map(pg.escapeIdentifier).join());
   const source = sql`json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(records)})`;
   return [sql`insert into ${sql.table(table)} (${columns}) select ${columns} from ${source}`];
 }

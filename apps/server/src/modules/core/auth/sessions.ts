@@ -7,8 +7,18 @@ import { ApiError, type DeviceSession, type ListQuery, type Page, type SessionTo
 import { DAY_MS } from '@company-manager/domain';
 import { jwtVerify, SignJWT } from 'jose';
 import { sql } from 'kysely';
+import { LruMap } from 'toad-cache';
 
 const SESSION_LIFETIME_MS = 30 * DAY_MS;
+const MAX_CACHED_TOKEN_COUNT = 2000;
+
+interface SessionClaims {
+  sid: string;
+  exp: number;
+}
+
+// Verifying a signature through Web Crypto takes about a tenth of a sale's CPU time.
+const claimsByToken = new LruMap<SessionClaims>(MAX_CACHED_TOKEN_COUNT);
 
 function calculateSessionTimes(now: Date): { renewedAt: string; expiresAt: string } {
   return { renewedAt: now.toISOString(), expiresAt: new Date(now.getTime() + SESSION_LIFETIME_MS).toISOString() };
@@ -27,18 +37,28 @@ async function signSessionToken(
   return { token, expiresAt: session.expiresAt };
 }
 
-/** Returns the token's session id. The caller must check that the session has not been revoked. */
-export async function verifySessionToken(context: SystemContext, token: string): Promise<string> {
+async function verifyClaims({ services, now }: SystemContext, token: string): Promise<SessionClaims> {
   try {
-    const key = deriveSecretKey(context.services.config, 'session');
-    const { payload } = await jwtVerify<{ sid: string }>(token, key, {
+    const key = deriveSecretKey(services.config, 'session');
+    const { payload } = await jwtVerify<SessionClaims>(token, key, {
       algorithms: ['HS256'],
-      currentDate: context.now,
+      requiredClaims: ['exp'],
+      currentDate: now,
     });
-    return payload.sid;
+    return payload;
   } catch {
     throw new ApiError('unauthenticated');
   }
+}
+
+/** Returns the token's session id. The caller must check that the session has not been revoked. */
+export async function verifySessionToken(context: SystemContext, token: string): Promise<string> {
+  const claims = claimsByToken.get(token) ?? (await verifyClaims(context, token));
+  claimsByToken.set(token, claims);
+  if (claims.exp * 1000 <= context.now.getTime()) {
+    throw new ApiError('unauthenticated');
+  }
+  return claims.sid;
 }
 
 export async function resolveUser(context: SystemContext, { token }: Credentials): Promise<UserContext> {

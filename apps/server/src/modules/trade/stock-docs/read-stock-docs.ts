@@ -1,28 +1,31 @@
 import { resolveBranchFilter } from '#modules/core/organisation';
 import { resolveContactSearch } from '#modules/trade/contacts';
-import { createNotFoundError, isBranchInScope, matchBranches } from '#platform/access.ts';
+import { createNotFoundError, isBranchInScope } from '#platform/access.ts';
 import type { Actor, RequestContext } from '#platform/context.ts';
 import { matchDateRange, matchValues } from '#platform/database/conditions.ts';
+import type { Transaction } from '#platform/database/connection.ts';
 import { selectName } from '#platform/database/names.ts';
 import { fetchPage } from '#platform/database/pagination.ts';
+import { precompileQuery, type BindParameter } from '#platform/database/precompiled-query.ts';
 import type { Page, StockDoc, StockDocQuery, StockDocSummary } from '@company-manager/contract';
 import { hasPermission } from '@company-manager/domain';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
-function matchEitherBranch(branchIds: string[] | null): Expression<SqlBool> {
-  return sql`(${matchBranches('stockDocs.branchId', branchIds)} or ${matchBranches('stockDocs.toBranchId', branchIds)})`;
+function matchEitherBranch(branchIds: Expression<string[] | null>): Expression<SqlBool> {
+  return sql`(${branchIds}::uuid[] is null
+    or stock_docs.branch_id = any(${branchIds}) or stock_docs.to_branch_id = any(${branchIds}))`;
 }
 
 /** Every member reads their own sales, and a seller reads nothing else. */
-function matchDocScope(actor: Actor): Expression<SqlBool> {
-  const isOwnSale = sql<SqlBool>`stock_docs.agent_id = ${actor.memberId}`;
-  return hasPermission(actor, 'stock.read')
-    ? sql`(${matchEitherBranch(actor.scopeBranchIds)} or ${isOwnSale})`
-    : isOwnSale;
+function matchDocScope(bindParameter: BindParameter<{ actor: Actor }>): Expression<SqlBool> {
+  const canReadStock = bindParameter(({ actor }) => hasPermission(actor, 'stock.read'));
+  const isInBranchScope = matchEitherBranch(bindParameter(({ actor }) => actor.scopeBranchIds));
+  const memberId = bindParameter(({ actor }) => actor.memberId);
+  return sql`((${canReadStock} and ${isInBranchScope}) or stock_docs.agent_id = ${memberId})`;
 }
 
-function selectStockDocs({ transaction }: RequestContext) {
+function selectStockDocs(transaction: Transaction) {
   return transaction
     .selectFrom('stockDocs')
     .selectAll()
@@ -40,12 +43,12 @@ export async function listStockDocs(
   query: StockDocQuery,
 ): Promise<Page<StockDocSummary & Pick<StockDoc, 'netMinor' | 'taxMinor' | 'note'>>> {
   const { type, status, posId, contactId, originalDocId, needsReview, branch, search } = query;
-  let docs = selectStockDocs(context)
-    .where(matchDocScope(context.actor))
+  let docs = selectStockDocs(context.transaction)
+    .where(matchDocScope((readValue) => sql.val(readValue(context))))
     .where(matchValues({ type, status, posId, contactId, originalDocId, needsReview }))
     .where(matchDateRange('date', query));
   if (branch) {
-    docs = docs.where(matchEitherBranch(await resolveBranchFilter(context, branch)));
+    docs = docs.where(matchEitherBranch(sql.val(await resolveBranchFilter(context, branch))));
   }
   if (search) {
     docs = docs.where(sql<SqlBool>`(starts_with(number, upper(${search}))
@@ -54,35 +57,43 @@ export async function listStockDocs(
   return fetchPage(docs, query, { columns: ['date', 'occurredAt', 'id'], direction: 'desc' });
 }
 
-export async function getStockDoc(context: RequestContext, docId: string): Promise<StockDoc> {
-  // The sender of a queued sale needs the response even if they have since lost its branch.
-  const isOwnQueuedSale = sql`(is_offline and stock_docs.created_by = ${context.actor.memberId})`;
-  const { costMinor, ...doc } = await selectStockDocs(context)
-    .select((builder) => [
-      jsonArrayFrom(
-        builder
-          .selectFrom('stockDocLines')
-          .innerJoin('products', 'products.id', 'stockDocLines.productId')
-          .selectAll('stockDocLines')
-          .select(['products.name as productName', 'sku', 'unit'])
-          .whereRef('docId', '=', 'stockDocs.id')
-          .orderBy('lineIndex'),
-      ).as('lines'),
-      jsonArrayFrom(
-        builder
-          .selectFrom('payments')
-          .selectAll('payments')
-          .whereRef('docId', '=', 'stockDocs.id')
-          .orderBy('payments.createdAt'),
-      ).as('payments'),
-    ])
-    .where('id', '=', docId)
-    .where(sql<SqlBool>`(${matchDocScope(context.actor)} or ${isOwnQueuedSale})`)
-    .executeTakeFirstOrThrow(createNotFoundError);
-  const { actor } = context;
+const selectDocDetail = precompileQuery(
+  (transaction, bindParameter: BindParameter<{ actor: Actor; docId: string }>) => {
+    const docId = bindParameter((input) => input.docId);
+    // The sender of a queued sale needs the response even if they have since lost its branch.
+    const isOwnQueuedSale = sql`(is_offline and stock_docs.created_by = ${bindParameter(({ actor }) => actor.memberId)})`;
+    return selectStockDocs(transaction)
+      .select((builder) => [
+        jsonArrayFrom(
+          builder
+            .selectFrom('stockDocLines')
+            .innerJoin('products', 'products.id', 'stockDocLines.productId')
+            .selectAll('stockDocLines')
+            .select(['products.name as productName', 'sku', 'unit'])
+            .whereRef('docId', '=', 'stockDocs.id')
+            .orderBy('lineIndex'),
+        ).as('lines'),
+        jsonArrayFrom(
+          builder
+            .selectFrom('payments')
+            .select(['payments.id', 'direction', 'method', 'payments.status', 'amountMinor', 'payments.date'])
+            .whereRef('docId', '=', 'stockDocs.id')
+            .orderBy('payments.createdAt'),
+        ).as('payments'),
+      ])
+      .where('id', '=', docId)
+      .where(sql<SqlBool>`(${matchDocScope(bindParameter)} or ${isOwnQueuedSale})`);
+  },
+);
+
+export async function getStockDoc({ transaction, actor }: RequestContext, docId: string): Promise<StockDoc> {
+  const [doc] = await selectDocDetail(transaction, { actor, docId });
+  if (!doc) {
+    throw createNotFoundError();
+  }
   return {
     ...doc,
-    costMinor: hasPermission(actor, 'stock.read') ? costMinor : undefined,
+    costMinor: hasPermission(actor, 'stock.read') ? doc.costMinor : undefined,
     canManage: hasPermission(actor, 'stock.manage') && isBranchInScope(actor, doc.branchId),
   };
 }
