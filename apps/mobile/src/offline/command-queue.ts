@@ -123,6 +123,12 @@ export class CommandQueue {
     );
   }
 
+  /** Adds `fields` to the request body of a command, if it is still queued. */
+  extendCommandBody(commandId: string, fields: object): Promise<void> {
+    const patch = JSON.stringify({ input: { body: fields } });
+    return this.applyChange('UPDATE commands SET content = json_patch(content, ?) WHERE id = ?', [patch, commandId]);
+  }
+
   deleteCommand(commandId: string): Promise<void> {
     return this.applyChange('DELETE FROM commands WHERE id = ?', [commandId]);
   }

@@ -137,3 +137,14 @@ test.each(['requestPermission', 'getCurrentFix', 'startUpdates'])('clocks in alt
 
   expect((await employee.callRoute('listShifts')).items).toHaveLength(1);
 });
+
+test('an offline shift is accepted after another phone has started the next one', async () => {
+  const { owner, employee, shiftClock, commandQueue, reconnectPhone } = await startOfflineShift();
+  const [clockInCommand] = await commandQueue.listCommands();
+  await shiftClock.endShift(clockInCommand.id);
+  const nextShift = await startShift(employee);
+
+  await reconnectPhone();
+
+  expect((await owner.callRoute('listShifts')).items).toMatchObject([{ id: nextShift.id }, { id: clockInCommand.id }]);
+});

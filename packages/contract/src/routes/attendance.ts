@@ -64,7 +64,12 @@ const clockEventSchema = v.object({
 });
 export type ClockEvent = v.InferOutput<typeof clockEventSchema>;
 
-const clockInSchema = v.object({ id: idSchema, branchId: v.nullish(idSchema), ...clockEventSchema.entries });
+const clockInSchema = v.object({
+  id: idSchema,
+  branchId: v.nullish(idSchema),
+  endedAt: v.optional(v.pipe(instantSchema, v.description('The time of the clock-out, if that is queued too'))),
+  ...clockEventSchema.entries,
+});
 export type ClockInInput = v.InferOutput<typeof clockInSchema>;
 
 export const shiftInputSchema = v.object({

@@ -76,7 +76,9 @@ export class ShiftClock {
         },
         { params, body: { ...body, isOffline: false } },
       );
-      await Promise.all([submission, this.clearShift(state)]);
+      // A queued clock-in needs its end, or the server takes it to overlap every later shift.
+      const clockInUpdate = commandQueue.extendCommandBody(shiftId, { endedAt: body.occurredAt });
+      await Promise.all([submission, clockInUpdate, this.clearShift(state)]);
     });
   }
 

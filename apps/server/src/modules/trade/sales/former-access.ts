@@ -2,29 +2,37 @@
 // really had that access, so `isOffline` cannot reach a record that was never in their scope.
 import { listBranchSubtreeIds } from '#modules/core/organisation';
 import type { RequestContext } from '#platform/context.ts';
-import type { Role } from '@company-manager/domain';
 import { MAX_QUEUE_AGE_DAYS } from '@company-manager/domain';
 import { sql } from 'kysely';
 
-/** Returns the values that `column` of a record has had in the last `MAX_QUEUE_AGE_DAYS`, without the current one. */
-export async function listFormerValues<Value>(
+/** Returns `currentState` and each state that the member or contact had in the last `MAX_QUEUE_AGE_DAYS`. */
+export async function listRecentStates<State extends object>(
   context: RequestContext,
   recordId: string,
-  column: string,
-): Promise<Value[]> {
-  const { rows } = await sql<{ value: Value }>`
-    select before -> ${column}::text as value from audit_events
-    where entity_id = ${recordId} and entity in ('members', 'contacts') and before ? ${column}
+  currentState: State,
+): Promise<State[]> {
+  const { rows } = await sql<{ before: Partial<State> }>`
+    select before from audit_events
+    where entity_id = ${recordId} and entity in ('members', 'contacts') and action = 'update'
       and at > now() - make_interval(days => ${MAX_QUEUE_AGE_DAYS})
+    order by id desc
   `.execute(context.transaction);
-  return rows.map((row) => row.value);
+
+  const states = [currentState];
+  let state = currentState;
+  for (const { before } of rows) {
+    state = { ...state, ...before };
+    states.push(state);
+  }
+  return states;
 }
 
 /** Returns whether the actor is, or recently was, an Owner or a manager of one of `branchIds`. */
 export async function hasManagedBranch(context: RequestContext, branchIds: string[]): Promise<boolean> {
-  const { memberId, role, branchIds: assignedIds } = context.actor;
-  const roles = [role, ...(await listFormerValues<Role>(context, memberId, 'role'))];
-  const formerIds = await listFormerValues<string[]>(context, memberId, 'branch_ids');
-  const managedIds = await listBranchSubtreeIds(context, [...assignedIds, ...formerIds.flat()]);
-  return roles.includes('owner') || (roles.includes('manager') && branchIds.some((id) => managedIds.includes(id)));
+  const { actor } = context;
+  const states = await listRecentStates(context, actor.memberId, { ...actor, status: 'active' });
+  const activeStates = states.filter((state) => state.status === 'active');
+  const assignedIds = activeStates.flatMap((state) => (state.role === 'manager' ? state.branchIds : []));
+  const managedIds = await listBranchSubtreeIds(context, assignedIds);
+  return activeStates.some((state) => state.role === 'owner') || branchIds.some((id) => managedIds.includes(id));
 }

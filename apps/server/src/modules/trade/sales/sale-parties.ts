@@ -6,7 +6,7 @@ import type { RequestContext } from '#platform/context.ts';
 import { ApiError, type SaleInput } from '@company-manager/contract';
 import { hasPermission } from '@company-manager/domain';
 import { sql } from 'kysely';
-import { hasManagedBranch, listFormerValues } from './former-access.ts';
+import { hasManagedBranch, listRecentStates } from './former-access.ts';
 import type { Violation } from './violations.ts';
 
 /** A queued sale is also accepted at a POS that the seller has since lost. */
@@ -61,8 +61,8 @@ export async function resolveSaleAgent(
   }
 
   if (agent && isOffline) {
-    const formerBranchIds = await listFormerValues<string[]>(context, agentId, 'branch_ids');
-    if (await hasManagedBranch(context, [...agent.branchIds, ...formerBranchIds.flat()])) {
+    const branchIds = (await listRecentStates(context, agentId, agent)).flatMap((state) => state.branchIds);
+    if (await hasManagedBranch(context, branchIds)) {
       return { agentId, violations: [{ reviewReason: 'branch_changed' }] };
     }
   }
@@ -75,7 +75,7 @@ async function wasCustomerAvailable(
   customer: { id: string; branchId: string | null },
   posBranchId: string,
 ): Promise<boolean> {
-  const branchIds = [customer.branchId, ...(await listFormerValues<string | null>(context, customer.id, 'branch_id'))];
+  const branchIds = (await listRecentStates(context, customer.id, customer)).map((state) => state.branchId);
   const ownBranchIds = branchIds.filter((branchId) => branchId !== null);
   return branchIds.includes(null) || branchIds.includes(posBranchId) || hasManagedBranch(context, ownBranchIds);
 }

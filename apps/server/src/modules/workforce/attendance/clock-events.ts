@@ -9,7 +9,7 @@ import {
   type Shift,
   type ShiftFlagReason,
 } from '@company-manager/contract';
-import { CLOCK_TOLERANCE_MS, DAY_MS, MAX_QUEUE_AGE_DAYS, MAX_SHIFT_DURATION_MS } from '@company-manager/domain';
+import { CLOCK_TOLERANCE_MS, DAY_MS, MAX_QUEUE_AGE_DAYS } from '@company-manager/domain';
 import { getShift } from './read-shifts.ts';
 import {
   findOpenShift,
@@ -40,11 +40,8 @@ function resolveClockEvent({ now }: RequestContext, event: ClockEvent, canStoreL
   return { instant: (ageMs < 0 ? now : reportedTime).toISOString(), lat, lng, flagReasons };
 }
 
-/** Limits `instant` to the time from the shift's start to the start of the member's next shift. */
-async function resolveClockOut(context: CompanyContext, shift: ShiftPeriod, instant: string): Promise<string> {
-  const clockOut = instant > shift.clockIn ? instant : shift.clockIn;
-  const nextShift = await findOverlappingShift(context, { ...shift, clockOut });
-  return nextShift?.clockIn ?? clockOut;
+function getLaterInstant(left: string, right: string): string {
+  return left > right ? left : right;
 }
 
 export async function recordClockIn(context: RequestContext, input: ClockInInput): Promise<Shift> {
@@ -55,19 +52,20 @@ export async function recordClockIn(context: RequestContext, input: ClockInInput
   if (member.status !== 'active') {
     throw new ApiError('forbidden');
   }
-  const requestHash = hashRequest(context.actor, { ...input, isOffline: undefined });
+  const requestHash = hashRequest(context.actor, { ...input, isOffline: undefined, endedAt: undefined });
   if (await isRepeatedRequest(context, 'shifts', input.id, requestHash)) {
     return getShift(context, input.id);
   }
 
   const branchId = await resolveRecordBranchId(context, input.branchId);
   const { instant, lat, lng, flagReasons } = resolveClockEvent(context, input, member.locationConsent);
-  const period = { id: input.id, memberId, clockIn: instant, clockOut: null };
-  // A queued clock-in can arrive after a later day's shift. Its own end is not known yet, so the longest is assumed.
-  const assumedClockOut = new Date(Date.parse(instant) + MAX_SHIFT_DURATION_MS).toISOString();
-  const overlappingShift =
-    (await findOpenShift(context, memberId)) ??
-    (await findOverlappingShift(context, { ...period, clockOut: assumedClockOut }));
+  const period: ShiftPeriod = { id: input.id, memberId, clockIn: instant, clockOut: null };
+  let overlappingShift = await findOverlappingShift(context, period);
+  // A queued shift can arrive after a later one. It is then stored as closed, if it ended in time.
+  if (overlappingShift && input.endedAt && Date.parse(input.endedAt) > Date.parse(instant)) {
+    period.clockOut = new Date(input.endedAt).toISOString();
+    overlappingShift = await findOverlappingShift(context, period);
+  }
   if (overlappingShift) {
     throw new ApiError('already_on_shift', { openShiftId: overlappingShift.clockOut ? null : overlappingShift.id });
   }
@@ -97,7 +95,7 @@ export async function recordClockOut(context: RequestContext, shiftId: string, e
     flagReasons.push('wrong_clock');
   }
 
-  const clockOut = await resolveClockOut(context, shift, instant);
+  const clockOut = getLaterInstant(instant, shift.clockIn);
   await updateShift(context, shift, { clockOut, outLat: lat, outLng: lng }, flagReasons);
   return getShift(context, shiftId);
 }
@@ -107,7 +105,7 @@ export async function closeOpenShiftOfDepartedMember(context: CompanyContext, me
   await lockMemberShifts(context, memberId);
   const shift = await findOpenShift(context, memberId);
   if (shift) {
-    const clockOut = await resolveClockOut(context, shift, context.now.toISOString());
+    const clockOut = getLaterInstant(context.now.toISOString(), shift.clockIn);
     await updateShift(context, shift, { clockOut }, ['member_left']);
   }
 }

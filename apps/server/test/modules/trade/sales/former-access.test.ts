@@ -67,3 +67,14 @@ test('a queued sale cannot name an agent who was never in scope', async () => {
 
   expect(await sendSale({ agentId, isOffline: true })).toEqual({ error: 'not_found' });
 });
+
+test("an employee who became another branch's manager cannot queue a sale in their former branch", async () => {
+  const { owner, company, pos, product } = await createTestShop(server);
+  const { client, member } = await createMember(server, company, { role: 'employee', branchIds: [pos.branchId] });
+  const otherBranch = await createBranch(owner);
+  await owner.callRoute('updateMember', { params: member, body: { role: 'manager', branchIds: [otherBranch.id] } });
+
+  const response = await client.sendRequest('createSale', buildCashSale({ pos, product, isOffline: true }));
+
+  expect(response.body).toEqual({ error: 'not_found' });
+});
