@@ -1,5 +1,5 @@
 -- What each posting and each void of a document adds to the dashboards' series. A void has the opposite values of its
--- posting, on void_date. A condition on series removes the other branches of the union from the plan.
+-- posting, on void_date. A condition on series skips the other branches of the union.
 CREATE VIEW trade_facts WITH (security_invoker) AS
 SELECT doc.id AS doc_id, doc.agent_id, doc_event.event, doc_event.date, fact.series, fact.branch_id, fact.record_id,
   fact.category, doc_event.sign * fact.item_count AS item_count, doc_event.sign * fact.qty AS qty,

@@ -54,6 +54,8 @@ export async function createDashboardContext(
   const branchIds = ownMemberId && !query.branch ? null : await resolveBranchFilter(context, query.branch);
   // With the default of 4 MB, grouping by 50,000 products spills to disk.
   await sql`set local work_mem = '64MB'`.execute(transaction);
+  // On large tables, the planner would start parallel workers for each document in the unused branches of trade_facts.
+  await sql`set local max_parallel_workers_per_gather = 0`.execute(transaction);
   const bothPeriods = { from: previousPeriod.from, to: period.to };
   return { ...context, period, previousPeriod, bothPeriods, branchIds, ownMemberId, includesAllRows };
 }
