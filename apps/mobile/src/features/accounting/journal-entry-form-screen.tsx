@@ -65,7 +65,8 @@ export function JournalEntryFormScreen() {
           name="branchId"
           label="Branch"
           source={branchSource}
-          emptyLabel="Default"
+          emptyLabel="Automatic"
+          hint="Your branch, or else the company"
           style={layout.fill}
         />
       </View>

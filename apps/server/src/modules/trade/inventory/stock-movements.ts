@@ -42,8 +42,9 @@ function getLevel(levels: Map<string, Level>, key: StockKey): Level {
 
 // Rows are created and locked in (warehouseId, productId) order, so that opposite transfers cannot deadlock.
 async function lockLevels({ transaction }: PostingContext, requests: MovementRequest[]): Promise<Map<string, Level>> {
-  const selectKeys = (keys: StockKey[]) =>
-    sql`select * from unnest(${keys.map((key) => key.warehouseId)}::uuid[], ${keys.map((key) => key.productId)}::uuid[])`;
+  // The subqueries hide the arrays' lengths from the planner, which would otherwise plan each execution again.
+  const selectKeys = (keys: StockKey[]) => sql`select * from unnest(
+    (select ${keys.map((key) => key.warehouseId)}::uuid[]), (select ${keys.map((key) => key.productId)}::uuid[]))`;
 
   const receipts = requests.filter((request) => request.qty > 0);
   if (receipts.length > 0) {
