@@ -84,7 +84,10 @@ export async function recordClockOut(context: RequestContext, shiftId: string, e
   if (shift.memberId !== memberId) {
     throw new ApiError('forbidden');
   }
-  if (shift.clockOut) {
+  // A clock-in with endedAt may have closed the shift at this event's time, without the event's position.
+  const isPositionMissing =
+    shift.outLat === null && Date.parse(event.occurredAt ?? '') === Date.parse(shift.clockOut ?? '');
+  if (shift.clockOut && !isPositionMissing) {
     return shift;
   }
 

@@ -31,3 +31,13 @@ test('a retried clock-in that has gained endedAt returns the stored shift', asyn
 
   expect(await startShift(employee, { id: shift.id, endedAt: '2026-03-15T12:30:00Z' })).toEqual(shift);
 });
+
+test('the clock-out of a shift that endedAt closed still stores its position', async () => {
+  const { employee } = await createTestTeam(server);
+  await startShift(employee, { occurredAt: '2026-03-15T09:00:00Z' });
+  const shift = await startShift(employee, { occurredAt: '2026-03-15T02:00:00Z', endedAt: '2026-03-15T06:00:00Z' });
+
+  const endedShift = await endShift(employee, shift, { occurredAt: '2026-03-15T06:00:00Z', lat: 1, lng: 2 });
+
+  expect(endedShift).toMatchObject({ outLat: 1, outLng: 2 });
+});
