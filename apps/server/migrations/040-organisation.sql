@@ -31,7 +31,8 @@ END $$;
 
 CREATE TABLE branches (
   company_id uuid NOT NULL DEFAULT get_current_company_id() REFERENCES companies,
-  id uuid NOT NULL DEFAULT gen_random_uuid(),
+  -- Unique across companies, because a client can choose it and other tables' keys use it without company_id.
+  id uuid NOT NULL UNIQUE DEFAULT gen_random_uuid(),
   parent_id uuid,
   name text NOT NULL,
   deleted_at timestamptz,

@@ -1,6 +1,7 @@
 CREATE TABLE documents (
   company_id uuid NOT NULL DEFAULT get_current_company_id() REFERENCES companies,
-  id uuid NOT NULL DEFAULT gen_random_uuid(),
+  -- Unique across companies, because a client can choose it and other tables' keys use it without company_id.
+  id uuid NOT NULL UNIQUE DEFAULT gen_random_uuid(),
   sequence_number bigint GENERATED ALWAYS AS IDENTITY,
   title text NOT NULL,
   kind text NOT NULL CHECK (kind IN ('contract', 'licence', 'other')),

@@ -1,6 +1,7 @@
 CREATE TABLE products (
   company_id uuid NOT NULL DEFAULT get_current_company_id() REFERENCES companies,
-  id uuid NOT NULL DEFAULT gen_random_uuid(),
+  -- Unique across companies, because a client can choose it and other tables' keys use it without company_id.
+  id uuid NOT NULL UNIQUE DEFAULT gen_random_uuid(),
   sku text NOT NULL,
   name text NOT NULL,
   unit text NOT NULL,

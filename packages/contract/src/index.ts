@@ -1,3 +1,4 @@
+export type { WithClientId } from './create-route.ts';
 export * from './errors.ts';
 export * from './fields.ts';
 export * from './route-table.ts';

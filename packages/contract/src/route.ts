@@ -9,6 +9,8 @@ export interface Route {
   access?: 'public' | 'user';
   /** Set on a write that the server deduplicates, so that a client may retry it. */
   isIdempotent?: true;
+  /** The server stores the response under the body's `id`, and returns it again for a repeated request. */
+  storesResponse?: true;
   params?: v.GenericSchema;
   query?: v.GenericSchema;
   body?: v.GenericSchema;

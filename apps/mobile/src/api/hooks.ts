@@ -1,4 +1,12 @@
-import type { InputOf, ItemOf, ListRouteName, Page, ResponseOf, RouteName } from '@company-manager/contract';
+import {
+  isApiError,
+  type InputOf,
+  type ItemOf,
+  type ListRouteName,
+  type Page,
+  type ResponseOf,
+  type RouteName,
+} from '@company-manager/contract';
 import {
   keepPreviousData,
   useInfiniteQuery,
@@ -77,18 +85,27 @@ export function useRouteList<Name extends ListRouteName>(
 }
 
 /**
- * Calls a route that writes. One posting can change stock, balances and reports, so success marks every query as stale
- * and refreshes the session and the sale cache.
+ * Runs `writeData` as a mutation of `routeName`. One posting can change stock, balances and reports, so success marks
+ * every query as stale and refreshes the session and the sale cache.
  */
-export function useRouteMutation<Name extends RouteName>(routeName: Name) {
-  const { api, synchroniser } = useServices();
+export function useWriteMutation<Input, Result>(routeName: RouteName, writeData: (input: Input) => Promise<Result>) {
+  const { synchroniser } = useServices();
   const queryClient = useQueryClient();
   return useMutation({
     mutationKey: [routeName],
-    mutationFn: (input: InputOf<Name>) => api.callRoute(routeName, input),
-    onSuccess() {
-      void queryClient.invalidateQueries({ queryKey: [API_QUERY_KEY] });
-      void synchroniser.synchroniseNow();
+    mutationFn: writeData,
+    onSettled(_result, error) {
+      // A conflict shows that an earlier attempt was stored.
+      if (!error || isApiError(error, 'idempotency_conflict')) {
+        void queryClient.invalidateQueries({ queryKey: [API_QUERY_KEY] });
+        void synchroniser.synchroniseNow();
+      }
     },
   });
+}
+
+/** Calls a route that writes. */
+export function useRouteMutation<Name extends RouteName>(routeName: Name) {
+  const { api } = useServices();
+  return useWriteMutation(routeName, (input: InputOf<Name>) => api.callRoute(routeName, input));
 }

@@ -1,16 +1,18 @@
 import { ApiError } from '@company-manager/contract';
 import { sql } from 'kysely';
 import { createHash } from 'node:crypto';
-import type { Actor, CompanyContext } from './context.ts';
+import pg from 'pg';
+import type { Actor, RequestContext, SystemContext, UserContext } from './context.ts';
 import type { DB } from './database/schema.ts';
 import { convertToSnakeCase } from './database/statements.ts';
 
 /**
- * Hashes a validated request body, whose key order the schema has fixed. The member is part of the hash, so that
- * repeating another member's request does not return their record.
+ * Hashes a validated request body, whose key order the schema has fixed. The caller is part of the hash, so that
+ * repeating another caller's request does not return their record.
  */
-export function hashRequest(actor: Actor, body: object): Buffer {
-  return createHash('sha256').update(actor.memberId).update(JSON.stringify(body)).digest();
+export function hashRequest(caller: Actor | UserContext['user'], body: object): Buffer {
+  const callerId = 'memberId' in caller ? caller.memberId : caller.id;
+  return createHash('sha256').update(callerId).update(JSON.stringify(body)).digest();
 }
 
 /**
@@ -18,7 +20,7 @@ export function hashRequest(actor: Actor, body: object): Buffer {
  * validation: a retry must succeed even if a price or a setting has changed since.
  */
 export async function isRepeatedRequest(
-  { transaction }: CompanyContext,
+  { transaction }: SystemContext,
   table: keyof DB,
   id: string,
   requestHash: Buffer,
@@ -29,4 +31,46 @@ export async function isRepeatedRequest(
     throw new ApiError('idempotency_conflict');
   }
   return storedRow !== undefined;
+}
+
+function isDuplicateIdError(error: unknown): boolean {
+  return (
+    error instanceof pg.DatabaseError &&
+    [`${error.table}_pkey`, `${error.table}_id_key`].includes(error.constraint ?? '')
+  );
+}
+
+/**
+ * Runs `createRecord` once per `clientId`, and stores its result as JSON. A repeat of `request` returns that result.
+ * Without a `clientId`, every call creates a record.
+ */
+export async function createOnce<Result>(
+  context: RequestContext | UserContext,
+  clientId: string | undefined,
+  request: object,
+  createRecord: () => Promise<Result>,
+): Promise<Result> {
+  if (!clientId) {
+    return createRecord();
+  }
+  const { transaction } = context;
+  const requestHash = hashRequest('actor' in context ? context.actor : context.user, request);
+  if (await isRepeatedRequest(context, 'storedResponses', clientId, requestHash)) {
+    const { response } = await transaction
+      .selectFrom('storedResponses')
+      .select('response')
+      .where('id', '=', clientId)
+      .where('requestHash', '=', requestHash)
+      .executeTakeFirstOrThrow();
+    return response as Result;
+  }
+
+  const result = await createRecord().catch((error: unknown) => {
+    throw isDuplicateIdError(error) ? new ApiError('idempotency_conflict') : error;
+  });
+  await transaction
+    .insertInto('storedResponses')
+    .values({ id: clientId, requestHash, response: JSON.stringify(result) })
+    .execute();
+  return result;
 }

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { defineCreateRoute } from '../create-route.ts';
 import {
   codeSchema,
   createPageSchema,
@@ -123,10 +124,9 @@ export const accountRoutes = {
     response: accountSchema,
   },
   createAccount: {
-    method: 'POST',
+    ...defineCreateRoute(accountInputSchema.entries),
     path: '/accounts',
     summary: 'Add an account',
-    body: accountInputSchema,
     response: accountSchema,
   },
   updateAccount: {

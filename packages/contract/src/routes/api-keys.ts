@@ -1,5 +1,12 @@
 import * as v from 'valibot';
-import { createPageSchema, emptyResponseSchema, idParamsSchema, listQuerySchema, nameSchema } from '../fields.ts';
+import {
+  createPageSchema,
+  emptyResponseSchema,
+  idParamsSchema,
+  idSchema,
+  listQuerySchema,
+  nameSchema,
+} from '../fields.ts';
 import type { RouteTable } from '../route.ts';
 import { branchIdsSchema, branchNamesSchema, roleSchema } from './members.ts';
 
@@ -17,6 +24,7 @@ const createdApiKeySchema = v.object({ ...apiKeySchema.entries, secret: v.string
 export type CreatedApiKey = v.InferOutput<typeof createdApiKeySchema>;
 
 export const apiKeyInputSchema = v.object({
+  id: v.optional(idSchema),
   name: nameSchema,
   role: roleSchema,
   branchIds: v.optional(branchIdsSchema, []),
@@ -35,6 +43,7 @@ export const apiKeyRoutes = {
     method: 'POST',
     path: '/api-keys',
     summary: 'Create an API key. Only this response contains its secret',
+    isIdempotent: true,
     body: apiKeyInputSchema,
     response: createdApiKeySchema,
   },

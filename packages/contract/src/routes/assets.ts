@@ -1,5 +1,6 @@
 import { hasAtMostDecimals } from '@company-manager/domain';
 import * as v from 'valibot';
+import { defineCreateRoute } from '../create-route.ts';
 import {
   amountSchema,
   codeSchema,
@@ -127,10 +128,9 @@ export const assetRoutes = {
     response: assetSchema,
   },
   createAsset: {
-    method: 'POST',
+    ...defineCreateRoute(assetInputSchema.entries),
     path: '/assets',
     summary: 'Register an asset',
-    body: assetInputSchema,
     response: assetSchema,
   },
   updateAsset: {
@@ -174,11 +174,10 @@ export const assetRoutes = {
     response: createPageSchema(assetUsageSchema),
   },
   createAssetUsage: {
-    method: 'POST',
+    ...defineCreateRoute(assetUsageInputSchema.entries),
     path: '/assets/:id/usages',
     summary: 'Log the use of an asset, by default for the caller and today',
     params: idParamsSchema,
-    body: assetUsageInputSchema,
     response: assetUsageSchema,
   },
   deleteAssetUsage: {

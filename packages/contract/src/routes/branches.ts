@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { defineCreateRoute } from '../create-route.ts';
 import {
   createPageSchema,
   emptyResponseSchema,
@@ -41,10 +42,9 @@ export const branchRoutes = {
     response: branchSchema,
   },
   createBranch: {
-    method: 'POST',
+    ...defineCreateRoute(branchInputSchema.entries),
     path: '/branches',
     summary: 'Create a branch',
-    body: branchInputSchema,
     response: branchSchema,
   },
   updateBranch: {

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { defineCreateRoute } from '../create-route.ts';
 import {
   amountSchema,
   codeSchema,
@@ -84,10 +85,9 @@ export const catalogueRoutes = {
     response: productSchema,
   },
   createProduct: {
-    method: 'POST',
+    ...defineCreateRoute(productInputSchema.entries),
     path: '/products',
     summary: 'Create a product',
-    body: productInputSchema,
     response: productSchema,
   },
   updateProduct: {

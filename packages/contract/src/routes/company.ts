@@ -1,5 +1,6 @@
 import { CURRENCY_CODES, isValidTimeZone, ROLES } from '@company-manager/domain';
 import * as v from 'valibot';
+import { defineCreateRoute } from '../create-route.ts';
 import { codeSchema, dateSchema, nameSchema, percentSchema } from '../fields.ts';
 import type { RouteTable } from '../route.ts';
 
@@ -92,11 +93,10 @@ export const companyRoutes = {
     response: currentUserSchema,
   },
   createCompany: {
-    method: 'POST',
+    ...defineCreateRoute(companyInputSchema.entries),
     path: '/companies',
     summary: 'Create a company with the caller as its Owner',
     access: 'user',
-    body: companyInputSchema,
     response: companySchema,
   },
   getCompany: { method: 'GET', path: '/company', summary: 'Read the company', response: companySchema },

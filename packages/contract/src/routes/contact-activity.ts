@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { defineCreateRoute } from '../create-route.ts';
 import {
   createPageSchema,
   dateSchema,
@@ -104,11 +105,10 @@ export const contactActivityRoutes = {
     response: createPageSchema(contactActivitySchema),
   },
   createContactNote: {
-    method: 'POST',
+    ...defineCreateRoute(contactNoteInputSchema.entries),
     path: '/contacts/:id/notes',
     summary: 'Add a dated note to a contact',
     params: idParamsSchema,
-    body: contactNoteInputSchema,
     response: contactNoteSchema,
   },
   deleteContactNote: {

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { defineCreateRoute } from '../create-route.ts';
 import {
   amountSchema,
   codeSchema,
@@ -68,10 +69,9 @@ export const contactRoutes = {
     response: contactSchema,
   },
   createContact: {
-    method: 'POST',
+    ...defineCreateRoute(contactInputSchema.entries),
     path: '/contacts',
     summary: 'Create a customer or supplier',
-    body: contactInputSchema,
     response: contactSchema,
   },
   updateContact: {

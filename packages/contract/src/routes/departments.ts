@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { defineCreateRoute } from '../create-route.ts';
 import {
   createPageSchema,
   emptyResponseSchema,
@@ -37,7 +38,7 @@ const listRoute = {
   response: createPageSchema(staffGroupSchema),
 } as const;
 const readRoute = { method: 'GET', params: idParamsSchema, response: staffGroupSchema } as const;
-const createRoute = { method: 'POST', body: staffGroupInputSchema, response: staffGroupSchema } as const;
+const createRoute = { ...defineCreateRoute(staffGroupInputSchema.entries), response: staffGroupSchema } as const;
 const renameRoute = { ...readRoute, method: 'PATCH', body: v.pick(staffGroupInputSchema, ['name']) } as const;
 const deleteRoute = { method: 'DELETE', params: idParamsSchema, response: emptyResponseSchema } as const;
 

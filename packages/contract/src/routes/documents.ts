@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { defineCreateRoute } from '../create-route.ts';
 import {
   createPageSchema,
   dateSchema,
@@ -175,10 +176,9 @@ export const documentRoutes = {
     response: v.object({ images: v.array(signatureImageSchema) }),
   },
   createDocument: {
-    method: 'POST',
+    ...defineCreateRoute(documentInputSchema.entries),
     path: '/documents',
     summary: 'Create a draft document',
-    body: documentInputSchema,
     response: documentDetailSchema,
   },
   updateDocument: {

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { defineCreateRoute } from '../create-route.ts';
 import {
   createPageSchema,
   idParamsSchema,
@@ -115,10 +116,9 @@ export const inventoryRoutes = {
     response: warehouseSchema,
   },
   createWarehouse: {
-    method: 'POST',
+    ...defineCreateRoute(warehouseInputSchema.entries),
     path: '/warehouses',
     summary: 'Create a warehouse',
-    body: warehouseInputSchema,
     response: warehouseSchema,
   },
   updateWarehouse: {
@@ -158,10 +158,9 @@ export const inventoryRoutes = {
     response: posUnitSchema,
   },
   createPosUnit: {
-    method: 'POST',
+    ...defineCreateRoute(posUnitInputSchema.entries),
     path: '/pos-units',
     summary: 'Create a point of sale',
-    body: posUnitInputSchema,
     response: posUnitSchema,
   },
   updatePosUnit: {

@@ -1,5 +1,6 @@
 import { ROLES } from '@company-manager/domain';
 import * as v from 'valibot';
+import { defineCreateRoute } from '../create-route.ts';
 import {
   createPageSchema,
   emailSchema,
@@ -105,10 +106,9 @@ export const memberRoutes = {
     response: memberSchema,
   },
   inviteMember: {
-    method: 'POST',
+    ...defineCreateRoute(memberInputSchema.entries),
     path: '/members',
     summary: 'Add a person and email their invitation',
-    body: memberInputSchema,
     response: memberSchema,
   },
   updateMember: {

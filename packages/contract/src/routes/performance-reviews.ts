@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { defineCreateRoute } from '../create-route.ts';
 import {
   createPageSchema,
   dateSchema,
@@ -52,10 +53,9 @@ export const performanceReviewRoutes = {
     response: performanceReviewSchema,
   },
   createPerformanceReview: {
-    method: 'POST',
+    ...defineCreateRoute(performanceReviewInputSchema.entries),
     path: '/performance-reviews',
     summary: 'Review a person',
-    body: performanceReviewInputSchema,
     response: performanceReviewSchema,
   },
   updatePerformanceReview: {

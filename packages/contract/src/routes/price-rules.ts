@@ -1,5 +1,6 @@
 import { PRICE_RULE_SCOPES } from '@company-manager/domain';
 import * as v from 'valibot';
+import { defineCreateRoute } from '../create-route.ts';
 import {
   amountSchema,
   createPageSchema,
@@ -60,10 +61,9 @@ export const priceRuleRoutes = {
     response: priceRuleSchema,
   },
   createPriceRule: {
-    method: 'POST',
+    ...defineCreateRoute(priceRuleInputSchema.entries),
     path: '/price-rules',
     summary: 'Create a customer or agent price',
-    body: priceRuleInputSchema,
     response: priceRuleSchema,
   },
   updatePriceRule: {

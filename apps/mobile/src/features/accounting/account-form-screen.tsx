@@ -1,8 +1,8 @@
-import { accountInputSchema, type AccountInput } from '@company-manager/contract';
-import { useRouteMutation } from '../../api/hooks';
+import { accountInputSchema } from '@company-manager/contract';
 import { createOptions } from '../../components/chip';
 import { ChoiceField, TextField } from '../../components/form/fields';
 import { FormScreen } from '../../components/form/form-screen';
+import { useSaveRecord } from '../../components/form/use-save-record';
 import { useSchemaForm } from '../../components/form/use-schema-form';
 import { useScreenTitle } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
@@ -11,15 +11,8 @@ import { ACCOUNT_TYPE_LABELS } from './ledger-text';
 export function AccountFormScreen({ route }: ScreenProps<'AccountForm'>) {
   const account = route.params?.account;
   const form = useSchemaForm(accountInputSchema, account ?? {});
-  const createAccount = useRouteMutation('createAccount');
-  const updateAccount = useRouteMutation('updateAccount');
+  const saveAccount = useSaveRecord('createAccount', 'updateAccount', account?.id);
   useScreenTitle(account && 'Edit account');
-
-  function saveAccount(body: AccountInput) {
-    return account
-      ? updateAccount.mutateAsync({ params: { id: account.id }, body })
-      : createAccount.mutateAsync({ body });
-  }
 
   return (
     <FormScreen form={form} onSubmit={saveAccount}>

@@ -1,10 +1,11 @@
 import { assetInputSchema } from '@company-manager/contract';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { useRouteMutation, useRouteQuery } from '../../api/hooks';
+import { useRouteQuery } from '../../api/hooks';
 import { ChipGroup } from '../../components/chip';
 import { DateField, MoneyField, TextField } from '../../components/form/fields';
 import { FormScreen } from '../../components/form/form-screen';
+import { useSaveRecord } from '../../components/form/use-save-record';
 import { useSchemaForm } from '../../components/form/use-schema-form';
 import { useFormatters } from '../../formatting/use-formatters';
 import { useScreenTitle } from '../../navigation/hooks';
@@ -19,17 +20,11 @@ export function AssetFormScreen({ route }: ScreenProps<'AssetForm'>) {
   const form = useSchemaForm(assetInputSchema, asset ?? { purchaseDate: getToday() });
   const category = useWatch({ control: form.control, name: 'category' });
   const { data: categories } = useRouteQuery('listAssetCategories', { query: { limit: SUGGESTED_CATEGORY_COUNT } });
-  const createAsset = useRouteMutation('createAsset');
-  const updateAsset = useRouteMutation('updateAsset');
+  const saveAsset = useSaveRecord('createAsset', 'updateAsset', asset?.id);
   useScreenTitle(asset && 'Edit asset');
 
   return (
-    <FormScreen
-      form={form}
-      onSubmit={(body) =>
-        asset ? updateAsset.mutateAsync({ params: { id: asset.id }, body }) : createAsset.mutateAsync({ body })
-      }
-    >
+    <FormScreen form={form} onSubmit={saveAsset}>
       <TextField control={form.control} name="name" label="Name" />
       <TextField
         control={form.control}

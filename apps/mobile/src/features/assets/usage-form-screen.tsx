@@ -4,6 +4,7 @@ import { useMembership } from '../../api/session-hooks';
 import { DateField, DecimalField, TextField } from '../../components/form/fields';
 import { FormScreen } from '../../components/form/form-screen';
 import { PickerField } from '../../components/form/picker-field';
+import { useClientId } from '../../components/form/use-client-id';
 import { useSchemaForm } from '../../components/form/use-schema-form';
 import { useFormatters } from '../../formatting/use-formatters';
 import type { ScreenProps } from '../../navigation/types';
@@ -15,10 +16,14 @@ export function UsageFormScreen({ route }: ScreenProps<'AssetUsageForm'>) {
   const { getToday } = useFormatters();
   const memberId = asset.allocatedToType === 'member' ? asset.allocatedToId : viewer.memberId;
   const form = useSchemaForm(assetUsageInputSchema, { memberId, date: getToday() });
+  const id = useClientId();
   const createUsage = useRouteMutation('createAssetUsage');
 
   return (
-    <FormScreen form={form} onSubmit={(body) => createUsage.mutateAsync({ params: { id: asset.id }, body })}>
+    <FormScreen
+      form={form}
+      onSubmit={(body) => createUsage.mutateAsync({ params: { id: asset.id }, body: { ...body, id } })}
+    >
       <TextField control={form.control} name="note" label="Used for" multiline />
       <DecimalField control={form.control} name="hours" label="Hours (optional)" />
       <DateField control={form.control} name="date" label="Date" />

@@ -1,13 +1,13 @@
 import { priceRuleInputSchema, type PriceRule } from '@company-manager/contract';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { Text } from 'react-native-paper';
-import { useRouteMutation } from '../../api/hooks';
 import { useMembership } from '../../api/session-hooks';
 import { ChipGroup, createOptions } from '../../components/chip';
 import { FieldFrame } from '../../components/form/field-frame';
 import { DateField, MoneyField } from '../../components/form/fields';
 import { FormScreen } from '../../components/form/form-screen';
 import { PickerField } from '../../components/form/picker-field';
+import { useSaveRecord } from '../../components/form/use-save-record';
 import { useSchemaForm } from '../../components/form/use-schema-form';
 import { joinDetails } from '../../formatting/text';
 import { useFormatters } from '../../formatting/use-formatters';
@@ -50,17 +50,11 @@ export function PriceRuleFormScreen({ route }: ScreenProps<'PriceRuleForm'>) {
     rule ?? { productId, scope: 'customer', scopeId: customerId, validFrom: getToday() },
   );
   const { control } = form;
-  const createRule = useRouteMutation('createPriceRule');
-  const updateRule = useRouteMutation('updatePriceRule');
+  const saveRule = useSaveRecord('createPriceRule', 'updatePriceRule', rule?.id);
   useScreenTitle(rule && 'Edit price rule');
 
   return (
-    <FormScreen
-      form={form}
-      onSubmit={(body) =>
-        rule ? updateRule.mutateAsync({ params: { id: rule.id }, body }) : createRule.mutateAsync({ body })
-      }
-    >
+    <FormScreen form={form} onSubmit={saveRule}>
       {rule && <Text variant="titleMedium">{joinDetails(rule.productName, rule.scopeName)}</Text>}
       {customerId !== undefined && (
         <PickerField control={control} name="productId" label="Product" source={productSource} />

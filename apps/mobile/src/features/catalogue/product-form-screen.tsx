@@ -1,9 +1,9 @@
 import { productInputSchema } from '@company-manager/contract';
 import { View } from 'react-native';
-import { useRouteMutation } from '../../api/hooks';
 import { useMembership } from '../../api/session-hooks';
 import { DecimalField, MoneyField, SwitchField, TextField } from '../../components/form/fields';
 import { FormScreen } from '../../components/form/form-screen';
+import { useSaveRecord } from '../../components/form/use-save-record';
 import { useSchemaForm } from '../../components/form/use-schema-form';
 import { useScreenTitle } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
@@ -13,18 +13,12 @@ export function ProductFormScreen({ route }: ScreenProps<'ProductForm'>) {
   const product = route.params?.product;
   const { pricesIncludeTax } = useMembership().company;
   const form = useSchemaForm(productInputSchema, product ?? { unit: 'piece', costMinor: 0, taxRatePercent: 0 });
-  const createProduct = useRouteMutation('createProduct');
-  const updateProduct = useRouteMutation('updateProduct');
+  const saveProduct = useSaveRecord('createProduct', 'updateProduct', product?.id);
   const { control } = form;
   useScreenTitle(product && 'Edit product');
 
   return (
-    <FormScreen
-      form={form}
-      onSubmit={(body) =>
-        product ? updateProduct.mutateAsync({ params: { id: product.id }, body }) : createProduct.mutateAsync({ body })
-      }
-    >
+    <FormScreen form={form} onSubmit={saveProduct}>
       <TextField control={control} name="name" label="Product name" />
       <View style={layout.fieldRow}>
         <TextField

@@ -1,10 +1,10 @@
 import { contactInputSchema } from '@company-manager/contract';
-import { useRouteMutation } from '../../api/hooks';
 import { usePermission } from '../../api/session-hooks';
 import { MoneyField, TextField } from '../../components/form/fields';
 import { FormScreen } from '../../components/form/form-screen';
 import { PickerField } from '../../components/form/picker-field';
 import { EMAIL_INPUT_PROPS } from '../../components/form/text-input';
+import { useSaveRecord } from '../../components/form/use-save-record';
 import { useSchemaForm } from '../../components/form/use-schema-form';
 import { useScreenTitle } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
@@ -13,19 +13,13 @@ import { branchSource } from '../organisation/picker-sources';
 export function ContactFormScreen({ route }: ScreenProps<'ContactForm'>) {
   const { type, contact } = route.params;
   const form = useSchemaForm(contactInputSchema, contact ?? { type });
-  const createContact = useRouteMutation('createContact');
-  const updateContact = useRouteMutation('updateContact');
+  const saveContact = useSaveRecord('createContact', 'updateContact', contact?.id);
   const canShare = usePermission('company.manage');
   const canSetCreditLimit = usePermission('contacts.manage') && type === 'customer';
   useScreenTitle(`${contact ? 'Edit' : 'New'} ${type}`);
 
   return (
-    <FormScreen
-      form={form}
-      onSubmit={(body) =>
-        contact ? updateContact.mutateAsync({ params: { id: contact.id }, body }) : createContact.mutateAsync({ body })
-      }
-    >
+    <FormScreen form={form} onSubmit={saveContact}>
       <TextField control={form.control} name="name" label="Name" autoCapitalize="words" />
       <TextField control={form.control} name="phone" label="Phone (optional)" keyboardType="phone-pad" />
       <TextField control={form.control} name="email" label="Email (optional)" {...EMAIL_INPUT_PROPS} />

@@ -1,10 +1,10 @@
 import { DOCUMENT_KIND_LABELS, documentInputSchema } from '@company-manager/contract';
 import { useController } from 'react-hook-form';
 import * as v from 'valibot';
-import { useRouteMutation } from '../../api/hooks';
 import { createOptions } from '../../components/chip';
 import { ChoiceField, DateField, TextField } from '../../components/form/fields';
 import { FormScreen } from '../../components/form/form-screen';
+import { useSaveRecord } from '../../components/form/use-save-record';
 import { useSchemaForm } from '../../components/form/use-schema-form';
 import type { LocalFile } from '../../device/files';
 import { useAppNavigation, useScreenTitle } from '../../navigation/hooks';
@@ -25,8 +25,7 @@ export function DocumentFormScreen({ route }: ScreenProps<'DocumentForm'>) {
   const navigation = useAppNavigation();
   const form = useSchemaForm(formSchema, document ?? { kind: 'contract' });
   const { field: fileField } = useController({ control: form.control, name: 'file' });
-  const createDocument = useRouteMutation('createDocument');
-  const updateDocument = useRouteMutation('updateDocument');
+  const saveDraft = useSaveRecord('createDocument', 'updateDocument', document?.id);
   const attachFile = useAttachFile();
   useScreenTitle(document && 'Edit document');
 
@@ -39,9 +38,7 @@ export function DocumentFormScreen({ route }: ScreenProps<'DocumentForm'>) {
 
   // The draft is saved first, so that it survives a failed upload.
   async function saveDocument({ file, ...body }: v.InferOutput<typeof formSchema>) {
-    const { id } = await (document
-      ? updateDocument.mutateAsync({ params: { id: document.id }, body })
-      : createDocument.mutateAsync({ body }));
+    const { id } = await saveDraft(body);
     if (file) {
       void attachFile(id, file);
     }

@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { useRouteMutation } from '../../api/hooks';
 import { Button, IconButton } from '../../components/button';
 import { FieldFrame } from '../../components/form/field-frame';
 import { TextField } from '../../components/form/fields';
 import { FormScreen } from '../../components/form/form-screen';
 import { PickerField } from '../../components/form/picker-field';
+import { useSaveRecord } from '../../components/form/use-save-record';
 import { useSchemaForm } from '../../components/form/use-schema-form';
 import { usePicker } from '../../components/picker/use-picker';
 import { useScreenTitle } from '../../navigation/hooks';
@@ -56,17 +56,11 @@ export function PosFormScreen({ route }: ScreenProps<'PosForm'>) {
   const pos = route.params?.pos;
   const sellers = pos?.sellers ?? [];
   const form = useSchemaForm(posUnitInputSchema, { ...pos, memberIds: sellers.map((seller) => seller.id) });
-  const createPosUnit = useRouteMutation('createPosUnit');
-  const updatePosUnit = useRouteMutation('updatePosUnit');
+  const savePosUnit = useSaveRecord('createPosUnit', 'updatePosUnit', pos?.id);
   useScreenTitle(pos && 'Edit point of sale');
 
   return (
-    <FormScreen
-      form={form}
-      onSubmit={(body) =>
-        pos ? updatePosUnit.mutateAsync({ params: { id: pos.id }, body }) : createPosUnit.mutateAsync({ body })
-      }
-    >
+    <FormScreen form={form} onSubmit={savePosUnit}>
       <TextField control={form.control} name="name" label="Name" />
       {!pos && (
         <>

@@ -1,8 +1,8 @@
 import { warehouseInputSchema } from '@company-manager/contract';
-import { useRouteMutation } from '../../api/hooks';
 import { TextField } from '../../components/form/fields';
 import { FormScreen } from '../../components/form/form-screen';
 import { PickerField } from '../../components/form/picker-field';
+import { useSaveRecord } from '../../components/form/use-save-record';
 import { useSchemaForm } from '../../components/form/use-schema-form';
 import { useScreenTitle } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
@@ -11,19 +11,11 @@ import { branchSource } from '../organisation/picker-sources';
 export function WarehouseFormScreen({ route }: ScreenProps<'WarehouseForm'>) {
   const warehouse = route.params?.warehouse;
   const form = useSchemaForm(warehouseInputSchema, warehouse ?? {});
-  const createWarehouse = useRouteMutation('createWarehouse');
-  const updateWarehouse = useRouteMutation('updateWarehouse');
+  const saveWarehouse = useSaveRecord('createWarehouse', 'updateWarehouse', warehouse?.id);
   useScreenTitle(warehouse && 'Rename warehouse');
 
   return (
-    <FormScreen
-      form={form}
-      onSubmit={(body) =>
-        warehouse
-          ? updateWarehouse.mutateAsync({ params: { id: warehouse.id }, body })
-          : createWarehouse.mutateAsync({ body })
-      }
-    >
+    <FormScreen form={form} onSubmit={saveWarehouse}>
       <TextField control={form.control} name="name" label="Warehouse name" />
       {!warehouse && (
         <PickerField

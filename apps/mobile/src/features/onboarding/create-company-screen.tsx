@@ -4,6 +4,7 @@ import { useSessionState } from '../../api/session-hooks';
 import { Button } from '../../components/button';
 import { TextField } from '../../components/form/fields';
 import { FormScreen } from '../../components/form/form-screen';
+import { useClientId } from '../../components/form/use-client-id';
 import { useSchemaForm } from '../../components/form/use-schema-form';
 import { useAppNavigation } from '../../navigation/hooks';
 import { useServices } from '../../services/context';
@@ -13,6 +14,7 @@ export function CreateCompanyScreen() {
   const { session, adapters } = useServices();
   const navigation = useAppNavigation();
   const hasCompany = useSessionState((state) => state.companyId !== null);
+  const id = useClientId();
   const createCompany = useRouteMutation('createCompany');
   const { timeZone, currency } = adapters.regionalSettings;
   const form = useSchemaForm(companyInputSchema, {
@@ -22,8 +24,7 @@ export function CreateCompanyScreen() {
   });
 
   async function saveCompany(body: CompanyInput) {
-    // If only the refresh failed, a second attempt must not create a second company.
-    const company = createCompany.data ?? (await createCompany.mutateAsync({ body }));
+    const company = await createCompany.mutateAsync({ body: { ...body, id } });
     await session.refreshSession();
     await session.selectCompany(company.id);
   }

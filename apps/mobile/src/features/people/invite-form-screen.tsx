@@ -4,6 +4,7 @@ import { useMembership } from '../../api/session-hooks';
 import { TextField } from '../../components/form/fields';
 import { FormScreen } from '../../components/form/form-screen';
 import { EMAIL_INPUT_PROPS } from '../../components/form/text-input';
+import { useClientId } from '../../components/form/use-client-id';
 import { useSchemaForm } from '../../components/form/use-schema-form';
 import { QueryView } from '../../components/states';
 import { useAppNavigation } from '../../navigation/hooks';
@@ -18,13 +19,14 @@ function InviteForm({ defaultBranchId }: { defaultBranchId?: string }) {
     role: 'employee',
     branchIds: defaultBranchId ? [defaultBranchId] : [],
   });
+  const id = useClientId();
   const inviteMember = useRouteMutation('inviteMember');
 
   return (
     <FormScreen
       form={form}
       submitLabel="Send invitation"
-      onSubmit={(body) => inviteMember.mutateAsync({ body })}
+      onSubmit={(body) => inviteMember.mutateAsync({ body: { ...body, id } })}
       onSaved={() => navigation.popTo('PeopleList')}
     >
       <TextField control={form.control} name="name" label="Name" autoCapitalize="words" />

@@ -1,7 +1,7 @@
 import { performanceReviewInputSchema, REVIEW_SCORES } from '@company-manager/contract';
-import { useRouteMutation } from '../../api/hooks';
 import { ChoiceField, DateField, TextField } from '../../components/form/fields';
 import { FormScreen } from '../../components/form/form-screen';
+import { useSaveRecord } from '../../components/form/use-save-record';
 import { useSchemaForm } from '../../components/form/use-schema-form';
 import { useFormatters } from '../../formatting/use-formatters';
 import { useScreenTitle } from '../../navigation/hooks';
@@ -13,17 +13,11 @@ export function ReviewFormScreen({ route }: ScreenProps<'PerformanceReviewForm'>
   const { memberId, review } = route.params;
   const { getToday } = useFormatters();
   const form = useSchemaForm(performanceReviewInputSchema, review ?? { memberId, date: getToday() });
-  const createReview = useRouteMutation('createPerformanceReview');
-  const updateReview = useRouteMutation('updatePerformanceReview');
+  const saveReview = useSaveRecord('createPerformanceReview', 'updatePerformanceReview', review?.id);
   useScreenTitle(review && 'Edit review');
 
   return (
-    <FormScreen
-      form={form}
-      onSubmit={(body) =>
-        review ? updateReview.mutateAsync({ params: { id: review.id }, body }) : createReview.mutateAsync({ body })
-      }
-    >
+    <FormScreen form={form} onSubmit={saveReview}>
       <ChoiceField
         control={form.control}
         name="score"

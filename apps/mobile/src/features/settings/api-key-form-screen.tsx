@@ -9,6 +9,7 @@ import { Button } from '../../components/button';
 import { DetailHeader, ScrollScreen } from '../../components/detail-screen';
 import { TextField } from '../../components/form/fields';
 import { FormScreen } from '../../components/form/form-screen';
+import { useClientId } from '../../components/form/use-client-id';
 import { useSchemaForm } from '../../components/form/use-schema-form';
 import { Notice } from '../../components/notice';
 import { joinDetails, ROLE_LABELS } from '../../formatting/text';
@@ -45,6 +46,7 @@ function SecretView({ apiKey }: { apiKey: CreatedApiKey }) {
 
 export function ApiKeyFormScreen() {
   const form = useSchemaForm(apiKeyInputSchema, { branchIds: [] });
+  const id = useClientId();
   const createApiKey = useRouteMutation('createApiKey');
   const [createdKey, setCreatedKey] = useState<CreatedApiKey>();
   if (createdKey) {
@@ -54,7 +56,7 @@ export function ApiKeyFormScreen() {
     <FormScreen
       form={form}
       submitLabel="Create key"
-      onSubmit={(body) => createApiKey.mutateAsync({ body })}
+      onSubmit={(body) => createApiKey.mutateAsync({ body: { ...body, id } })}
       onSaved={setCreatedKey}
     >
       <TextField control={form.control} name="name" label="Name" hint="History shows its changes under this name." />

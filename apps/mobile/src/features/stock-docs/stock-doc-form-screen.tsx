@@ -15,7 +15,7 @@ import { useRouteMutation } from '../../api/hooks';
 import { DateField, SwitchField, TextField } from '../../components/form/fields';
 import { FormScreen } from '../../components/form/form-screen';
 import { PickerField } from '../../components/form/picker-field';
-import { useClientId } from '../../components/form/use-client-id';
+import { useSaveRecord } from '../../components/form/use-save-record';
 import { useSchemaForm } from '../../components/form/use-schema-form';
 import { Notice } from '../../components/notice';
 import { useFormatters } from '../../formatting/use-formatters';
@@ -28,7 +28,6 @@ import { ComponentSection } from './component-section';
 import { LineEditor } from './line-editor';
 import { PurchaseTotal } from './purchase-total';
 import { listShortLines } from './short-lines';
-import { useSaveDraft } from './use-save-draft';
 
 function PartyFields({ type }: { type: StockOperationType }) {
   const { control } = useFormContext<StockDocUpdate>();
@@ -102,16 +101,14 @@ export function StockDocFormScreen({ route }: ScreenProps<'StockDocForm'>) {
   const { type, isOpening, draft } = route.params;
   const navigation = useAppNavigation();
   const { getToday } = useFormatters();
-  const newDocId = useClientId();
-  const id = draft?.id ?? newDocId;
   const initialValues = draft ? getDraftValues(draft) : { date: getToday(), isOpening, lines: [] };
   const form = useSchemaForm(stockDocInputSchema, { ...initialValues, type });
-  const saveDraft = useSaveDraft(id, draft !== undefined);
+  const saveDraft = useSaveRecord('createStockDoc', 'updateStockDoc', draft?.id);
   const postStockDoc = useRouteMutation('postStockDoc');
   useScreenTitle(`${draft ? 'Edit' : 'New'} ${STOCK_DOC_TYPE_LABELS[type].toLowerCase()}`);
 
   async function saveAndPost(body: StockDocInput) {
-    await saveDraft(body);
+    const { id } = await saveDraft(body);
     return postStockDoc.mutateAsync({ params: { id } });
   }
 
@@ -121,7 +118,7 @@ export function StockDocFormScreen({ route }: ScreenProps<'StockDocForm'>) {
       submitLabel="Post"
       onSubmit={saveAndPost}
       alternative={{ label: 'Save draft', onSubmit: saveDraft }}
-      onSaved={draft ? undefined : () => navigation.replace('StockDocDetail', { id })}
+      onSaved={draft ? undefined : ({ id }) => navigation.replace('StockDocDetail', { id })}
     >
       {isApiError(postStockDoc.error) && (
         <Notice tone="info" message="This is saved as a draft, and has not been posted." />

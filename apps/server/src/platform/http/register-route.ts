@@ -3,6 +3,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import * as v from 'valibot';
 import type { PublicContext, RequestContext, SystemContext, UserContext } from '../context.ts';
 import { runSystemTransaction } from '../database/transactions.ts';
+import { createOnce } from '../idempotency.ts';
 import type { ServerDependencies } from '../module.ts';
 import type { BoundRoute } from './bind-routes.ts';
 import { describeRoute } from './openapi.ts';
@@ -10,6 +11,7 @@ import { parseRequestValue } from './parse-request-value.ts';
 
 // Per client address and route. It is high enough for a whole shop that signs in from one address.
 const PUBLIC_RATE_LIMIT = { max: 300, timeWindow: '10 minutes' };
+const createInputSchema = v.object({ body: v.object({ id: v.optional(v.string()) }) });
 
 export interface Credentials {
   token: string;
@@ -52,6 +54,13 @@ export function registerRoute(
     return handleRequest(context, parseInput(route, request));
   }
 
+  function runCreateHandler(context: UserContext | RequestContext, input: object): Promise<unknown> {
+    const clientId = v.parse(createInputSchema, input).body.id;
+    return createOnce(context, clientId, { name, input }, async () =>
+      v.parse(route.response, await handleRequest(context, input)),
+    );
+  }
+
   function runAuthenticatedHandler(request: FastifyRequest): Promise<unknown> {
     const credentials = readCredentials(request);
     const isRead = route.method === 'GET';
@@ -62,7 +71,8 @@ export function registerRoute(
           route.access === 'user'
             ? await authenticator.resolveUser(systemContext, credentials)
             : await authenticator.resolveActor(systemContext, credentials);
-        return handleRequest(context, parseInput(route, request));
+        const input = parseInput(route, request);
+        return route.storesResponse ? runCreateHandler(context, input) : handleRequest(context, input);
       },
       // The queries of one report must see one snapshot, or its totals would disagree during posting.
       isRead ? 'repeatable read' : 'read committed',

@@ -11,6 +11,7 @@ import {
   type AccountQuery,
   type AccountUpdate,
   type Page,
+  type WithClientId,
 } from '@company-manager/contract';
 import { sql } from 'kysely';
 import { requireLedgerAccess } from './access.ts';
@@ -43,7 +44,7 @@ export function getAccount(context: RequestContext, accountId: string): Promise<
     .executeTakeFirstOrThrow(createNotFoundError);
 }
 
-export function createAccount(context: RequestContext, input: AccountInput): Promise<Account> {
+export function createAccount(context: RequestContext, input: WithClientId<AccountInput>): Promise<Account> {
   requireLedgerAccess(context);
   return context.transaction.insertInto('accounts').values(input).returningAll().executeTakeFirstOrThrow();
 }

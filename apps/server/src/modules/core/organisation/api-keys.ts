@@ -2,6 +2,7 @@ import { createNotFoundError, requirePermission } from '#platform/access.ts';
 import type { RequestContext } from '#platform/context.ts';
 import { matchSearch } from '#platform/database/conditions.ts';
 import { fetchPage, sortByName } from '#platform/database/pagination.ts';
+import { createOnce } from '#platform/idempotency.ts';
 import type { ApiKey, ApiKeyInput, CreatedApiKey, ListQuery, Page } from '@company-manager/contract';
 import { createHash, randomBytes } from 'node:crypto';
 import { requireBranches } from './branches.ts';
@@ -39,23 +40,26 @@ export async function listApiKeys(context: RequestContext, query: ListQuery): Pr
   return fetchPage(selectApiKeys(context).where(matchSearch('searchText', query.search)), query, sortByName('members'));
 }
 
-export async function createApiKey(context: RequestContext, input: ApiKeyInput): Promise<CreatedApiKey> {
+/** A secret is never stored, so a repeated request returns the same key with a new secret. */
+export async function createApiKey(
+  context: RequestContext,
+  { id: clientId, ...input }: ApiKeyInput,
+): Promise<CreatedApiKey> {
   await requireKeyManagement(context);
-  await lockOrganisation(context);
-  await requireBranches(context, input.branchIds);
-
   const secret = API_KEY_PREFIX + randomBytes(32).toString('hex');
-  const { id } = await context.transaction
-    .insertInto('members')
-    .values({
-      ...input,
-      kind: 'api_key',
-      status: 'active',
-      secretHash: hashApiKeySecret(secret),
-      secretSuffix: secret.slice(-4),
-    })
-    .returning('id')
-    .executeTakeFirstOrThrow();
+  const secretColumns = { secretHash: hashApiKeySecret(secret), secretSuffix: secret.slice(-4) };
+
+  const { id } = await createOnce(context, clientId, input, async () => {
+    await lockOrganisation(context);
+    await requireBranches(context, input.branchIds);
+    return context.transaction
+      .insertInto('members')
+      .values({ ...input, ...secretColumns, kind: 'api_key', status: 'active' })
+      .returning('id')
+      .executeTakeFirstOrThrow();
+  });
+  // Replaces the secret of a key that an earlier copy of the request inserted.
+  await writeMember(context, id, secretColumns);
   return { ...(await getApiKey(context, id)), secret };
 }
 

@@ -2,7 +2,14 @@ import { createNotFoundError, isBranchInScope, matchBranches, requirePermission 
 import type { CompanyContext, RequestContext } from '#platform/context.ts';
 import { matchIds, matchSearch } from '#platform/database/conditions.ts';
 import { fetchPage, sortByName } from '#platform/database/pagination.ts';
-import { ApiError, type Branch, type BranchInput, type ListQuery, type Page } from '@company-manager/contract';
+import {
+  ApiError,
+  type Branch,
+  type BranchInput,
+  type ListQuery,
+  type Page,
+  type WithClientId,
+} from '@company-manager/contract';
 import { sql } from 'kysely';
 import { lockOrganisation } from './organisation-lock.ts';
 
@@ -58,7 +65,7 @@ export async function resolveBranchFilter(
   return subtreeIds;
 }
 
-export async function createBranch(context: RequestContext, input: BranchInput): Promise<Branch> {
+export async function createBranch(context: RequestContext, input: WithClientId<BranchInput>): Promise<Branch> {
   requirePermission(context.actor, 'company.manage');
   await lockOrganisation(context);
   if (input.parentId) {

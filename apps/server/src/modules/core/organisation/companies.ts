@@ -6,6 +6,7 @@ import {
   type CompanyInput,
   type CompanyUpdate,
   type SetupProgress,
+  type WithClientId,
 } from '@company-manager/contract';
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
@@ -14,7 +15,10 @@ export function canCreateCompany({ services, user }: UserContext): boolean {
   return services.config.COMPANY_CREATOR_EMAILS.some((email) => email === '*' || email === user.email);
 }
 
-export async function createCompany(context: UserContext, { ownerName, ...settings }: CompanyInput): Promise<Company> {
+export async function createCompany(
+  context: UserContext,
+  { id = randomUUID(), ownerName, ...settings }: WithClientId<CompanyInput>,
+): Promise<Company> {
   const { transaction, user, now } = context;
   if (!canCreateCompany(context)) {
     throw new ApiError('forbidden');
@@ -24,7 +28,7 @@ export async function createCompany(context: UserContext, { ownerName, ...settin
   await sql`select set_config('app.actor_id', ${ownerId}, true)`.execute(transaction);
   const company = await transaction
     .insertInto('companies')
-    .values({ ...settings, id: randomUUID(), createdAt: now.toISOString() })
+    .values({ ...settings, id, createdAt: now.toISOString() })
     .returningAll()
     .executeTakeFirstOrThrow();
   await transaction

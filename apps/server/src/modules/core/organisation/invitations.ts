@@ -2,7 +2,7 @@ import { createNotFoundError } from '#platform/access.ts';
 import type { RequestContext, UserContext } from '#platform/context.ts';
 import { enterCompany } from '#platform/database/transactions.ts';
 import { enqueueJob } from '#platform/jobs/job.ts';
-import { ApiError, type Member, type MemberInput, type Membership } from '@company-manager/contract';
+import { ApiError, type Member, type MemberInput, type Membership, type WithClientId } from '@company-manager/contract';
 import { canManageMember, type Role } from '@company-manager/domain';
 import { resolveRecordBranchId } from './default-branch.ts';
 import { sendInvitationJob } from './jobs.ts';
@@ -27,10 +27,11 @@ async function listDefaultBranchIds(context: RequestContext): Promise<string[]> 
 }
 
 /** The address of a person who has left reuses their record, so that their history stays in one place. */
-export async function inviteMember(context: RequestContext, input: MemberInput): Promise<Member> {
+export async function inviteMember(context: RequestContext, input: WithClientId<MemberInput>): Promise<Member> {
   await requireInvitableRole(context, input.role);
   await lockOrganisation(context);
-  const values = { ...input, branchIds: input.branchIds ?? (await listDefaultBranchIds(context)) };
+  // The client does not choose the member's id, because an invitation is looked up by that id in all companies.
+  const values = { ...input, id: undefined, branchIds: input.branchIds ?? (await listDefaultBranchIds(context)) };
 
   const existingMember = await selectMembers(context).where('email', '=', input.email).executeTakeFirst();
   if (existingMember?.status === 'left' && canChangeStatus(context.actor, existingMember)) {

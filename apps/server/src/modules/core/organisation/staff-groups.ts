@@ -9,6 +9,7 @@ import {
   type StaffGroupInput,
   type StaffGroupQuery,
   type StaffGroupTable,
+  type WithClientId,
 } from '@company-manager/contract';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { getBranch } from './branches.ts';
@@ -72,7 +73,7 @@ async function getStaffGroupForUpdate(
 export async function createStaffGroup(
   context: RequestContext,
   table: StaffGroupTable,
-  input: StaffGroupInput,
+  input: WithClientId<StaffGroupInput>,
 ): Promise<StaffGroup> {
   requirePermission(context.actor, 'people.manage');
   await getBranch(context, input.branchId);

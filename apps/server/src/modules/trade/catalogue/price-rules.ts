@@ -11,6 +11,7 @@ import {
   type PriceRuleInput,
   type PriceRuleQuery,
   type PriceRuleUpdate,
+  type WithClientId,
 } from '@company-manager/contract';
 import { sql, type SqlBool } from 'kysely';
 import { getProduct } from './products.ts';
@@ -60,7 +61,10 @@ export function requireValidPeriod({ validFrom, validTo }: Pick<PriceRuleInput, 
   }
 }
 
-export async function createPriceRule(context: RequestContext, input: PriceRuleInput): Promise<PriceRule> {
+export async function createPriceRule(
+  context: RequestContext,
+  input: WithClientId<PriceRuleInput>,
+): Promise<PriceRule> {
   requirePermission(context.actor, 'priceRules.manage');
   requireValidPeriod(input);
   await getProduct(context, input.productId);

@@ -3,7 +3,7 @@ import type { RequestContext } from '#platform/context.ts';
 import { matchSearch, matchValues } from '#platform/database/conditions.ts';
 import { fetchPage, sortByName } from '#platform/database/pagination.ts';
 import { buildInsert, convertToSnakeCase, executeStatements } from '#platform/database/statements.ts';
-import type { Page, Product, ProductInput, ProductQuery, ProductUpdate } from '@company-manager/contract';
+import type { Page, Product, ProductInput, ProductQuery, ProductUpdate, WithClientId } from '@company-manager/contract';
 import { sql } from 'kysely';
 
 export function listProducts({ transaction, actor }: RequestContext, query: ProductQuery): Promise<Page<Product>> {
@@ -25,7 +25,10 @@ export function getProduct({ transaction, actor }: RequestContext, productId: st
     .executeTakeFirstOrThrow(createNotFoundError);
 }
 
-export function createProduct({ transaction, actor }: RequestContext, input: ProductInput): Promise<Product> {
+export function createProduct(
+  { transaction, actor }: RequestContext,
+  input: WithClientId<ProductInput>,
+): Promise<Product> {
   requirePermission(actor, 'products.add');
   return transaction.insertInto('products').values(input).returningAll().executeTakeFirstOrThrow();
 }

@@ -11,6 +11,7 @@ import {
   type ContactType,
   type ContactUpdate,
   type Page,
+  type WithClientId,
 } from '@company-manager/contract';
 import { sql } from 'kysely';
 import { buildBalanceExpression } from './balances.ts';
@@ -81,7 +82,7 @@ async function resolveContactBranchId(
   return branch.id;
 }
 
-export async function createContact(context: RequestContext, input: ContactInput): Promise<Contact> {
+export async function createContact(context: RequestContext, input: WithClientId<ContactInput>): Promise<Contact> {
   const isPlainCustomer = input.type === 'customer' && typeof input.creditLimitMinor !== 'number';
   requirePermission(context.actor, isPlainCustomer ? 'customers.add' : 'contacts.manage');
   const branchId = await resolveContactBranchId(context, input.branchId ?? undefined);

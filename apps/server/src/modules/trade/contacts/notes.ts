@@ -1,13 +1,13 @@
 import { resolveRecordBranchId } from '#modules/core/organisation';
 import { createNotFoundError, matchBranches, requirePermission } from '#platform/access.ts';
 import type { RequestContext } from '#platform/context.ts';
-import type { ContactNote, ContactNoteInput } from '@company-manager/contract';
+import type { ContactNote, ContactNoteInput, WithClientId } from '@company-manager/contract';
 import { getContactInScope } from './contacts.ts';
 
 export async function createContactNote(
   context: RequestContext,
   contactId: string,
-  { date = context.today, note }: ContactNoteInput,
+  { id, date = context.today, note }: WithClientId<ContactNoteInput>,
 ): Promise<ContactNote> {
   requirePermission(context.actor, 'contacts.manage');
   const contact = await getContactInScope(context, contactId);
@@ -15,6 +15,7 @@ export async function createContactNote(
   return context.transaction
     .insertInto('contactNotes')
     .values({
+      id,
       contactId,
       branchId,
       date,

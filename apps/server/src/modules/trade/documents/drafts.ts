@@ -2,7 +2,7 @@ import { confirmFile, lockFile, releaseFile } from '#modules/core/files';
 import { resolveChangedBranchId, resolveOwningBranchId } from '#modules/core/organisation';
 import { requirePermission } from '#platform/access.ts';
 import type { RequestContext } from '#platform/context.ts';
-import { ApiError, type DocumentDetail, type DocumentInput } from '@company-manager/contract';
+import { ApiError, type DocumentDetail, type DocumentInput, type WithClientId } from '@company-manager/contract';
 import { appendTimelineEvent, selectDocumentRecords, writeDocument, type DocumentRecord } from './document-records.ts';
 import { getDocument, getDocumentForUpdate } from './read-documents.ts';
 
@@ -34,7 +34,7 @@ async function attachFile(context: RequestContext, documentId: string, fileKey: 
 
 export async function createDocument(
   context: RequestContext,
-  { fileKey, ...input }: DocumentInput,
+  { fileKey, ...input }: WithClientId<DocumentInput>,
 ): Promise<DocumentDetail> {
   requirePermission(context.actor, 'documents.manage');
   const { id: documentId } = await context.transaction

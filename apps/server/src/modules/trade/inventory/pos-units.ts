@@ -10,10 +10,12 @@ import {
   type PosUnitInput,
   type PosUnitQuery,
   type PosUnitUpdate,
+  type WithClientId,
 } from '@company-manager/contract';
 import { hasPermission } from '@company-manager/domain';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { randomUUID } from 'node:crypto';
 import { replaceSellers } from './pos-assignments.ts';
 import { createWarehouse, getWarehouse } from './warehouses.ts';
 
@@ -65,7 +67,7 @@ export function getPosUnit(context: RequestContext, posId: string): Promise<PosU
 
 export async function createPosUnit(
   context: RequestContext,
-  { branchId, name, warehouseId, memberIds = [] }: PosUnitInput,
+  { id = randomUUID(), branchId, name, warehouseId, memberIds = [] }: WithClientId<PosUnitInput>,
 ): Promise<PosUnit> {
   requirePermission(context.actor, 'stock.manage');
   const branch = await getBranch(context, branchId);
@@ -78,11 +80,10 @@ export async function createPosUnit(
 
   const posCounter = await incrementCounter(context, 'pos_unit');
   const numberPrefix = `S${posCounter.value}`;
-  const { id } = await context.transaction
+  await context.transaction
     .insertInto('posUnits')
-    .values({ branchId, name, warehouseId: warehouse.id, numberPrefix })
-    .returning('id')
-    .executeTakeFirstOrThrow();
+    .values({ id, branchId, name, warehouseId: warehouse.id, numberPrefix })
+    .execute();
   await replaceSellers(context, id, memberIds);
   return getPosUnit(context, id);
 }

@@ -3,7 +3,7 @@ import { createNotFoundError, matchBranches, requirePermission } from '#platform
 import type { RequestContext } from '#platform/context.ts';
 import { matchSearch } from '#platform/database/conditions.ts';
 import { fetchPage, sortByName } from '#platform/database/pagination.ts';
-import type { ListQuery, Page, Warehouse, WarehouseInput } from '@company-manager/contract';
+import type { ListQuery, Page, Warehouse, WarehouseInput, WithClientId } from '@company-manager/contract';
 
 export function selectWarehouses({ transaction, actor }: RequestContext) {
   return transaction
@@ -28,7 +28,10 @@ export function getWarehouse(context: RequestContext, warehouseId: string): Prom
     .executeTakeFirstOrThrow(createNotFoundError);
 }
 
-export async function createWarehouse(context: RequestContext, input: WarehouseInput): Promise<Warehouse> {
+export async function createWarehouse(
+  context: RequestContext,
+  input: WithClientId<WarehouseInput>,
+): Promise<Warehouse> {
   requirePermission(context.actor, 'stock.manage');
   const branch = await getBranch(context, input.branchId);
   const warehouse = await context.transaction

@@ -4,7 +4,14 @@ import type { RequestContext } from '#platform/context.ts';
 import { matchValues } from '#platform/database/conditions.ts';
 import { selectName } from '#platform/database/names.ts';
 import { fetchPage } from '#platform/database/pagination.ts';
-import { ApiError, type AssetUsage, type AssetUsageInput, type ListQuery, type Page } from '@company-manager/contract';
+import {
+  ApiError,
+  type AssetUsage,
+  type AssetUsageInput,
+  type ListQuery,
+  type Page,
+  type WithClientId,
+} from '@company-manager/contract';
 import { getAsset, getAssetForUpdate, isAssetInScope } from './assets.ts';
 
 /** A caller who only holds the asset sees their own entries. */
@@ -26,7 +33,7 @@ export async function listAssetUsages(
 export async function createAssetUsage(
   context: RequestContext,
   assetId: string,
-  input: AssetUsageInput,
+  input: WithClientId<AssetUsageInput>,
 ): Promise<AssetUsage> {
   const { transaction, actor, today } = context;
   const asset = await getAsset(context, assetId);

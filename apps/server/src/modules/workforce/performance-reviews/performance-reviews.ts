@@ -10,6 +10,7 @@ import {
   type PerformanceReview,
   type PerformanceReviewInput,
   type PerformanceReviewUpdate,
+  type WithClientId,
 } from '@company-manager/contract';
 
 function selectReviews({ transaction }: RequestContext) {
@@ -46,7 +47,7 @@ export async function getPerformanceReview(context: RequestContext, reviewId: st
 
 export async function createPerformanceReview(
   context: RequestContext,
-  input: PerformanceReviewInput,
+  input: WithClientId<PerformanceReviewInput>,
 ): Promise<PerformanceReview> {
   const member = await getManagedMember(context, input.memberId);
   if (member.id === context.actor.memberId) {
