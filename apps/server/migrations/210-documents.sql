@@ -14,6 +14,8 @@ CREATE TABLE documents (
   expires_at date,
   -- Null until the document is sent, which freezes it.
   sent_by uuid,
+  -- The company, instead of a signer, declined to go on.
+  is_withdrawn boolean NOT NULL DEFAULT false CHECK (NOT is_withdrawn OR status = 'declined'),
   search_text text NOT NULL GENERATED ALWAYS AS (normalize_search_text(title)) STORED,
   PRIMARY KEY (id, company_id),
   FOREIGN KEY (branch_id, company_id) REFERENCES branches,
@@ -67,8 +69,8 @@ CREATE TABLE document_events (
   company_id uuid NOT NULL DEFAULT get_current_company_id(),
   id bigint GENERATED ALWAYS AS IDENTITY,
   document_id uuid NOT NULL,
-  type text NOT NULL
-    CHECK (type IN ('created', 'file_attached', 'sent', 'reminded', 'signed', 'declined', 'completed', 'expired')),
+  type text NOT NULL CHECK (
+    type IN ('created', 'file_attached', 'sent', 'reminded', 'signed', 'declined', 'withdrawn', 'completed', 'expired')),
   -- Null for a job, and for a contact on the signing page.
   actor_id uuid,
   signature_id uuid,

@@ -119,3 +119,13 @@ test('shares a certificate with the escaped title, the hash, the signer and the 
     expect(html).toContain(expectedText);
   }
 });
+
+test('a sent document is withdrawn after a confirmation', async () => {
+  await createSentDocument(backend, team.owner, [{ memberId: team.member.id }]);
+  await launchAppAs(team.owner);
+
+  await pressControls('More tab', 'Documents', /^Lease,/, 'Withdraw document', 'Withdraw');
+
+  expect(await screen.findByText('Withdrawn by Olivia')).toBeOnTheScreen();
+  expect(screen.getByText('Withdrawn')).toBeOnTheScreen();
+});

@@ -43,6 +43,7 @@ const documentSummarySchema = v.object({
   title: v.string(),
   kind: documentKindSchema,
   status: documentStatusSchema,
+  isWithdrawn: v.pipe(v.boolean(), v.description('The status is declined because the company withdrew the document')),
   branchId: v.nullable(v.string()),
   branchName: v.nullable(v.string()),
   fileKey: v.nullable(v.string()),
@@ -70,7 +71,17 @@ export type Signature = v.InferOutput<typeof signatureSchema>;
 
 const documentEventSchema = v.object({
   id: v.number(),
-  type: v.picklist(['created', 'file_attached', 'sent', 'reminded', 'signed', 'declined', 'completed', 'expired']),
+  type: v.picklist([
+    'created',
+    'file_attached',
+    'sent',
+    'reminded',
+    'signed',
+    'declined',
+    'withdrawn',
+    'completed',
+    'expired',
+  ]),
   at: v.string(),
   actorName: v.nullable(v.string()),
   signatureId: v.nullable(v.string()),
@@ -202,6 +213,12 @@ export const documentRoutes = {
     body: sendDocumentInputSchema,
   },
   remindSigners: { ...documentAction, path: '/documents/:id/remind', summary: 'Email the pending signers again' },
+  withdrawDocument: {
+    ...documentAction,
+    path: '/documents/:id/withdraw',
+    summary: 'Withdraw a document whose signatures are pending',
+    isIdempotent: true,
+  },
   signDocument: {
     ...documentAction,
     path: '/documents/:id/sign',
@@ -220,6 +237,7 @@ export interface DocumentErrors {
   document_already_sent: object;
   document_file_missing: object;
   document_expired: object;
+  document_withdrawn: object;
   document_not_open: { status: DocumentStatus };
   signature_not_pending: object;
   hash_mismatch: object;

@@ -21,6 +21,7 @@ export const documentErrorMessages: ErrorMessages<AssetErrors & DocumentErrors &
   document_already_sent: 'This document has been sent, so it can no longer be changed.',
   document_file_missing: 'This document has no file yet. Add one first.',
   document_expired: 'The expiry date of this document has passed.',
+  document_withdrawn: 'This document has been withdrawn, so it can no longer be signed.',
   document_not_open: ({ status }) =>
     `This document is not open for signing. Its status is ${DOCUMENT_STATUS_LABELS[status]}.`,
   signature_not_pending: 'This signer has already signed or declined.',

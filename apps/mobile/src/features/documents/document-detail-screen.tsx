@@ -12,6 +12,7 @@ import { formatExpiry, getDocumentStatus } from './document-text';
 import { FilePanel } from './file-panel';
 import { SignersSection } from './signers-section';
 import { TimelineSection } from './timeline-section';
+import { WithdrawButton } from './withdraw-button';
 
 export function DocumentDetailScreen({ route: { params } }: ScreenProps<'DocumentDetail'>) {
   const deleteDocument = useRouteMutation('deleteDocument');
@@ -34,6 +35,7 @@ export function DocumentDetailScreen({ route: { params } }: ScreenProps<'Documen
           </View>
           {document.sentBy && <SignersSection document={document} />}
           <TimelineSection document={document} />
+          <WithdrawButton document={document} />
           {!document.sentBy && (
             <DeleteButton
               noun="document"

@@ -17,7 +17,10 @@ const TONE_BY_STATUS: Record<DocumentStatus, Tone> = {
   expired: 'error',
 };
 
-export function getDocumentStatus({ status }: DocumentSummary): Status {
+export function getDocumentStatus({ status, isWithdrawn }: DocumentSummary): Status {
+  if (isWithdrawn) {
+    return { label: 'Withdrawn', tone: 'neutral' };
+  }
   return { label: DOCUMENT_STATUS_LABELS[status], tone: TONE_BY_STATUS[status] };
 }
 

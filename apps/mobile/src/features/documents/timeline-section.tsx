@@ -13,6 +13,7 @@ const EVENT_TYPES: Record<DocumentEvent['type'], { label: string; icon: IconName
   reminded: { label: 'Reminder sent', icon: 'bell-outline' },
   signed: { label: 'Signed', icon: 'draw' },
   declined: { label: 'Declined', icon: 'close-circle-outline' },
+  withdrawn: { label: 'Withdrawn', icon: 'undo' },
   completed: { label: 'Everyone has signed', icon: 'check-circle-outline' },
   expired: { label: 'Expired', icon: 'clock-alert-outline' },
 };

@@ -16,6 +16,7 @@ export async function createFixtures({ server, owner, branch, otherBranch, membe
     member: await inviteMember(owner, { branchIds: [branch.id] }),
     draft: await createDocument(server, owner, privateFields),
     deletableDraft: await createDocument(server, owner, privateFields),
+    withdrawableDocument: await createSentDocument(server, owner, signers, privateFields),
     signInput: await buildSignInput(server, owner, document, { contactId: contact.id }),
     shared: {
       sharedContact,
@@ -80,6 +81,11 @@ export const expectations = {
     ],
   },
   remindSigners: { ...managed, extraCases: buildSignerCases('as a signer', 403) },
+  withdrawDocument: {
+    ...managed,
+    buildInput: ({ withdrawableDocument }) => ({ params: withdrawableDocument }),
+    extraCases: buildSignerCases('as a signer', 403),
+  },
   signDocument: {
     ...managed,
     buildInput: ({ signInput }) => signInput,

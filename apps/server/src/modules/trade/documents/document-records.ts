@@ -16,7 +16,7 @@ export function selectCurrentStatus(today: string): RawBuilder<DocumentStatus> {
 export function selectDocumentRecords({ transaction, today }: CompanyContext) {
   return transaction
     .selectFrom('documents')
-    .select(['id', 'title', 'kind', 'branchId', 'fileKey', 'sha256', 'expiresAt', 'sentBy'])
+    .select(['id', 'title', 'kind', 'branchId', 'fileKey', 'sha256', 'expiresAt', 'sentBy', 'isWithdrawn'])
     .select(selectCurrentStatus(today).as('status'));
 }
 
@@ -56,7 +56,10 @@ export async function appendTimelineEvent(
     .execute();
 }
 
-export function requireOpenDocument({ status }: DocumentRecord): void {
+export function requireOpenDocument({ status, isWithdrawn }: DocumentRecord): void {
+  if (isWithdrawn) {
+    throw new ApiError('document_withdrawn');
+  }
   if (status === 'expired') {
     throw new ApiError('document_expired');
   }

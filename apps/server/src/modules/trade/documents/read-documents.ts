@@ -34,9 +34,14 @@ function matchManagedDocuments(actor: Actor): RawBuilder<boolean> {
 }
 
 // Unlike EXISTS, an array of ids can use the primary key inside an OR.
-function matchSigner({ memberId }: Actor, status?: 'pending'): RawBuilder<boolean> {
+function matchSigner({ memberId }: Actor, status?: 'pending' | 'signed'): RawBuilder<boolean> {
   const condition = matchValues({ signerMemberId: memberId, 'signatures.status': status });
   return sql`documents.id = any(array(select document_id from signatures where ${condition}))`;
+}
+
+/** A withdrawn document may have gone to the wrong person, so only the signers who signed it keep their access. */
+function matchReceivedDocuments(actor: Actor): RawBuilder<boolean> {
+  return sql`(${matchSigner(actor)} and (not documents.is_withdrawn or ${matchSigner(actor, 'signed')}))`;
 }
 
 function matchAwaitingSignature({ actor, today }: RequestContext): RawBuilder<boolean> {
@@ -57,7 +62,7 @@ function selectDocuments(context: RequestContext) {
       matchAwaitingSignature(context).as('awaitingMySignature'),
       matchExpiresSoon(context).as('expiresSoon'),
     ])
-    .where(sql<boolean>`(${isManaged} or ${matchSigner(context.actor)})`);
+    .where(sql<boolean>`(${isManaged} or ${matchReceivedDocuments(context.actor)})`);
 }
 
 export async function listDocuments(context: RequestContext, query: DocumentQuery): Promise<Page<DocumentSummary>> {

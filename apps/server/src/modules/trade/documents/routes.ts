@@ -4,7 +4,7 @@ import { documentRoutes } from '@company-manager/contract';
 import { createDocument, deleteDocument, updateDocument } from './drafts.ts';
 import { expireDocumentsJob, sendSigningReminderJob, sendSigningRequestJob } from './jobs.ts';
 import { getDocument, getDocumentFile, getSignatureImages, listDocuments } from './read-documents.ts';
-import { remindSigners, sendDocument } from './send-document.ts';
+import { remindSigners, sendDocument, withdrawDocument } from './send-document.ts';
 import { declineDocument, signDocument } from './sign-document.ts';
 import { registerSigningPage } from './signing-page/routes.ts';
 
@@ -19,6 +19,7 @@ export const documentsModule: ServerModule = {
     deleteDocument: (context, { params }) => deleteDocument(context, params.id),
     sendDocument: (context, { params, body }) => sendDocument(context, params.id, body),
     remindSigners: (context, { params }) => remindSigners(context, params.id),
+    withdrawDocument: (context, { params }) => withdrawDocument(context, params.id),
     signDocument: (context, { params, body }) => signDocument(context, params.id, body),
     declineDocument: (context, { params, body }) => declineDocument(context, params.id, body),
   }),

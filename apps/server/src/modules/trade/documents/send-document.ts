@@ -69,3 +69,14 @@ export async function remindSigners(context: RequestContext, documentId: string)
   await appendTimelineEvent(context, { documentId, type: 'reminded' });
   return getDocument(context, documentId);
 }
+
+/** Ends the signing permanently, as a decline does. The file and the signatures given so far are kept. */
+export async function withdrawDocument(context: RequestContext, documentId: string): Promise<DocumentDetail> {
+  const document = await getDocumentForUpdate(context, documentId);
+  if (!document.isWithdrawn) {
+    requireOpenDocument(document);
+    await writeDocument(context, documentId, { status: 'declined', isWithdrawn: true });
+    await appendTimelineEvent(context, { documentId, type: 'withdrawn' });
+  }
+  return getDocument(context, documentId);
+}

@@ -6,6 +6,7 @@ export const ERROR_MESSAGES: Partial<Record<ErrorCode, string>> = {
   link_expired: 'This link has expired. Ask the sender for a new one.',
   signature_not_pending: 'This link has already been used. Your response is recorded.',
   document_expired: 'This document has expired, so it can no longer be signed.',
+  document_withdrawn: 'The sender has withdrawn this document, so it can no longer be signed.',
   document_not_open: 'Another signer has declined this document, so it can no longer be signed.',
   hash_mismatch: 'The file that you saw differs from the one that was sent. Reload this page and read it again.',
   empty_signature: 'Draw your signature in the box.',
