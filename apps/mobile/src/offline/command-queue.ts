@@ -1,4 +1,4 @@
-import { isApiError, type InputOf, type ResponseOf, type RouteName } from '@company-manager/contract';
+import { isApiError, type InputOf, type ResponseOf, type RouteName, type StockDoc } from '@company-manager/contract';
 import { createStore } from 'zustand';
 import type { ApiClient } from '../api/client';
 import { getErrorMessage } from '../api/error-messages';
@@ -7,6 +7,7 @@ import type { SqlValue } from '../device/adapters';
 import { coalesceCalls } from './coalesce-calls';
 import { selectIsOnline, type ConnectivityStore } from './connectivity';
 import type { LocalDatabase } from './local-database';
+import type { SaleDataCache } from './sale-data-cache';
 
 // After this long the user stops waiting, and the command stays in the queue.
 const INTERACTIVE_TIMEOUT_MS = 6000;
@@ -53,12 +54,19 @@ export class CommandQueue {
   private readonly api: ApiClient;
   private readonly session: Session;
   private readonly connectivity: ConnectivityStore;
+  private readonly saleDataCache: SaleDataCache;
 
-  constructor(database: LocalDatabase, session: Session, connectivity: ConnectivityStore) {
+  constructor(
+    database: LocalDatabase,
+    session: Session,
+    connectivity: ConnectivityStore,
+    saleDataCache: SaleDataCache,
+  ) {
     this.database = database;
     this.api = session.api;
     this.session = session;
     this.connectivity = connectivity;
+    this.saleDataCache = saleDataCache;
   }
 
   /** Stores a command for the next flush. */
@@ -139,7 +147,7 @@ export class CommandQueue {
         timeoutMs: INTERACTIVE_TIMEOUT_MS,
         retryLimit: 0,
       });
-      await this.acknowledgeCommand(command.id);
+      await this.acknowledgeCommand(command.id, command.routeName, response);
       return response;
     } catch (error) {
       if (!isRejection(error)) {
@@ -152,8 +160,8 @@ export class CommandQueue {
 
   private async sendStoredCommand({ id, routeName, input, companyId, serverErrorCount }: StoredCommand): Promise<void> {
     try {
-      await this.api.callRoute(routeName, input, { companyId, retryLimit: 0 });
-      await this.acknowledgeCommand(id);
+      const response = await this.api.callRoute(routeName, input, { companyId, retryLimit: 0 });
+      await this.acknowledgeCommand(id, routeName, response);
     } catch (error) {
       const isServerError = isApiError(error, 'internal_error');
       if (isRejection(error) || (isServerError && serverErrorCount + 1 >= MAX_SERVER_ERROR_COUNT)) {
@@ -168,13 +176,24 @@ export class CommandQueue {
     }
   }
 
-  private async acknowledgeCommand(commandId: string): Promise<void> {
-    await this.deleteCommand(commandId);
+  private async acknowledgeCommand(commandId: string, routeName: RouteName, response: unknown): Promise<void> {
+    const sale = routeName === 'createSale' ? (response as StockDoc) : null;
+    // A sale that the server holds as a draft, or that was voided since, has not lowered its stock.
+    if (sale?.status === 'posted') {
+      await this.saleDataCache.applyPostedSale(commandId, sale);
+      this.signalChange();
+    } else {
+      await this.deleteCommand(commandId);
+    }
     this.store.setState(({ deliveredCount }) => ({ deliveredCount: deliveredCount + 1 }));
   }
 
   private async applyChange(statement: string, parameters: SqlValue[]): Promise<void> {
     await this.database.executeQuery(statement, parameters);
+    this.signalChange();
+  }
+
+  private signalChange(): void {
     this.store.setState(({ changeCount }) => ({ changeCount: changeCount + 1 }));
   }
 

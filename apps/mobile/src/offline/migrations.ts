@@ -49,5 +49,12 @@ export const MIGRATIONS = [
 
   -- id is the warehouse's id followed by the product's.
   CREATE TABLE stockLevels (id TEXT PRIMARY KEY, generation INTEGER NOT NULL, qty REAL NOT NULL) WITHOUT ROWID;
+
+  -- One INSERT into this view moves a sale from the queue into the stock levels, so a crash cannot leave it half done.
+  CREATE VIEW postedSaleLines (commandId, stockLevelId, qty) AS SELECT NULL, NULL, NULL WHERE false;
+  CREATE TRIGGER apply_posted_sale_line INSTEAD OF INSERT ON postedSaleLines BEGIN
+    UPDATE stockLevels SET qty = round(qty - NEW.qty, 6) WHERE id = NEW.stockLevelId;
+    DELETE FROM commands WHERE id = NEW.commandId;
+  END;
   `,
 ];

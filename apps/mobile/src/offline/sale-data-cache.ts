@@ -1,4 +1,4 @@
-import type { SaleData, SaleDataChanges, SellerPos } from '@company-manager/contract';
+import type { SaleData, SaleDataChanges, SellerPos, StockDoc } from '@company-manager/contract';
 import { hasPermission } from '@company-manager/domain';
 import { createStore } from 'zustand';
 import { selectMembership, type Session } from '../api/session';
@@ -34,11 +34,15 @@ const EMPTY_STATE: CacheState = {
   changeCount: 0,
 };
 
-/** Keeps the products, prices, customers and stock that a seller needs in SQLite. */
+/**
+ * Keeps the products, prices, customers and stock that a seller needs in SQLite. A stock level includes every sale that
+ * has left the queue, and no sale that is still in it, so the Sale screen can subtract the queued ones.
+ */
 export class SaleDataCache {
   readonly store = createStore(() => EMPTY_STATE);
   private readonly database: LocalDatabase;
   private readonly session: Session;
+  private postedSaleCount = 0;
 
   constructor(database: LocalDatabase, session: Session) {
     this.database = database;
@@ -58,43 +62,99 @@ export class SaleDataCache {
       await this.saveState({ memberId });
     }
 
+    let { cursor } = this.store.getState();
     let hasMore = memberId !== null;
+    let isStockAmbiguous = false;
     while (hasMore && memberId === this.getSellerId()) {
+      const initialSaleCount = this.postedSaleCount;
       const page = await this.session.api.callRoute(
         'getSaleDataChanges',
-        { query: { cursor: this.store.getState().cursor } },
+        { query: { cursor } },
         { timeoutMs: PAGE_TIMEOUT_MS },
       );
-      await this.applyPage(page);
-      hasMore = page.hasMore;
+      if (page.stockLevels.length > 0) {
+        // The page may or may not include a sale that is unanswered, or that was answered during the request.
+        isStockAmbiguous ||= (await this.hasPendingSale()) || this.postedSaleCount !== initialSaleCount;
+      }
+      await this.applyPage(page, isStockAmbiguous);
+      ({ cursor, hasMore } = page);
     }
   });
+
+  /** Atomically deletes the command of a sale that the server has posted, and lowers the sale's stock levels. */
+  async applyPostedSale(commandId: string, { fromWarehouseId, lines }: StockDoc): Promise<void> {
+    this.postedSaleCount++;
+    await this.database.executeQuery(
+      `INSERT INTO postedSaleLines SELECT ?, ? || (value ->> 'productId'), value ->> 'qty' FROM json_each(?)`,
+      [commandId, fromWarehouseId, JSON.stringify(lines)],
+    );
+    this.signalChange();
+  }
+
+  private signalChange(): void {
+    this.store.setState(({ changeCount }) => ({ changeCount: changeCount + 1 }));
+  }
+
+  private async hasPendingSale(): Promise<boolean> {
+    const rows = await this.database.executeQuery(
+      `SELECT id FROM commands WHERE userId = ? AND stream = 'sales' AND rejectionMessage IS NULL LIMIT 1`,
+      [this.session.store.getState().user?.id ?? null],
+    );
+    return rows.length > 0;
+  }
 
   private getSellerId(): string | null {
     const membership = selectMembership(this.session.store.getState());
     return membership && hasPermission(membership, 'sales.record') ? membership.memberId : null;
   }
 
-  // The cursor is saved last, so a page that was applied in part is applied again.
-  private async applyPage({ cursor, posUnits, isReset, hasMore, ...data }: SaleDataChanges): Promise<void> {
-    let { generation, completedGeneration, changeCount } = this.store.getState();
-    if (isReset) {
-      generation++;
-    }
-    if (Object.values(data).some((rows) => rows.length > 0)) {
+  /**
+   * The cursor is saved last, so a page that was applied in part is applied again. If `isStockAmbiguous`, the cached
+   * quantities and the saved cursor are kept, so the next run reads the page again.
+   */
+  private async applyPage(
+    { cursor, posUnits, isReset, hasMore, ...data }: SaleDataChanges,
+    isStockAmbiguous: boolean,
+  ): Promise<void> {
+    const state = this.store.getState();
+    const generation = isReset ? state.generation + 1 : state.generation;
+    const completedGeneration = hasMore ? state.completedGeneration : generation;
+    const hasRows = Object.values(data).some((rows) => rows.length > 0);
+    const endsFullPass = completedGeneration !== state.completedGeneration;
+    if (hasRows) {
+      // Stock is written first, before another sale can be posted.
+      await this.writeStockLevels(data.stockLevels, generation, isStockAmbiguous);
       await this.writeData(data, generation);
-      changeCount++;
     }
-    if (!hasMore && completedGeneration !== generation) {
+    if (endsFullPass) {
       await this.deleteGenerationsBefore(generation);
-      completedGeneration = generation;
-      changeCount++;
     }
-    await this.saveState({ cursor, posUnits, generation, completedGeneration, changeCount });
+    await this.saveState({
+      cursor: isStockAmbiguous ? state.cursor : cursor,
+      posUnits,
+      generation,
+      completedGeneration,
+    });
+    if (hasRows || endsFullPass) {
+      this.signalChange();
+    }
+  }
+
+  private async writeStockLevels(
+    levels: SaleData['stockLevels'],
+    generation: number,
+    keepsCachedQty: boolean,
+  ): Promise<void> {
+    await this.database.executeQuery(
+      `INSERT INTO stockLevels (generation, id, qty)
+       SELECT ?, (value ->> 'warehouseId') || (value ->> 'productId'), value ->> 'qty' FROM json_each(?) WHERE true
+       ON CONFLICT DO UPDATE SET generation = excluded.generation, qty = iif(?, qty, excluded.qty)`,
+      [generation, JSON.stringify(levels), Number(keepsCachedQty)],
+    );
   }
 
   private async writeData(
-    { products, priceRules, customers, removedCustomerIds, stockLevels }: SaleData,
+    { products, priceRules, customers, removedCustomerIds }: SaleData,
     generation: number,
   ): Promise<void> {
     await this.deleteRows(
@@ -134,10 +194,6 @@ export class SaleDataCache {
       id: customer.id,
       searchText: normalizeSearchText(`${customer.name} ${customer.phone ?? ''}`),
       content: JSON.stringify(customer),
-    }));
-    await this.upsertRows('stockLevels', generation, stockLevels, (level) => ({
-      id: level.warehouseId + level.productId,
-      qty: level.qty,
     }));
   }
 

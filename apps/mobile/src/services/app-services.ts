@@ -30,7 +30,7 @@ async function createAppServices(adapters: DeviceAdapters): Promise<AppServices>
   await session.restoreSession();
   const saleDataCache = new SaleDataCache(database, session);
   await saleDataCache.restoreState();
-  const commandQueue = new CommandQueue(database, session, connectivity);
+  const commandQueue = new CommandQueue(database, session, connectivity, saleDataCache);
   const synchroniser = createSynchroniser({
     session,
     commandQueue,
