@@ -7,10 +7,10 @@ import { test } from './support/preview-page';
 const PRICE_LIST_ROWS = [
   ['Price list'],
   [],
-  ['Item code', 'Description', 'Tarif', 'Shelf'],
-  ['007', 'Espresso beans, 1 kg', '18,50', 'A1'],
-  ['008', 'Green tea', 'on request', 'A2'],
-  ['009', 'Paper cups', '4,20', 'B1'],
+  ['Item code', 'Description', 'Tarif', 'Shelf', 'VAT'],
+  ['007', 'Espresso beans, 1 kg', '18,50', 'A1', 7],
+  ['008', 'Green tea', 'on request', 'A2', 7],
+  ['009', 'Paper cups', '4,20', 'B1', 19],
 ];
 
 async function chooseFile(app, name, buffer) {
@@ -38,8 +38,11 @@ test('an Owner imports a price list, and exports the products', async ({ app }) 
     await chooseFile(app, 'Price list.xlsx', buildWorkbook(PRICE_LIST_ROWS));
   });
 
-  await test.step('map a column and import', async () => {
-    await app.getControl('Base price, None').waitFor();
+  await test.step('map the columns and import', async () => {
+    await app.getControl('Import it as Tax rate').waitFor();
+    await app.captureScreen('import-ambiguous-column');
+    await app.pressControls('Import it as Tax rate');
+    await app.getControl('Tax rate, VAT (E)').waitFor();
     await app.captureScreen('import-missing-column');
     await app.pressControls('Base price, None', 'Tarif (C)');
     await app.getControl('Import 2 rows').waitFor();

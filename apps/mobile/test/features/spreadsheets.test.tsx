@@ -25,6 +25,23 @@ test('the preview reads the column that the user chooses', async () => {
   expect(await screen.findByText(/Base price: €2\.50/)).toBeOnTheScreen();
 });
 
+test.each([
+  ['Import it as Tax rate', /Tax rate: 7%$/],
+  ['Leave it out', /Base price: €2\.50$/],
+])('the preview applies “%s” to plain numbers under VAT', async (choice, expectedText) => {
+  await previewProducts(
+    buildWorkbook([
+      ['SKU', 'Name', 'Base price', 'VAT'],
+      ['A1', 'Bolt', 2.5, 7],
+    ]),
+  );
+
+  await pressControls(choice);
+
+  await screen.findByLabelText('Import 1 row');
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
 test('a refused file shows the cause', async () => {
   await previewProducts(Buffer.from('SKU,Name'));
 

@@ -17,6 +17,7 @@ export interface ImportErrors {
   too_many_rows: { maxRowCount: number };
   sheet_empty: { sheetName: string };
   missing_columns: { columnNames: string[] };
+  ambiguous_columns: { ambiguousColumns: AmbiguousColumn[] };
 }
 
 /** In the order in which a business moves in: an entity refers only to those before it. */
@@ -101,14 +102,26 @@ const parsedCellSchema = v.object({
 });
 export type ParsedCell = v.InferOutput<typeof parsedCellSchema>;
 
+const ambiguousColumnSchema = v.pipe(
+  v.object({
+    sheetColumnIndex: v.number(),
+    columnKey: v.string(),
+    alternativeColumnKey: v.nullable(v.string()),
+    message: v.string(),
+  }),
+  v.description('A header with two meanings. In columnMapping, assign its index to a key, or set columnKey to null'),
+);
+export type AmbiguousColumn = v.InferOutput<typeof ambiguousColumnSchema>;
+
 const importPreviewSchema = v.object({
-  status: v.picklist(['ready', 'missing_columns']),
+  status: v.picklist(['ready', 'ambiguous_columns', 'missing_columns']),
   sheetName: v.string(),
   headerRowNumber: v.number(),
   sheetColumns: v.array(v.object({ index: v.number(), letter: v.string(), header: v.nullable(v.string()) })),
   columns: v.array(
     v.object({ key: v.string(), label: v.string(), isRequired: v.boolean(), sheetColumnIndex: v.nullable(v.number()) }),
   ),
+  ambiguousColumns: v.array(ambiguousColumnSchema),
   missingColumnNames: v.array(v.string()),
   ...rowCountsSchema.entries,
   firstRows: v.array(v.object({ rowNumber: v.number(), outcome: rowOutcomeSchema, cells: v.array(parsedCellSchema) })),

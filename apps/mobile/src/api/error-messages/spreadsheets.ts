@@ -11,6 +11,8 @@ export const spreadsheetErrorMessages: ErrorMessages<ImportErrors> = {
     `This sheet has more than ${maxRowCount.toLocaleString('en')} rows. Split it into several files.`,
   sheet_empty: ({ sheetName }) =>
     `The first sheet, “${sheetName}”, has no rows below its headers. Only the first sheet is read.`,
+  ambiguous_columns: ({ ambiguousColumns }) =>
+    `${ambiguousColumns.map((column) => column.message).join(' ')} Choose how to read it.`,
   missing_columns: ({ columnNames }) =>
     `No column was found for: ${columnNames.join(', ')}. Choose it under Columns, or add it to the file.`,
 };

@@ -22,13 +22,25 @@ import { useAppNavigation } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { layout } from '../../theme';
 import { formatValue } from '../history/event-text';
+import { AmbiguousColumnSection } from './ambiguous-column-section';
 import { ColumnMappingSection, formatSheetColumn } from './column-mapping-section';
 import { PLANNED_OUTCOME_STATUSES } from './import-text';
 import { useImportPreview } from './queries';
 import { RowErrorSection } from './row-error-section';
 
-function PreviewSummary({ preview }: { preview: ImportPreview }) {
+interface PreviewSummaryProps {
+  preview: ImportPreview;
+  onMapColumn: (columnKey: string, sheetColumnIndex: number | null) => void;
+}
+
+function PreviewSummary({ preview, onMapColumn }: PreviewSummaryProps) {
   const { formatQty } = useFormatters();
+  const [ambiguousColumn] = preview.ambiguousColumns;
+  if (ambiguousColumn) {
+    return (
+      <AmbiguousColumnSection ambiguousColumn={ambiguousColumn} columns={preview.columns} onChange={onMapColumn} />
+    );
+  }
   if (preview.status === 'missing_columns') {
     const error = new ApiError('missing_columns', { columnNames: preview.missingColumnNames });
     return (
@@ -76,12 +88,40 @@ function FirstRowsSection({ rows }: { rows: ImportPreview['firstRows'] }) {
   );
 }
 
+interface ImportButtonProps {
+  preview: ImportPreview;
+  /** `preview` belongs to the previous column mapping. */
+  isChecking: boolean;
+  onPress: () => Promise<void>;
+}
+
+function ImportButton({ preview, isChecking, onPress }: ImportButtonProps) {
+  if (isChecking) {
+    return <ActionButton label="Checking the rows…" isDisabled onPress={onPress} />;
+  }
+  if (preview.status !== 'ready') {
+    return <ActionButton label="Import" isDisabled onPress={onPress} />;
+  }
+  const changeCount = preview.createdCount + preview.updatedCount;
+  return (
+    <ActionButton
+      label={`Import ${formatCount(changeCount, 'row')}`}
+      isDisabled={changeCount === 0}
+      onPress={onPress}
+    />
+  );
+}
+
 export function ImportPreviewScreen({ route }: ScreenProps<'ImportPreview'>) {
   const { entity, fileKey, fileName } = route.params;
   const navigation = useAppNavigation();
   const [columnMapping, setColumnMapping] = useState<ColumnMapping>({});
   const query = useImportPreview({ entity, fileKey, columnMapping });
   const createImport = useRouteMutation('createImport');
+
+  function mapColumn(columnKey: string, sheetColumnIndex: number | null) {
+    setColumnMapping({ ...columnMapping, [columnKey]: sheetColumnIndex });
+  }
 
   async function startImport() {
     // Each upload is imported once, so its key also serves as the idempotency key.
@@ -115,24 +155,13 @@ export function ImportPreviewScreen({ route }: ScreenProps<'ImportPreview'>) {
                 `Headers in row ${preview.headerRowNumber}`,
               )}
             />
-            <PreviewSummary preview={preview} />
+            <PreviewSummary preview={preview} onMapColumn={mapColumn} />
             <RowErrorSection rowErrors={preview.rowErrors} />
-            <ColumnMappingSection
-              preview={preview}
-              onChange={(key, index) => setColumnMapping({ ...columnMapping, [key]: index })}
-            />
+            <ColumnMappingSection preview={preview} onChange={mapColumn} />
             <FirstRowsSection rows={preview.firstRows} />
           </ScrollScreen>
           <BottomBar>
-            <ActionButton
-              label={
-                query.isPlaceholderData
-                  ? 'Checking the rows…'
-                  : `Import ${formatCount(preview.createdCount + preview.updatedCount, 'row')}`
-              }
-              isDisabled={query.isPlaceholderData || preview.createdCount + preview.updatedCount === 0}
-              onPress={startImport}
-            />
+            <ImportButton preview={preview} isChecking={query.isPlaceholderData} onPress={startImport} />
           </BottomBar>
         </>
       )}

@@ -13,7 +13,7 @@ export const IMPORT_GUIDES: Record<ImportEntity, { requiredColumns: string; matc
   },
   customers: { requiredColumns: 'Name', matching: 'A row with a known tax ID updates that customer.' },
   suppliers: { requiredColumns: 'Name', matching: 'A row with a known tax ID updates that supplier.' },
-  products: { requiredColumns: 'SKU, Name, Price', matching: 'A row with a known SKU updates that product.' },
+  products: { requiredColumns: 'SKU, Name, Base price', matching: 'A row with a known SKU updates that product.' },
   price_rules: {
     requiredColumns: 'SKU, Customer or Agent, Price',
     matching: 'A row with the same product, customer or agent, and start date updates that price.',

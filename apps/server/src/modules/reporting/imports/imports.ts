@@ -72,6 +72,9 @@ export async function createImport(context: RequestContext, input: ImportInput):
   }
 
   const table = await readUploadedTable(context, input);
+  if (table.ambiguousColumns.length > 0) {
+    throw new ApiError('ambiguous_columns', { ambiguousColumns: table.ambiguousColumns });
+  }
   if (listUnmappedRequiredLabels(table).length > 0) {
     const { status, missingColumnNames } = await previewTable(context, input, table);
     if (status === 'missing_columns') {

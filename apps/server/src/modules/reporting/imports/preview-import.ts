@@ -32,6 +32,13 @@ function listParsedCells({ columns }: Table, values: RowValues): ParsedCell[] {
   });
 }
 
+function getPreviewStatus({ ambiguousColumns }: Table, missingColumnNames: string[]): ImportPreview['status'] {
+  if (ambiguousColumns.length > 0) {
+    return 'ambiguous_columns';
+  }
+  return missingColumnNames.length > 0 ? 'missing_columns' : 'ready';
+}
+
 export async function previewTable(
   context: RequestContext,
   { entity }: ImportSource,
@@ -43,11 +50,12 @@ export async function previewTable(
   const counts = countOutcomes(rows);
   // A sheet that updates stored records, such as a list of SKUs and prices, does not need every required column.
   const missingColumnNames = counts.rowsOk === 0 ? listUnmappedRequiredLabels(table) : [];
-  const isReady = missingColumnNames.length === 0;
+  const status = getPreviewStatus(table, missingColumnNames);
 
   return {
     ...counts,
-    status: isReady ? 'ready' : 'missing_columns',
+    status,
+    ambiguousColumns: table.ambiguousColumns,
     missingColumnNames,
     sheetName: table.sheet.name,
     headerRowNumber: table.headerRow.rowNumber,
@@ -63,7 +71,7 @@ export async function previewTable(
       sheetColumnIndex: table.indexByKey.get(key) ?? null,
     })),
     firstRows: rows.slice(0, PREVIEW_ROW_COUNT).map((row) => ({ ...row, cells: listParsedCells(table, row.values) })),
-    rowErrors: isReady ? rows.flatMap((row) => row.errors) : [],
+    rowErrors: status === 'ready' ? rows.flatMap((row) => row.errors) : [],
   };
 }
 

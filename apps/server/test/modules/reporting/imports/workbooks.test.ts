@@ -54,7 +54,7 @@ describe('an ordinary file reads like a clean one', () => {
     [
       'synonyms, letter case and spaces',
       [
-        [' ITEM_CODE* ', 'description', 'Price (€)'],
+        [' ITEM_CODE* ', 'description', 'Selling price (€)'],
         [' 007 ', 'Té  緑茶', '2,50 €'],
       ],
     ],
@@ -136,6 +136,16 @@ describe('row errors', () => {
     expect(rowErrors).toEqual([{ rowNumber: 3, columnName: 'Name', message: 'Fill this in' }]);
   });
 
+  test('include an amount whose row names another currency', async () => {
+    const { rowErrors } = await previewWorkbook(server, owner, 'customers', [
+      ['Name', 'Credit limit', 'Currency'],
+      ['Luna', 100, 'EUR'],
+      ['Sol', 100, 'USD'],
+    ]);
+
+    expect(rowErrors).toMatchObject([{ rowNumber: 3, message: expect.stringContaining('currency is “USD”') }]);
+  });
+
   test('include a word that stands for an unknown amount', async () => {
     const { rowErrors } = await previewWorkbook(server, owner, 'customers', [
       ['Name', 'Credit limit'],
@@ -207,8 +217,8 @@ describe('column mapping', () => {
   });
 
   test.each([
-    ['occurs twice', ['Price', 'Price']],
-    ['names another currency', ['Price (USD)']],
+    ['occurs twice', ['Base price', 'Base price']],
+    ['names another currency', ['Base price (USD)']],
   ])('is left to the user for a header that %s', async (_name, priceHeaders) => {
     const preview = await previewWorkbook(server, owner, 'products', [['SKU', 'Name', ...priceHeaders], ROW]);
 

@@ -1,7 +1,8 @@
 // An entity's columns are defined once, for its import, its export and its template.
 import { idSchema } from '@company-manager/contract';
 import * as v from 'valibot';
-import type { Cell } from '../workbook/sheet.ts';
+import type { Cell, SheetRow } from '../workbook/sheet.ts';
+import type { AmbiguousSynonyms } from './ambiguous-synonyms.ts';
 import { CellError, quoteText } from './cell-error.ts';
 import { createDateParser } from './dates.ts';
 import { createMoneyParser, createPercentParser, createQtyParser } from './numbers.ts';
@@ -25,8 +26,8 @@ interface ColumnType<Value> {
 
 export interface Column<Value = CellValue> extends ColumnType<Value> {
   label: string;
-  /** Other headers that mean this column, the most certain first. */
-  synonyms?: string[];
+  /** Other headers that mean this column, the most certain first. `label` precedes them, unless it is listed. */
+  synonyms?: (string | AmbiguousSynonyms)[];
   /** A new record needs a value. */
   isRequired?: boolean;
   /** The API field that the value resolves to, if it differs from the column's key. */
@@ -39,6 +40,20 @@ export type ColumnSet = Record<string, Column>;
 export type RowValues<Columns extends ColumnSet = ColumnSet> = {
   [Key in keyof Columns]: ReturnType<ReturnType<Columns[Key]['createParser']>>;
 };
+
+const BLANK_PLACEHOLDER = /^([-–—]+|n\/a|n\.a\.|null)$/i;
+// These are not blank in other columns: a credit limit of "none" could mean no limit or no credit.
+const BLANK_TEXT_PLACEHOLDER = /^(none|unknown|\?+)$/i;
+
+function isPlaceholder({ text }: Cell, { isRequired, format }: Column): boolean {
+  return !isRequired && (BLANK_PLACEHOLDER.test(text) || (format === 'text' && BLANK_TEXT_PLACEHOLDER.test(text)));
+}
+
+/** Returns undefined for a cell that is empty or has a placeholder such as `n/a`. */
+export function getValueCell(row: SheetRow, index: number | undefined, column: Column): Cell | undefined {
+  const cell = index === undefined ? undefined : row.cells.get(index);
+  return cell && isPlaceholder(cell, column) ? undefined : cell;
+}
 
 // Spreadsheets keep 15 significant digits of a number.
 const MAX_EXACT_NUMBER = 999_999_999_999_999;

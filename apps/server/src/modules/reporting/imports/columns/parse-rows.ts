@@ -1,8 +1,9 @@
 import type { RowError } from '@company-manager/contract';
-import type { Cell, SheetRow } from '../workbook/sheet.ts';
-import { CellError } from './cell-error.ts';
-import type { CellValue, Column, RowValues } from './column.ts';
-import { createRowError, type Table } from './table.ts';
+import type { SheetRow } from '../workbook/sheet.ts';
+import { CellError, quoteText } from './cell-error.ts';
+import { getValueCell, type CellValue, type Column, type RowValues } from './column.ts';
+import { createCurrencyRemover, hasUnit } from './currency-signs.ts';
+import { createRowError, CURRENCY_COLUMN, type Table } from './table.ts';
 import { isTotalsRow, TOTALS_ROW_MESSAGE } from './totals.ts';
 
 export interface ParsedRow {
@@ -11,31 +12,38 @@ export interface ParsedRow {
   errors: RowError[];
 }
 
-const BLANK_PLACEHOLDER = /^([-–—]+|n\/a|n\.a\.|null)$/i;
-// These are not blank in other columns: a credit limit of "none" could mean no limit or no credit.
-const BLANK_TEXT_PLACEHOLDER = /^(none|unknown|\?+)$/i;
-
-function isPlaceholder({ text }: Cell, { isRequired, format }: Column): boolean {
-  return !isRequired && (BLANK_PLACEHOLDER.test(text) || (format === 'text' && BLANK_TEXT_PLACEHOLDER.test(text)));
+/** Returns a function that throws for a row whose Currency cell does not name `currency`. */
+function createRowCurrencyCheck({ currencyIndex }: Table, currency: string): (row: SheetRow) => void {
+  const removeCurrency = createCurrencyRemover(currency);
+  return (row) => {
+    const text = getValueCell(row, currencyIndex, CURRENCY_COLUMN)?.text ?? '';
+    if (hasUnit(removeCurrency(text))) {
+      throw new CellError(
+        `This row’s currency is ${quoteText(text)}, but the company uses ${currency}. Enter the amount in ${currency} and correct the currency`,
+      );
+    }
+  };
 }
 
 function createColumnReader(table: Table, key: string, column: Column, currency: string) {
-  function getCell(row: SheetRow): Cell | undefined {
-    const cell = row.cells.get(table.indexByKey.get(key) ?? -1);
-    return cell && isPlaceholder(cell, column) ? undefined : cell;
-  }
+  const getCell = (row: SheetRow) => getValueCell(row, table.indexByKey.get(key), column);
   const cells = table.dataRows.flatMap((row) => getCell(row) ?? []);
   const parseCell = column.createParser(cells, { currency, isDate1904: table.sheet.isDate1904 });
+  const rejectForeignRow = column.format === 'money' ? createRowCurrencyCheck(table, currency) : undefined;
 
   return function readValue(row: SheetRow): CellValue | undefined {
     const cell = getCell(row);
-    if (cell?.type === 'error') {
+    if (!cell) {
+      return undefined;
+    }
+    if (cell.type === 'error') {
       throw new CellError(`This cell has no result (${cell.text}). Correct its formula, then save the file again`);
     }
-    if (cell?.isMergeContinuation && key === 'name') {
+    if (cell.isMergeContinuation && key === 'name') {
       throw new CellError('This name is merged with the row above. Give each record one row');
     }
-    return cell && parseCell(cell);
+    rejectForeignRow?.(row);
+    return parseCell(cell);
   };
 }
 

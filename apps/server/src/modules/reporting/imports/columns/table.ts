@@ -1,20 +1,29 @@
 import { ApiError, createFieldError, type ColumnMapping, type RowError } from '@company-manager/contract';
 import { MAX_ROW_COUNT, type Sheet, type SheetRow } from '../workbook/sheet.ts';
 import { removeUnstorableCharacters } from './cell-error.ts';
-import type { ColumnSet } from './column.ts';
-import { applyColumnMapping, findHeader, type IndexByKey } from './headers.ts';
+import { TEXT, type ColumnSet } from './column.ts';
+import { findHeader, listHeaderMatches } from './headers.ts';
+import { mapColumns, type MappedColumns } from './map-columns.ts';
 
 const MAX_COLUMN_NAME_LENGTH = 100;
 
+/** No entity stores it, but it applies to the amounts of its row. */
+export const CURRENCY_COLUMN = {
+  ...TEXT,
+  label: 'Currency',
+  synonyms: ['Currency code', 'CCY', 'Curr', 'Währung', 'Moneda', 'Moeda', 'Devise'],
+};
+
 /** A sheet whose header has been matched with an entity's columns. */
-export interface Table {
+export interface Table extends MappedColumns {
   sheet: Sheet;
   columns: ColumnSet;
   headerRow: SheetRow;
   dataRows: SheetRow[];
   /** The sheet's columns that have a header or a value, in order. */
   usedIndexes: number[];
-  indexByKey: IndexByKey;
+  /** The index of `CURRENCY_COLUMN` in the sheet. */
+  currencyIndex: number | undefined;
 }
 
 function isRepeatedHeader(row: SheetRow, headerRow: SheetRow): boolean {
@@ -58,7 +67,8 @@ export function buildTable(sheet: Sheet, columns: ColumnSet, currency: string, m
     headerRow: header.row,
     dataRows: hasOneColumn ? insertEmptyRows(rows) : rows,
     usedIndexes: usedIndexes.toSorted((left, right) => left - right),
-    indexByKey: applyColumnMapping(header.indexByKey, columns, mapping),
+    currencyIndex: listHeaderMatches(header, CURRENCY_COLUMN)[0]?.indexes[0],
+    ...mapColumns({ header, dataRows: rows }, columns, mapping),
   };
 }
 

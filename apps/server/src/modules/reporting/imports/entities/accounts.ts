@@ -2,6 +2,7 @@ import { createAccount, requireAllowedAccountChange, updateAccount } from '#modu
 import { parseRequestValue } from '#platform/http/parse-request-value.ts';
 import { accountInputSchema, accountTypeSchema, routes } from '@company-manager/contract';
 import { sql } from 'kysely';
+import { buildNameOrCodeSynonyms } from '../columns/ambiguous-synonyms.ts';
 import { BOOLEAN, createEnumType, ID_COLUMN, TEXT } from '../columns/column.ts';
 import { ROW_BY_ROW_WRITER, type Importer } from '../planning/importer.ts';
 import { RowMatcher } from '../planning/record-index.ts';
@@ -12,10 +13,15 @@ const columns = {
     ...TEXT,
     label: 'Code',
     isRequired: true,
-    synonyms: ['Account code', 'Account number', 'Account no', 'Number'],
+    synonyms: ['Account code', 'Account number', 'Account no', 'Code', 'Number'],
     hint: 'An existing code updates that account',
   },
-  name: { ...TEXT, label: 'Name', isRequired: true, synonyms: ['Account name', 'Account', 'Description'] },
+  name: {
+    ...TEXT,
+    label: 'Name',
+    isRequired: true,
+    synonyms: ['Account name', buildNameOrCodeSynonyms(['Account']), 'Description'],
+  },
   type: {
     ...createEnumType(accountTypeSchema.options, {
       assets: 'asset',

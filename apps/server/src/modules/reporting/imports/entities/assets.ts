@@ -4,6 +4,7 @@ import { selectName } from '#platform/database/names.ts';
 import { parseRequestValue } from '#platform/http/parse-request-value.ts';
 import { assetInputSchema, routes } from '@company-manager/contract';
 import { sql } from 'kysely';
+import { buildNameOrCodeSynonyms } from '../columns/ambiguous-synonyms.ts';
 import { DATE, ID_COLUMN, MONEY, TEXT } from '../columns/column.ts';
 import { ROW_BY_ROW_WRITER, type Importer } from '../planning/importer.ts';
 import { matchTexts, RowMatcher } from '../planning/record-index.ts';
@@ -28,7 +29,12 @@ const columns = {
     ],
     hint: 'An existing tag updates that asset',
   },
-  name: { ...TEXT, label: 'Name', isRequired: true, synonyms: ['Asset name', 'Asset', 'Description', 'Item'] },
+  name: {
+    ...TEXT,
+    label: 'Name',
+    isRequired: true,
+    synonyms: ['Asset name', buildNameOrCodeSynonyms(['Asset']), 'Description', buildNameOrCodeSynonyms(['Item'])],
+  },
   category: {
     ...TEXT,
     label: 'Category',
@@ -45,7 +51,15 @@ const columns = {
     ...DATE,
     label: 'Purchase date',
     isRequired: true,
-    synonyms: ['Date of purchase', 'Date purchased', 'Acquisition date', 'Purchased', 'Bought', 'Acquired', 'Date'],
+    synonyms: [
+      'Date of purchase',
+      'Date purchased',
+      'Acquisition date',
+      'Purchased',
+      'Bought',
+      'Acquired',
+      { headers: ['Date'], meanings: 'dates of purchase or other dates' },
+    ],
   },
   branchName: BRANCH_COLUMN,
   id: ID_COLUMN,

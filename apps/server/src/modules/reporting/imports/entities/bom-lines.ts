@@ -68,11 +68,8 @@ export const bomLineImporter: Importer<typeof columns, BomLine> = {
         rejectRepetition(`${productId} ${componentId}`, rowNumber);
         const lines = linesByProductId.get(productId) ?? [];
         const stored = lines.find((line) => line.componentId === componentId);
-        const line = {
-          productId,
-          componentId,
-          ...parseRequestValue(lineQtySchema, { qty: values.qty ?? stored?.qty }),
-        };
+        const qty = values.qty ?? stored?.qty ?? requireValue(values, 'qty');
+        const line = { productId, componentId, ...parseRequestValue(lineQtySchema, { qty }) };
         if (stored) {
           return stored.qty === line.qty ? null : { outcome: 'updated', write: line };
         }

@@ -7,105 +7,26 @@ import { matchIds } from '#platform/database/conditions.ts';
 import { selectName } from '#platform/database/names.ts';
 import { parseRequestValue } from '#platform/http/parse-request-value.ts';
 import { contactInputSchema, routes, type ContactType } from '@company-manager/contract';
-import { sql } from 'kysely';
-import { BOOLEAN, DATE, ID_COLUMN, MONEY, TEXT, type RowValues } from '../columns/column.ts';
+import { sql, type SqlBool } from 'kysely';
+import type { RowValues } from '../columns/column.ts';
 import { ROW_BY_ROW_WRITER, type Importer, type RowChange, type UseCaseCall } from '../planning/importer.ts';
 import { matchTexts, RowMatcher } from '../planning/record-index.ts';
-import { BRANCH_COLUMN, EMAIL_COLUMN, listRowIds, loadBranchIndex } from '../planning/references.ts';
+import { listRowIds, loadBranchIndex } from '../planning/references.ts';
 import { isUnchanged, pickChanges } from '../planning/row-rules.ts';
-import { createDuplicateCheck } from './duplicate-contacts.ts';
+import { buildContactColumns } from './contact-columns.ts';
+import { createDuplicateDetector, normalizePhone } from './duplicate-contacts.ts';
 import { getOpeningBalanceByContactId, planOpeningBalance, type OpeningBalance } from './opening-balances.ts';
 
-const NAME_SYNONYMS = {
-  customer: ['Customer name', 'Client name', 'Customer', 'Client', 'Kunde', 'Cliente'],
-  supplier: ['Supplier name', 'Vendor name', 'Supplier', 'Vendor', 'Lieferant', 'Proveedor', 'Fournisseur'],
-};
-
-function buildColumns(type: ContactType) {
-  return {
-    name: {
-      ...TEXT,
-      label: 'Name',
-      isRequired: true,
-      synonyms: [
-        ...NAME_SYNONYMS[type],
-        'Company name',
-        'Business name',
-        'Full name',
-        'Company',
-        'Contact name',
-        'Nombre',
-        'Nom',
-        'Nome',
-      ],
-    },
-    taxId: {
-      ...TEXT,
-      label: 'Tax ID',
-      synonyms: [
-        'Tax ID number',
-        'Tax number',
-        'Tax no',
-        'VAT number',
-        'VAT no',
-        'VAT ID',
-        'VAT',
-        'TIN',
-        'EIN',
-        'GSTIN',
-        'ABN',
-        'NIF',
-        'USt-IdNr',
-      ],
-      hint: `An existing tax ID updates that ${type}`,
-    },
-    phone: {
-      ...TEXT,
-      label: 'Phone',
-      synonyms: [
-        'Phone number',
-        'Phone no',
-        'Telephone',
-        'Telephone number',
-        'Tel',
-        'Tel number',
-        'Mobile',
-        'Mobile number',
-        'Cell',
-        'Cell number',
-        'Telefon',
-        'Teléfono',
-      ],
-    },
-    email: EMAIL_COLUMN,
-    creditLimitMinor: { ...MONEY, label: 'Credit limit', hint: 'Leave it blank for no limit. 0 allows no credit' },
-    branchName: BRANCH_COLUMN,
-    openingBalanceMinor: {
-      ...MONEY,
-      label: 'Opening balance',
-      synonyms: ['Starting balance', 'Balance brought forward', 'Balance'],
-      hint: type === 'customer' ? 'What the customer owes you' : 'What you owe the supplier',
-    },
-    openingDate: {
-      ...DATE,
-      label: 'Opening balance date',
-      field: 'date',
-      synonyms: ['Balance date'],
-      hint: 'Today if blank',
-    },
-    openingBranchName: { ...TEXT, label: 'Opening balance branch', hint: `For a ${type} that all branches share` },
-    archived: { ...BOOLEAN, label: 'Archived' },
-    id: ID_COLUMN,
-  };
-}
-
-type Columns = ReturnType<typeof buildColumns>;
+type Columns = ReturnType<typeof buildContactColumns>;
 type Values = RowValues<Columns>;
 type StoredContact = Awaited<ReturnType<typeof listCandidates>>[number];
 
 async function listCandidates(context: RequestContext, type: ContactType, rows: Values[]) {
   const taxIds = rows.map((row) => row.taxId);
-  const names = rows.filter((row) => !row.id && !row.taxId).map((row) => row.name);
+  const rowsWithoutId = rows.filter((row) => !row.id);
+  const names = rowsWithoutId.map((row) => row.name);
+  const emails = rowsWithoutId.map((row) => row.email);
+  const phones = rowsWithoutId.map(normalizePhone).filter(Boolean);
   const contacts = await context.transaction
     .selectFrom('contacts')
     .selectAll()
@@ -113,7 +34,13 @@ async function listCandidates(context: RequestContext, type: ContactType, rows: 
     .select(sql<boolean>`${matchContactScope(context.actor)}`.as('isInScope'))
     .where('type', '=', type)
     .where((builder) =>
-      builder.or([matchIds('id', listRowIds(rows)), matchTexts('taxId', taxIds), matchTexts('name', names)]),
+      builder.or([
+        matchIds('id', listRowIds(rows)),
+        matchTexts('taxId', taxIds),
+        matchTexts('name', names),
+        matchTexts('email', emails),
+        sql<SqlBool>`regexp_replace(phone, '[^0-9]', '', 'g') in (select unnest(${phones}::text[]))`,
+      ]),
     )
     .orderBy('createdAt')
     .execute();
@@ -170,13 +97,14 @@ function planUpdate(
 
 export function createContactImporter(type: ContactType): Importer<Columns> {
   return {
-    columns: buildColumns(type),
+    columns: buildContactColumns(type),
     ...ROW_BY_ROW_WRITER,
 
     async createPlanner(context, rows) {
       const contacts = await listCandidates(context, type, rows);
       const matcher = new RowMatcher('taxId', contacts, (contact) => contact.taxId);
-      const isDuplicate = createDuplicateCheck(contacts.filter((contact) => contact.isInScope));
+      const contactsInScope = contacts.filter((contact) => contact.isInScope);
+      const duplicateDetector = createDuplicateDetector(contactsInScope, rows);
       const branches = await loadBranchIndex(context);
       const defaultBranchId = await resolveRecordBranchId(context, null);
 
@@ -184,7 +112,7 @@ export function createContactImporter(type: ContactType): Importer<Columns> {
         planRow(values, rowNumber) {
           const { id, taxId, branchName, openingBranchName, openingBalanceMinor } = values;
           const stored = matcher.matchRow(rowNumber, id, taxId);
-          if (!id && !taxId && isDuplicate({ ...pickContactFields(values), branchName, openingBalanceMinor })) {
+          if (duplicateDetector.isAlreadyImported(values)) {
             return null;
           }
 
@@ -206,6 +134,7 @@ export function createContactImporter(type: ContactType): Importer<Columns> {
           );
           const fields = { ...pickContactFields(values), branchId };
           if (!stored) {
+            duplicateDetector.rejectPossibleDuplicate(values);
             return planCreation(type, fields, balance);
           }
           if (branchId && stored.branchId === null) {

@@ -8,11 +8,14 @@ import { parseRequestValue } from '#platform/http/parse-request-value.ts';
 import { amountSchema, createFieldError, dateSchema, MAX_LINE_COUNT, qtySchema } from '@company-manager/contract';
 import { sumQty } from '@company-manager/domain';
 import * as v from 'valibot';
+import type { ColumnEvidence } from '../columns/ambiguous-synonyms.ts';
 import { DATE, ID_COLUMN, MONEY, QTY, TEXT, type RowValues } from '../columns/column.ts';
 import type { Importer } from '../planning/importer.ts';
 import { RecordIndex, RowMatcher } from '../planning/record-index.ts';
 import { BRANCH_COLUMN, loadBranchIndex, loadProductIndex, SKU_COLUMN } from '../planning/references.ts';
 import { createRepetitionCheck, rejectChanges, requireValue } from '../planning/row-rules.ts';
+
+const LINE_TOTAL_HEADERS = ['Total', 'Total cost', 'Total value', 'Stock value'];
 
 const columns = {
   sku: { ...SKU_COLUMN, synonyms: [...SKU_COLUMN.synonyms, 'Product'] },
@@ -44,7 +47,16 @@ const columns = {
   unitPriceMinor: {
     ...MONEY,
     label: 'Unit cost',
-    synonyms: ['Cost price', 'Cost', 'Purchase price'],
+    synonyms: [
+      'Cost price',
+      'Cost per unit',
+      'Purchase price',
+      {
+        headers: ['Cost'],
+        meanings: 'the cost of one unit or of the whole quantity',
+        isProven: ({ hasHeader }: ColumnEvidence) => hasHeader(LINE_TOTAL_HEADERS),
+      },
+    ],
     hint: 'The product’s cost if blank',
   },
   date: { ...DATE, label: 'Date', hint: 'Today if blank' },
@@ -133,7 +145,7 @@ export const openingStockImporter: Importer<typeof columns, OpeningLine> = {
         if (qty === 0) {
           return null;
         }
-        const line = parseRequestValue(lineSchema, { qty, unitPriceMinor, date });
+        const line = parseRequestValue(lineSchema, { qty: requireValue(values, 'qty'), unitPriceMinor, date });
         precheckOpenDate(context, date);
         return { outcome: 'created', write: { ...line, warehouseId, productId }, batchKey: `${date} ${warehouseId}` };
       },

@@ -6,6 +6,7 @@ import { parseRequestValue } from '#platform/http/parse-request-value.ts';
 import { createFieldError, memberInputSchema, memberUpdateSchema } from '@company-manager/contract';
 import { canManageMember, ROLES, type Role } from '@company-manager/domain';
 import { sql } from 'kysely';
+import { buildNameOrCodeSynonyms } from '../columns/ambiguous-synonyms.ts';
 import { createEnumType, ID_COLUMN, TEXT } from '../columns/column.ts';
 import { ROW_BY_ROW_WRITER, type Importer } from '../planning/importer.ts';
 import { RecordIndex, RowMatcher } from '../planning/record-index.ts';
@@ -17,7 +18,15 @@ const columns = {
     ...TEXT,
     label: 'Name',
     isRequired: true,
-    synonyms: ['Full name', 'Employee name', 'Staff name', 'Employee', 'Person', 'Nombre', 'Nom', 'Nome'],
+    synonyms: [
+      'Full name',
+      'Employee name',
+      'Staff name',
+      buildNameOrCodeSynonyms(['Employee', 'Person']),
+      'Nombre',
+      'Nom',
+      'Nome',
+    ],
   },
   email: {
     ...EMAIL_COLUMN,

@@ -28,7 +28,8 @@ const columns = {
     ...MONEY,
     label: 'Price',
     isRequired: true,
-    synonyms: ['Special price', 'Customer price', 'Agent price', 'Unit price'],
+    // Beside a special price, `Price` is the product's base price.
+    synonyms: ['Special price', 'Customer price', 'Agent price', 'Price', 'Unit price'],
   },
   validFrom: {
     ...DATE,

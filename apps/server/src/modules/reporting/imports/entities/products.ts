@@ -5,17 +5,41 @@ import { parseRequestValue } from '#platform/http/parse-request-value.ts';
 import { createFieldError, productInputSchema, routes } from '@company-manager/contract';
 import { hasPermission } from '@company-manager/domain';
 import { sql, type SqlBool } from 'kysely';
+import {
+  buildNameOrCodeSynonyms,
+  hasOnlyBarcodes,
+  hasOnlyRates,
+  type ColumnEvidence,
+} from '../columns/ambiguous-synonyms.ts';
 import { quoteText, removeUnstorableCharacters } from '../columns/cell-error.ts';
 import { BOOLEAN, ID_COLUMN, MONEY, PERCENT, TEXT, type RowValues } from '../columns/column.ts';
 import type { Importer } from '../planning/importer.ts';
 import { matchTexts, RowMatcher } from '../planning/record-index.ts';
-import { listRowIds, SKU_COLUMN } from '../planning/references.ts';
+import { GENERIC_CODE_HEADERS, listRowIds, SKU_COLUMN, SKU_HEADERS } from '../planning/references.ts';
 import { createRepetitionCheck, pickChanges } from '../planning/row-rules.ts';
 
 const DEFAULT_UNIT = 'piece';
+const COST_HEADERS = ['Unit cost', 'Cost price', 'Cost', 'Purchase price', 'Buying price'];
+const BARCODE_HEADERS = ['Barcode', 'Barcode number', 'EAN', 'EAN number', 'EAN-13', 'GTIN', 'UPC', 'UPC number'];
+
+function hasCostColumn({ hasHeader }: ColumnEvidence): boolean {
+  return hasHeader(COST_HEADERS);
+}
 
 const columns = {
-  sku: { ...SKU_COLUMN, hint: 'An existing SKU updates that product' },
+  sku: {
+    ...SKU_COLUMN,
+    synonyms: [
+      ...SKU_HEADERS,
+      {
+        headers: GENERIC_CODE_HEADERS,
+        meanings: 'SKUs or barcodes',
+        alternativeKey: 'barcode',
+        isProven: (evidence: ColumnEvidence) => evidence.hasHeader(BARCODE_HEADERS) || !hasOnlyBarcodes(evidence),
+      },
+    ],
+    hint: 'An existing SKU updates that product',
+  },
   name: {
     ...TEXT,
     label: 'Name',
@@ -23,10 +47,10 @@ const columns = {
     synonyms: [
       'Product name',
       'Item name',
-      'Product',
+      buildNameOrCodeSynonyms(['Product']),
       'Title',
       'Description',
-      'Item',
+      buildNameOrCodeSynonyms(['Item']),
       'Bezeichnung',
       'Nombre',
       'Nom',
@@ -47,26 +71,38 @@ const columns = {
       'Selling price',
       'Sales price',
       'Retail price',
-      'Price',
-      'Unit price',
-      'Sale price',
-      'Preis',
-      'Precio',
-      'Prix',
-      'Preço',
+      'Regular price',
+      {
+        headers: ['Price', 'Unit price', 'Preis', 'Precio', 'Prix', 'Preço'],
+        meanings: 'what you charge or what you pay',
+        alternativeKey: 'costMinor',
+        isProven: hasCostColumn,
+      },
+      { headers: ['Sale price'], meanings: 'regular or reduced prices', isProven: hasCostColumn },
     ],
   },
-  costMinor: { ...MONEY, label: 'Cost', synonyms: ['Cost price', 'Unit cost', 'Purchase price', 'Buying price'] },
+  costMinor: { ...MONEY, label: 'Cost', synonyms: COST_HEADERS },
   taxRatePercent: {
     ...PERCENT,
     label: 'Tax rate',
-    synonyms: ['Tax rate percent', 'VAT rate', 'GST rate', 'Tax', 'VAT', 'GST', 'MwSt', 'IVA', 'TVA'],
+    synonyms: [
+      'Tax rate percent',
+      'Tax percent',
+      'Tax percentage',
+      'VAT rate',
+      'VAT percent',
+      'VAT percentage',
+      'GST rate',
+      'MwSt-Satz',
+      'Taux de TVA',
+      {
+        headers: ['Tax', 'VAT', 'GST', 'MwSt', 'IVA', 'TVA'],
+        meanings: 'tax rates or amounts of tax',
+        isProven: hasOnlyRates,
+      },
+    ],
   },
-  barcode: {
-    ...TEXT,
-    label: 'Barcode',
-    synonyms: ['Barcode number', 'EAN', 'EAN number', 'EAN-13', 'GTIN', 'UPC', 'UPC number'],
-  },
+  barcode: { ...TEXT, label: 'Barcode', synonyms: BARCODE_HEADERS },
   isManufactured: { ...BOOLEAN, label: 'Manufactured', synonyms: ['Is manufactured'] },
   archived: { ...BOOLEAN, label: 'Archived' },
   id: ID_COLUMN,

@@ -9,8 +9,9 @@ type OptionalText = string | null | undefined;
 // Whitespace, and the marks that `normalizeText` removes.
 const IGNORED_CHARACTERS = ` \t\n${INVISIBLE_CHARACTERS}`;
 
+/** Ignores letter case, and compatibility forms such as full-width letters. */
 export function normalizeKey(text: string): string {
-  return normalizeText(text).toLowerCase();
+  return normalizeText(text).normalize('NFKC').toLowerCase();
 }
 
 /** SQL condition that selects at least the rows that a `RecordIndex` on `column` would find for `texts`. */

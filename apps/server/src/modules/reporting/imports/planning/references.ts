@@ -14,31 +14,29 @@ export const BRANCH_COLUMN = {
   hint: 'The name of an existing branch',
 };
 
+export const SKU_HEADERS = [
+  'Product SKU',
+  'SKU number',
+  'Product code',
+  'Item code',
+  'Stock code',
+  'Item number',
+  'Item no',
+  'Article number',
+  'Part number',
+  'Internal reference',
+  'Product number',
+  'Stock number',
+  'Artikelnummer',
+];
+/** These do not say which of a product's codes the column holds. */
+export const GENERIC_CODE_HEADERS = ['Code', 'Reference', 'Reference number', 'Ref', 'Ref number', 'Código'];
+
 export const SKU_COLUMN = {
   ...TEXT,
   label: 'SKU',
   isRequired: true,
-  synonyms: [
-    'Product SKU',
-    'SKU number',
-    'Product code',
-    'Item code',
-    'Stock code',
-    'Item number',
-    'Item no',
-    'Article number',
-    'Part number',
-    'Internal reference',
-    'Code',
-    'Product number',
-    'Stock number',
-    'Reference',
-    'Reference number',
-    'Ref',
-    'Ref number',
-    'Artikelnummer',
-    'Código',
-  ],
+  synonyms: [...SKU_HEADERS, ...GENERIC_CODE_HEADERS],
 };
 
 export const EMAIL_COLUMN = { ...TEXT, label: 'Email', synonyms: ['Email address', 'Mail', 'Correo', 'Courriel'] };

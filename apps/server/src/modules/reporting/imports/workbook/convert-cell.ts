@@ -5,7 +5,9 @@ import { convertSerialToDate, normalizeText, type Cell } from './sheet.ts';
 const numberFormatter = XLSX.SSF as { is_date(format: string): boolean };
 
 const ERROR_TEXT = /^#(N\/A|NAME\?|(DIV\/0|NULL|NUM|REF|VALUE|SPILL|CALC|ERROR)!)$/;
-const CURRENCY_SIGN = /[A-Z]*\p{Sc}|[A-Z]{3}/u;
+// Captures the literal text of `"kr"`, `[$kr-41D]` and `\k`. The other alternatives display no text of their own.
+const FORMAT_TOKEN = /"([^"]*)"|\[\$([^\]-]*)[^\]]*\]|\\(.)|\[[^\]]*\]|[_*].|General|E[+-]/gi;
+const UNIT_WORD = /[\p{L}\p{Sc}][\p{L}\p{M}\p{Sc}./]*|\/\p{L}+/gu;
 const MAX_DATE_SERIAL = 2_957_003;
 // Spreadsheets show 15 significant digits. The rest of a double is rounding error, as in 0.1 + 0.2.
 const SIGNIFICANT_DIGIT_COUNT = 15;
@@ -17,6 +19,11 @@ function formatIdentifier(value: number, placeholders: string, displayedText: st
     ? /[0#]/.test(placeholders) && !/[.,%E]/i.test(placeholders) && hasAllDigits
     : Number(displayedText) === value && !/E/i.test(displayedText);
   return isDisplayedExactly ? displayedText : String(value);
+}
+
+function extractUnitText(numberFormat: string): string {
+  const [positiveSection = ''] = numberFormat.replace(FORMAT_TOKEN, '$1$2$3').split(';');
+  return positiveSection.match(UNIT_WORD)?.join(' ') ?? '';
 }
 
 function convertNumber(rawValue: number, source: CellObject, isDate1904: boolean): Cell {
@@ -36,7 +43,7 @@ function convertNumber(rawValue: number, source: CellObject, isDate1904: boolean
     value,
     numberFormat,
     isPercent: placeholders.includes('%'),
-    currencySign: CURRENCY_SIGN.exec(displayedText)?.[0],
+    unitText: extractUnitText(numberFormat),
     formula: source.f,
     displayedDecimalCount: fixedDecimals ? (fixedDecimals[1]?.length ?? 0) : null,
   };

@@ -13,8 +13,8 @@ export interface NumberCell {
   value: number;
   numberFormat: string;
   isPercent: boolean;
-  /** The currency sign or code that `numberFormat` shows. */
-  currencySign: string | undefined;
+  /** The words and currency signs that `numberFormat` shows beside a positive number. */
+  unitText: string;
   formula: string | undefined;
   /** The decimals that `numberFormat` rounds to, if it is a fixed count. */
   displayedDecimalCount: number | null;
@@ -39,7 +39,7 @@ export interface Sheet {
   rows: SheetRow[];
 }
 
-export type WorkbookErrorCode = Exclude<keyof ImportErrors, 'sheet_empty' | 'missing_columns'>;
+export type WorkbookErrorCode = Exclude<keyof ImportErrors, 'sheet_empty' | 'missing_columns' | 'ambiguous_columns'>;
 export type WorkerResult = { sheet: Sheet } | { errorCode: WorkbookErrorCode };
 
 export class WorkbookError extends Error {
