@@ -85,6 +85,17 @@ test('an Owner gets complete books for past trading, and reads each report', asy
     });
   }
 
+  await test.step('follow a total to its lines, an entry and its document', async () => {
+    await app.pressControls('Aggregated Statements', 'Net profit, South Harbour, €900.00');
+    await app.getControl(/^Sale [^]*, €1,500.00$/).waitFor();
+    await app.captureScreen('figure-lines');
+    await app.pressControls(/^Sale [^]*, €1,500.00$/, 'Source, Sale');
+    await expect(app.getControl('Total, €1,650.00')).toBeVisible();
+    for (let screenCount = 4; screenCount > 0; screenCount--) {
+      await app.goBack();
+    }
+  });
+
   await test.step('open the customers behind an ageing bucket', async () => {
     await app.pressControls('Receivable Ageing', 'Over 90 days, €200.00');
     await expect(app.getControl(/^Café Luna,[^]*, €200.00$/)).toBeVisible();

@@ -71,7 +71,7 @@ const accountQuerySchema = v.object({
 });
 export type AccountQuery = v.InferOutput<typeof accountQuerySchema>;
 
-const accountLedgerQuerySchema = v.object({
+export const accountLedgerQuerySchema = v.object({
   ...pageQuerySchema.entries,
   ...reportQuerySchema.entries,
   exactBranch: v.optional(

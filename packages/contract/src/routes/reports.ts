@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { createPageSchema, pageQuerySchema, reportQuerySchema } from '../fields.ts';
 import type { RouteTable } from '../route.ts';
-import { accountSchema, periodAmountEntries, sourceTypeSchema } from './accounts.ts';
+import { accountLedgerQuerySchema, accountSchema, periodAmountEntries, sourceTypeSchema } from './accounts.ts';
 import { AGEING_BUCKETS, contactAgeingSchema } from './contact-activity.ts';
 import { contactTypeSchema } from './contacts.ts';
 
@@ -94,6 +94,45 @@ const ageingRowSchema = v.object({ contactId: v.string(), contactName: v.string(
 const ageingReportSchema = v.object({ totals: contactAgeingSchema, ...createPageSchema(ageingRowSchema).entries });
 export type AgeingReport = v.InferOutput<typeof ageingReportSchema>;
 
+const reportFigureSchema = v.picklist([
+  'debits',
+  'credits',
+  'income',
+  'expenses',
+  'profit',
+  'assets',
+  'liabilities',
+  'equity',
+  'liabilities_and_equity',
+  'cash',
+  'cash_in',
+  'cash_out',
+  'net_tax',
+  'tax_owed',
+  'tax_to_reclaim',
+]);
+export type ReportFigure = v.InferOutput<typeof reportFigureSchema>;
+
+const figureLinesQuerySchema = v.object({ ...accountLedgerQuerySchema.entries, figure: reportFigureSchema });
+export type FigureLinesQuery = v.InferOutput<typeof figureLinesQuerySchema>;
+
+const figureLineSchema = v.object({
+  id: v.number(),
+  entryId: v.string(),
+  date: v.string(),
+  memo: v.string(),
+  accountName: v.string(),
+  branchName: v.nullable(v.string()),
+  amountMinor: v.pipe(v.number(), v.description('What the line adds to the figure')),
+});
+export type FigureLine = v.InferOutput<typeof figureLineSchema>;
+
+const figureLinesSchema = v.object({
+  totalMinor: v.pipe(v.number(), v.description('The sum of the lines on all pages')),
+  ...createPageSchema(figureLineSchema).entries,
+});
+export type FigureLines = v.InferOutput<typeof figureLinesSchema>;
+
 export const reportRoutes = {
   getTrialBalance: {
     method: 'GET',
@@ -143,5 +182,12 @@ export const reportRoutes = {
     summary: 'List customer or supplier balances by age, largest first',
     query: ageingQuerySchema,
     response: ageingReportSchema,
+  },
+  listFigureLines: {
+    method: 'GET',
+    path: '/reports/lines',
+    summary: "List the journal lines that add up to a report's total, newest first",
+    query: figureLinesQuerySchema,
+    response: figureLinesSchema,
   },
 } satisfies RouteTable;

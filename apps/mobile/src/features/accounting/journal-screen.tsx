@@ -8,16 +8,15 @@ import { ListRow } from '../../components/rows';
 import { joinDetails } from '../../formatting/text';
 import { useFormatters } from '../../formatting/use-formatters';
 import { useAppNavigation } from '../../navigation/hooks';
-import type { ScreenProps } from '../../navigation/types';
 import { useReportFilters } from '../organisation/use-report-filters';
 import { useExportButton } from '../spreadsheets/list-actions';
 import { formatBranchName } from './ledger-text';
 import { SourceTypeFilter } from './source-type-filter';
 
-export function JournalScreen({ route }: ScreenProps<'Journal'>) {
+export function JournalScreen() {
   const navigation = useAppNavigation();
   const { formatDate, formatMoney } = useFormatters();
-  const filters = useReportFilters(route.params ?? { period: ALL_DATES });
+  const filters = useReportFilters({ period: ALL_DATES });
   const [search, setSearch] = useState('');
   const [sourceType, setSourceType] = useState<SourceType>();
   const query = { ...filters.query, search, sourceType };

@@ -1,5 +1,4 @@
-import type { Account, AgeingBucket, ContactType, JournalEntry, SourceType } from '@company-manager/contract';
-import type { PickerItem } from '../../components/picker/picker-source';
+import type { Account, AgeingBucket, ContactType, JournalEntry, ReportFigure } from '@company-manager/contract';
 import type { Feature } from '../../navigation/types';
 import type { ReportSelection } from '../organisation/use-report-filters';
 import { AccountDetailScreen } from './account-detail-screen';
@@ -15,10 +14,12 @@ import { LockDateScreen } from './lock-date-screen';
 import { AgeingScreen } from './reports/ageing-screen';
 import { AggregatedStatementsScreen } from './reports/aggregated-statements-screen';
 import { CashFlowScreen } from './reports/cash-flow-screen';
+import { FigureLinesScreen } from './reports/figure-lines-screen';
 import { ReconciliationScreen } from './reports/reconciliation-screen';
 import { BalanceSheetScreen, ProfitAndLossScreen } from './reports/statement-screens';
 import { TaxSummaryScreen } from './reports/tax-summary-screen';
 import { TrialBalanceScreen } from './reports/trial-balance-screen';
+import type { LineFilters } from './reports/use-open-lines';
 import { ReversalFormScreen } from './reversal-form-screen';
 
 type ReportParams = ReportSelection | undefined;
@@ -27,9 +28,9 @@ export type AccountingParamList = {
   AccountList: undefined;
   AccountDetail: { id: string };
   AccountForm: { account: Account } | undefined;
-  /** `exactBranch` excludes descendants. Its id is `none` for the entries that have no branch. */
-  AccountLedger: { id: string; exactBranch?: PickerItem; sourceType?: SourceType } & Partial<ReportSelection>;
-  Journal: ReportParams;
+  AccountLedger: { id: string } & Partial<LineFilters>;
+  FigureLines: { figure: ReportFigure; label: string } & LineFilters;
+  Journal: undefined;
   JournalEntryDetail: { id: string };
   JournalEntryForm: undefined;
   JournalReversalForm: { entry: JournalEntry };
@@ -52,6 +53,7 @@ export const accountingFeature: Feature<AccountingParamList> = {
     AccountDetail: { title: 'Account', component: AccountDetailScreen },
     AccountForm: { title: 'New account', component: AccountFormScreen },
     AccountLedger: { title: 'Ledger', component: AccountLedgerScreen },
+    FigureLines: { title: 'Journal lines', component: FigureLinesScreen },
     Journal: { title: 'Journal', component: JournalScreen },
     JournalEntryDetail: { title: 'Journal entry', component: JournalEntryScreen },
     JournalEntryForm: { title: 'New manual entry', component: JournalEntryFormScreen },

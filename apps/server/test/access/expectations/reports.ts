@@ -37,6 +37,7 @@ export const expectations = {
   getCashFlow: REPORT_EXPECTATION,
   getTaxSummary: REPORT_EXPECTATION,
   getAgeingReport: { ...REPORT_EXPECTATION, buildInput: () => ({ query: { contactType: 'supplier' } }) },
+  listFigureLines: { ...LEDGER_STATUSES, buildInput: () => ({ query: { figure: 'assets' } }) },
   getReconciliation: LEDGER_STATUSES,
   getLedgerStatus: LEDGER_STATUSES,
   previewOpeningEntries: OWNER_STATUSES,

@@ -7,7 +7,6 @@ import { ChipGroup, createOptions } from '../../../components/chip';
 import type { PickerItem } from '../../../components/picker/picker-source';
 import { SecondaryText } from '../../../components/text';
 import { useFormatters } from '../../../formatting/use-formatters';
-import { useAppNavigation } from '../../../navigation/hooks';
 import type { ScreenProps } from '../../../navigation/types';
 import { spacing } from '../../../theme';
 import { useExportButton } from '../../spreadsheets/list-actions';
@@ -15,6 +14,7 @@ import { convertToExactBranch } from '../picker-sources';
 import { ReportScreen, useFiscalYearFilters } from './report-screen';
 import { buildBalanceSheetGroups, buildProfitAndLossGroups } from './statement-groups';
 import { StatementTable, type StatementColumn } from './statement-table';
+import { useOpenLines } from './use-open-lines';
 
 const STATEMENT_OPTIONS = createOptions<keyof Statements>({
   profitAndLoss: 'Profit and loss',
@@ -22,7 +22,7 @@ const STATEMENT_OPTIONS = createOptions<keyof Statements>({
 });
 
 export function AggregatedStatementsScreen({ route }: ScreenProps<'AggregatedStatements'>) {
-  const navigation = useAppNavigation();
+  const openLines = useOpenLines();
   const { fiscalStart } = useMembership().company;
   const { getToday } = useFormatters();
   const filters = useFiscalYearFilters(route.params);
@@ -37,10 +37,7 @@ export function AggregatedStatementsScreen({ route }: ScreenProps<'AggregatedSta
       groups: isBalanceSheet
         ? buildBalanceSheetGroups(statements.balanceSheet, selection.period.to ?? getToday(), fiscalStart)
         : buildProfitAndLossGroups(statements.profitAndLoss, selection.period),
-      onPressRow: ({ accountId, period = selection.period }) =>
-        accountId
-          ? navigation.push('AccountLedger', { ...selection, id: accountId, period, exactBranch })
-          : navigation.push('AggregatedStatements', { ...selection, period }),
+      onPressRow: ({ label, lines }) => openLines(label, { ...lines, branch: selection.branch, exactBranch }),
     };
   }
 

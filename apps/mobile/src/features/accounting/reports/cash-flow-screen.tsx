@@ -1,15 +1,14 @@
 import type { CashFlow, SourceType } from '@company-manager/contract';
 import { useRouteQuery } from '../../../api/hooks';
-import { DetailRow } from '../../../components/rows';
 import { Section } from '../../../components/section';
 import { useFormatters } from '../../../formatting/use-formatters';
 import type { ScreenProps } from '../../../navigation/types';
 import type { ReportSelection } from '../../organisation/use-report-filters';
 import { useExportButton } from '../../spreadsheets/list-actions';
 import { SOURCE_TYPE_LABELS } from '../ledger-text';
-import { LedgerLinkRow, TotalRow } from './amount-rows';
+import { AmountRow } from './amount-row';
+import { createPeriodBefore, createPeriodThrough } from './periods';
 import { ReportScreen, useFiscalYearFilters } from './report-screen';
-import { createPeriodBefore } from './statement-groups';
 
 const FLOW_TITLES: Record<SourceType, string> = {
   ...SOURCE_TYPE_LABELS,
@@ -20,21 +19,71 @@ const FLOW_TITLES: Record<SourceType, string> = {
   manual: 'Manual entries',
 };
 
+function OpeningSection({ report, selection }: { report: CashFlow; selection: ReportSelection }) {
+  const { from } = selection.period;
+  if (!from) {
+    return null;
+  }
+  const filters = { ...selection, period: createPeriodBefore(from) };
+  return (
+    <Section title="At the start of the period">
+      {report.accounts
+        .filter((account) => account.openingMinor !== 0)
+        .map(({ id, name, openingMinor }) => (
+          <AmountRow key={id} label={name} amountMinor={openingMinor} lines={{ ...filters, accountId: id }} />
+        ))}
+      <AmountRow
+        label="Opening cash"
+        amountMinor={report.openingMinor}
+        lines={{ ...filters, figure: 'cash' }}
+        isTotal
+      />
+    </Section>
+  );
+}
+
 function FlowSection({ flow, selection }: { flow: CashFlow['flows'][number]; selection: ReportSelection }) {
-  const { formatMoney } = useFormatters();
-  const { sourceType, accounts, inflowMinor, outflowMinor } = flow;
+  const { sourceType, accounts, netMinor, inflowMinor, outflowMinor } = flow;
+  const filters = { ...selection, sourceType };
+  // The credits of opening entries are their reversals, not payments.
+  const hasBothDirections = sourceType !== 'opening' && inflowMinor > 0 && outflowMinor > 0;
   return (
     <Section title={FLOW_TITLES[sourceType]}>
       {accounts.map(({ id, name, amountMinor }) => (
-        <LedgerLinkRow key={id} title={name} amountMinor={amountMinor} ledger={{ ...selection, id, sourceType }} />
+        <AmountRow key={id} label={name} amountMinor={amountMinor} lines={{ ...filters, accountId: id }} />
       ))}
-      {accounts.length > 1 && <TotalRow label="Net" amountMinor={flow.netMinor} />}
-      {inflowMinor > 0 && outflowMinor > 0 && (
+      {accounts.length > 1 && (
+        <AmountRow label="Net" amountMinor={netMinor} lines={{ ...filters, figure: 'cash' }} isTotal />
+      )}
+      {hasBothDirections && (
         <>
-          <DetailRow label="Of which money in" value={formatMoney(inflowMinor)} />
-          <DetailRow label="Of which money out" value={formatMoney(-outflowMinor)} />
+          <AmountRow label="Of which money in" amountMinor={inflowMinor} lines={{ ...filters, figure: 'cash_in' }} />
+          <AmountRow
+            label="Of which money out"
+            amountMinor={-outflowMinor}
+            lines={{ ...filters, figure: 'cash_out' }}
+          />
         </>
       )}
+    </Section>
+  );
+}
+
+function ClosingSection({ report, selection }: { report: CashFlow; selection: ReportSelection }) {
+  const { getToday } = useFormatters();
+  const cumulativePeriod = createPeriodThrough(selection.period.to ?? getToday());
+  return (
+    <Section title="At the end of the period">
+      {report.accounts.map(({ id, name, closingMinor }) => (
+        <AmountRow key={id} label={name} amountMinor={closingMinor} lines={{ ...selection, accountId: id }} />
+      ))}
+      <AmountRow
+        label="Closing cash"
+        amountMinor={report.closingMinor}
+        lines={{ ...selection, period: cumulativePeriod, figure: 'cash' }}
+        isTotal
+      />
+      <AmountRow label="Net cash flow" amountMinor={report.netMinor} lines={{ ...selection, figure: 'cash' }} isTotal />
     </Section>
   );
 }
@@ -42,7 +91,6 @@ function FlowSection({ flow, selection }: { flow: CashFlow['flows'][number]; sel
 export function CashFlowScreen({ route }: ScreenProps<'CashFlow'>) {
   const filters = useFiscalYearFilters(route.params);
   const { selection } = filters;
-  const { from } = selection.period;
   useExportButton('cash_flow', filters.query);
   return (
     <ReportScreen
@@ -53,29 +101,11 @@ export function CashFlowScreen({ route }: ScreenProps<'CashFlow'>) {
     >
       {(report) => (
         <>
-          <Section title="At the start of the period">
-            {from &&
-              report.accounts
-                .filter((account) => account.openingMinor !== 0)
-                .map(({ id, name, openingMinor }) => (
-                  <LedgerLinkRow
-                    key={id}
-                    title={name}
-                    amountMinor={openingMinor}
-                    ledger={{ ...selection, id, period: createPeriodBefore(from) }}
-                  />
-                ))}
-            <TotalRow label="Opening cash" amountMinor={report.openingMinor} />
-          </Section>
+          <OpeningSection report={report} selection={selection} />
           {report.flows.map((flow) => (
             <FlowSection key={flow.sourceType} flow={flow} selection={selection} />
           ))}
-          <Section title="At the end of the period">
-            {report.accounts.map(({ id, name, closingMinor }) => (
-              <LedgerLinkRow key={id} title={name} amountMinor={closingMinor} ledger={{ ...selection, id }} />
-            ))}
-            <TotalRow label="Closing cash" amountMinor={report.closingMinor} />
-          </Section>
+          <ClosingSection report={report} selection={selection} />
         </>
       )}
     </ReportScreen>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { DetailHeader, ScrollScreen } from '../../../components/detail-screen';
-import { usePeriodPresets, type Period } from '../../../components/list/date-range-filter';
+import { usePeriodPresets } from '../../../components/list/date-range-filter';
 import { FilterRow, Toolbar } from '../../../components/list/filters';
 import { getVisibleData, QueryView, type QueryState } from '../../../components/states';
 import { SecondaryText } from '../../../components/text';
@@ -8,6 +8,7 @@ import { formatDate } from '../../../formatting/dates';
 import { useFormatters } from '../../../formatting/use-formatters';
 import { spacing } from '../../../theme';
 import { useReportFilters, type ReportSelection } from '../../organisation/use-report-filters';
+import { describePeriod } from './periods';
 
 type ReportFilters = ReturnType<typeof useReportFilters>;
 
@@ -15,11 +16,6 @@ type ReportFilters = ReturnType<typeof useReportFilters>;
 export function useFiscalYearFilters(selection?: ReportSelection): ReportFilters {
   const period = usePeriodPresets().thisFiscalYear;
   return useReportFilters(selection ?? { period });
-}
-
-function describePeriod({ from, to }: Period, today: string, isCumulative: boolean): string {
-  const endDate = formatDate(to ?? today);
-  return from && !isCumulative ? `${formatDate(from)} – ${endDate}` : `As of ${endDate}`;
 }
 
 interface ReportHeaderProps {
@@ -34,12 +30,13 @@ interface ReportHeaderProps {
 
 export function ReportHeader({ title, figureMinor, filters, isCumulative = false }: ReportHeaderProps) {
   const { formatMoney, getToday } = useFormatters();
+  const { period } = filters.selection;
   return (
     <>
       <DetailHeader
         title={title}
         figure={figureMinor === undefined ? '…' : formatMoney(figureMinor)}
-        caption={describePeriod(filters.selection.period, getToday(), isCumulative)}
+        caption={describePeriod(isCumulative ? { to: period.to } : period, getToday())}
       />
       <Toolbar>
         <FilterRow>{filters.chips}</FilterRow>

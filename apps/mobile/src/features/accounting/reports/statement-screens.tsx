@@ -1,45 +1,19 @@
 import { useRouteQuery } from '../../../api/hooks';
 import { useMembership } from '../../../api/session-hooks';
 import type { PickerItem } from '../../../components/picker/picker-source';
-import { ListRow } from '../../../components/rows';
 import { Section } from '../../../components/section';
 import { useFormatters } from '../../../formatting/use-formatters';
-import { useAppNavigation } from '../../../navigation/hooks';
 import type { ScreenProps } from '../../../navigation/types';
 import { useExportButton } from '../../spreadsheets/list-actions';
-import { LedgerLinkRow, TotalRow } from './amount-rows';
+import { AmountRow } from './amount-row';
 import { ReportScreen, useFiscalYearFilters } from './report-screen';
-import {
-  buildBalanceSheetGroups,
-  buildProfitAndLossGroups,
-  type StatementGroup,
-  type StatementRow,
-} from './statement-groups';
-
-function FigureRow({ row, branch }: { row: StatementRow; branch?: PickerItem }) {
-  const navigation = useAppNavigation();
-  const { formatMoney } = useFormatters();
-  const { label, amountMinor, period, accountId } = row;
-  if (!period) {
-    return <TotalRow label={label} amountMinor={amountMinor} />;
-  }
-  if (accountId) {
-    return <LedgerLinkRow title={label} amountMinor={amountMinor} ledger={{ id: accountId, period, branch }} />;
-  }
-  return (
-    <ListRow
-      title={label}
-      value={formatMoney(amountMinor)}
-      onPress={() => navigation.push('ProfitAndLoss', { period, branch })}
-    />
-  );
-}
+import { buildBalanceSheetGroups, buildProfitAndLossGroups, type StatementGroup } from './statement-groups';
 
 function StatementSections({ groups, branch }: { groups: StatementGroup[]; branch?: PickerItem }) {
   return groups.map(({ title, accountRows, summaryRows }) => (
     <Section key={title} title={title}>
       {[...accountRows, ...summaryRows].map((row) => (
-        <FigureRow key={row.accountId ?? row.label} row={row} branch={branch} />
+        <AmountRow key={row.label} {...row} lines={{ ...row.lines, branch }} />
       ))}
     </Section>
   ));

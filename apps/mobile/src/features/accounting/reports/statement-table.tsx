@@ -5,12 +5,13 @@ import { RowFrame } from '../../../components/rows';
 import { SecondaryText } from '../../../components/text';
 import { useFormatters } from '../../../formatting/use-formatters';
 import { layout, MIN_TOUCH_SIZE, spacing, useAppTheme } from '../../../theme';
-import { alignColumns, type StatementGroup, type StatementRow } from './statement-groups';
+import type { ReportAmount } from './amount-row';
+import { alignColumns, type StatementGroup } from './statement-groups';
 
 export interface StatementColumn {
   title: string;
   groups: StatementGroup[];
-  onPressRow: (row: StatementRow) => void;
+  onPressRow: (row: ReportAmount) => void;
 }
 
 /** Every cell has the same height, so that the fixed labels line up with the columns that scroll. */
@@ -19,8 +20,8 @@ function Cell({ isHeading = false, ...frameProps }: ComponentProps<typeof RowFra
   return <RowFrame {...frameProps} extraStyle={[styles.cell, { height }, isHeading && styles.headingCell]} />;
 }
 
-function getTextVariant(row: StatementRow) {
-  return row.period ? 'bodyMedium' : 'titleSmall';
+function getTextVariant(row: ReportAmount) {
+  return row.isTotal ? 'titleSmall' : 'bodyMedium';
 }
 
 function LabelColumn({ groups }: { groups: StatementGroup[] }) {
@@ -55,7 +56,7 @@ function AmountColumn({ column }: { column: StatementColumn }) {
         <Cell
           key={index}
           label={`${row.label}, ${column.title}, ${formatMoney(row.amountMinor)}`}
-          onPress={row.period && (() => column.onPressRow(row))}
+          onPress={() => column.onPressRow(row)}
         >
           <Text variant={getTextVariant(row)} style={[layout.tabularFigures, styles.amount]}>
             {row.amountMinor === 0 ? '–' : formatMoney(row.amountMinor)}

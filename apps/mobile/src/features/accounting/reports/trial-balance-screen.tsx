@@ -7,7 +7,7 @@ import { useAppNavigation } from '../../../navigation/hooks';
 import type { ScreenProps } from '../../../navigation/types';
 import { useExportButton } from '../../spreadsheets/list-actions';
 import { formatAccountName, formatSidedAmount } from '../ledger-text';
-import { TotalRow } from './amount-rows';
+import { AmountRow } from './amount-row';
 import { ReportScreen, useFiscalYearFilters } from './report-screen';
 
 function describeMovement(account: TrialBalance['accounts'][number], formatters: Formatters): string {
@@ -24,7 +24,6 @@ export function TrialBalanceScreen({ route }: ScreenProps<'TrialBalance'>) {
   const navigation = useAppNavigation();
   const formatters = useFormatters();
   const filters = useFiscalYearFilters(route.params);
-  const openJournal = () => navigation.push('Journal', filters.selection);
   useExportButton('trial_balance', filters.query);
   return (
     <ReportScreen
@@ -35,8 +34,18 @@ export function TrialBalanceScreen({ route }: ScreenProps<'TrialBalance'>) {
     >
       {(report) => (
         <>
-          <TotalRow label="Total debits" amountMinor={report.totalDebitMinor} onPress={openJournal} />
-          <TotalRow label="Total credits" amountMinor={report.totalCreditMinor} onPress={openJournal} />
+          <AmountRow
+            label="Total debits"
+            amountMinor={report.totalDebitMinor}
+            lines={{ ...filters.selection, figure: 'debits' }}
+            isTotal
+          />
+          <AmountRow
+            label="Total credits"
+            amountMinor={report.totalCreditMinor}
+            lines={{ ...filters.selection, figure: 'credits' }}
+            isTotal
+          />
           <Section title="Accounts and closing balances">
             {report.accounts.map((account) => (
               <ListRow

@@ -9,13 +9,12 @@ import { sumMinor } from '@company-manager/domain';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { getAccount } from './accounts.ts';
 
-/** Builds a condition on the columns that `journal_lines` and `account_daily_totals` share, apart from the date. */
-async function buildLineFilter(
+/** Builds a condition on the columns that `journal_lines` and `account_daily_totals` share, apart from account and date. */
+export async function buildLineFilter(
   context: RequestContext,
-  accountId: string,
   { branch, exactBranch, sourceType }: AccountLedgerQuery,
 ): Promise<Expression<SqlBool>> {
-  return sql`${matchValues({ accountId, sourceType })}
+  return sql`${matchValues({ sourceType })}
     and ${matchBranches('branchId', await resolveBranchFilter(context, branch))}
     and ${exactBranch === 'none' ? sql`branch_id is null` : matchValues({ branchId: exactBranch })}`;
 }
@@ -68,7 +67,7 @@ export async function getAccountLedger(
   query: AccountLedgerQuery,
 ): Promise<AccountLedger> {
   await getAccount(context, accountId);
-  const filter = await buildLineFilter(context, accountId, query);
+  const filter = sql<SqlBool>`account_id = ${accountId} and ${await buildLineFilter(context, query)}`;
   const dailyTotals = await listDailyTotals(context, filter, query.to);
   const { earlier = [], period = [] } = Object.groupBy(dailyTotals, ({ date }) =>
     query.from && date < query.from ? 'earlier' : 'period',

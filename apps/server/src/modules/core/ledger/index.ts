@@ -1,5 +1,5 @@
 export { requireLedgerAccess } from './access.ts';
-export { getAccountLedger } from './account-ledger.ts';
+export { buildLineFilter, getAccountLedger } from './account-ledger.ts';
 export { createAccount, getAccount, listAccounts, requireAllowedAccountChange, updateAccount } from './accounts.ts';
 export {
   CASH_ACCOUNT_BY_METHOD,

@@ -1,10 +1,10 @@
-import { CASH_ACCOUNT_BY_METHOD } from '#modules/core/ledger';
 import type { RequestContext } from '#platform/context.ts';
 import { sourceTypeSchema, type CashFlow, type ReportQuery } from '@company-manager/contract';
 import { listAccountMovements, sumField } from './account-totals.ts';
+import { CASH_ACCOUNT_KEYS } from './figures.ts';
 
 export async function getCashFlow(context: RequestContext, query: ReportQuery): Promise<CashFlow> {
-  const accounts = await listAccountMovements(context, Object.values(CASH_ACCOUNT_BY_METHOD), query);
+  const accounts = await listAccountMovements(context, CASH_ACCOUNT_KEYS, query);
   const movements = accounts.flatMap((account) =>
     account.movements.map((movement) => ({
       ...account,

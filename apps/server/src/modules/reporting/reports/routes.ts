@@ -3,6 +3,7 @@ import type { ServerModule } from '#platform/module.ts';
 import { reportRoutes } from '@company-manager/contract';
 import { getAgeingReport } from './ageing.ts';
 import { getCashFlow } from './cash-flow.ts';
+import { listFigureLines } from './figure-lines.ts';
 import { getAggregatedStatements, getBalanceSheet, getProfitAndLoss } from './statements.ts';
 import { getTaxSummary } from './tax-summary.ts';
 import { getTrialBalance } from './trial-balance.ts';
@@ -16,5 +17,6 @@ export const reportsModule: ServerModule = {
     getCashFlow: (context, { query }) => getCashFlow(context, query),
     getTaxSummary: (context, { query }) => getTaxSummary(context, query),
     getAgeingReport: (context, { query }) => getAgeingReport(context, query),
+    listFigureLines: (context, { query }) => listFigureLines(context, query),
   }),
 };
