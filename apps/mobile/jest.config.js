@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // Expo's own fetch needs its native module.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
@@ -44,5 +46,9 @@ module.exports = {
   globalSetup: '<rootDir>/test/support/start-backend.js',
   globalTeardown: '<rootDir>/test/support/stop-backend.js',
   testTimeout: 90_000,
+  // On two cores, Jest's default is a single process.
+  maxWorkers: Math.max(availableParallelism() - 1, 2),
+  // The app's last requests and their retry delays outlive a test file by more than the default of 500 ms.
+  workerGracefulExitTimeout: 20_000,
   projects: [createProject('ios'), createProject('android')],
 };

@@ -13,6 +13,9 @@ import { sql } from 'kysely';
 import { serverModules } from './modules/index.ts';
 
 const MAX_JSON_BYTES = 1024 * 1024;
+// A request that is sent while the server closes an idle connection fails. Phones and proxies keep one for up to 10
+// minutes, so with a longer timeout they close it first.
+const KEEP_ALIVE_TIMEOUT_MS = 620_000;
 
 export async function createServer(dependencies: ServerDependencies): Promise<FastifyInstance> {
   const { config, logger } = dependencies.services;
@@ -21,6 +24,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
     loggerInstance,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_JSON_BYTES,
+    keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS,
     trustProxy: config.TRUSTED_PROXIES,
     frameworkErrors: handleError,
   });

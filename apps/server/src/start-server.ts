@@ -29,6 +29,8 @@ export async function startServer(services: Services): Promise<RunningServer> {
   return {
     url,
     async stop() {
+      // close() ends only the idle connections. This ends the others after their response. 0 would mean no timeout.
+      server.server.keepAliveTimeout = 1;
       await Promise.all([server.close(), worker.stop()]);
       await closeDatabases(dependencies);
     },

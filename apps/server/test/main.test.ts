@@ -42,6 +42,14 @@ test('logs neither tokens nor email addresses', async () => {
   expect(log).not.toMatch(/private@example\.com|Bearer|eyJ/);
 });
 
+test('keeps an idle connection for longer than the 10 minutes of a proxy', async () => {
+  const server = await startProductionServer();
+
+  const { headers } = await fetch(`${server.url}/health`);
+
+  expect(headers.get('keep-alive')).toBe('timeout=620');
+});
+
 test('finishes a request in progress before exiting on SIGTERM', async () => {
   let log = '';
   const server = await startProductionServer({ onLogLine: (line) => (log += line) });
@@ -49,7 +57,7 @@ test('finishes a request in progress before exiting on SIGTERM', async () => {
   const connection = new pg.Client(installation.databaseUrl);
   await connection.connect();
   await connection.query('begin; lock table branches');
-  const response = owner.withHeaders({ connection: 'close' }).sendRequest('listBranches');
+  const response = owner.sendRequest('listBranches');
   const selectWaiters = 'select from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))';
   await expect.poll(async () => (await connection.query(selectWaiters)).rowCount, { timeout: 4000 }).toBe(1);
 

@@ -10,7 +10,11 @@ const { url: serverUrl } = await installation.startProcess({
   onLogLine: (line) => line.includes('"level":50') && console.error(line),
 });
 
-const inboxServer = createServer((_request, response) => response.end(JSON.stringify(installation.mailer.messages)));
+const inboxServer = createServer((_request, response) => {
+  // A test process whose event loop is blocked for Node's 5-second idle timeout would reuse a closed connection.
+  response.setHeader('Connection', 'close');
+  response.end(JSON.stringify(installation.mailer.messages));
+});
 await once(inboxServer.listen(0, '127.0.0.1'), 'listening');
 
 process.send({ serverUrl, inboxUrl: `http://127.0.0.1:${inboxServer.address().port}` });

@@ -1,6 +1,7 @@
 import { parseConfig } from '#platform/config.ts';
 import { closeDatabases, createTypeParsers, openDatabases } from '#platform/database/connection.ts';
-import { createWorkerOptions, enqueueForEachCompany } from '#platform/jobs/worker-options.ts';
+import { enqueueForEachCompany } from '#platform/jobs/job.ts';
+import { createWorkerOptions } from '#platform/jobs/worker-options.ts';
 import { runOnce } from 'graphile-worker';
 import pg from 'pg';
 import { pino } from 'pino';

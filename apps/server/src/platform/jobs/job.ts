@@ -1,6 +1,10 @@
 import { sql } from 'kysely';
 import type { CompanyContext } from '../context.ts';
 import type { CompanyTransactionOptions } from '../database/transactions.ts';
+import type { ServerDependencies } from '../module.ts';
+
+// A lower value runs first, and the default is 0.
+const SCHEDULED_JOB_PRIORITY = 1;
 
 export interface JobContext {
   /** The id that was passed to `enqueueJob`. For a scheduled job it is the company's id. */
@@ -24,4 +28,13 @@ export interface Job {
 export async function enqueueJob(context: CompanyContext, job: Pick<Job, 'name'>, recordId: string): Promise<void> {
   const payload = { companyId: context.company.id, recordId };
   await sql`select enqueue_job(${job.name}, ${payload}, ${`${job.name}:${recordId}`})`.execute(context.transaction);
+}
+
+/** Enqueues a scheduled job for every company, behind the jobs that users wait for, such as imports and emails. */
+export async function enqueueForEachCompany({ database }: ServerDependencies, job: Pick<Job, 'name'>): Promise<void> {
+  await sql`
+    select from companies, graphile_worker.add_job(${job.name},
+      json_build_object('companyId', companies.id, 'recordId', companies.id),
+      job_key => ${`${job.name}:`} || companies.id, priority => ${SCHEDULED_JOB_PRIORITY})
+  `.execute(database);
 }

@@ -2,7 +2,7 @@ import { Logger, parseCronItems, type RunnerOptions, type Task, type TaskList } 
 import * as v from 'valibot';
 import { runCompanyTransaction } from '../database/transactions.ts';
 import type { ServerDependencies } from '../module.ts';
-import { enqueueJob, type Job } from './job.ts';
+import { enqueueForEachCompany, type Job } from './job.ts';
 
 const WORKER_CONCURRENCY = 3;
 const SCHEDULER_TASK_NAME = 'enqueue_for_each_company';
@@ -17,12 +17,6 @@ function createTask(job: Job, dependencies: ServerDependencies): Task {
       runTransaction: (callback, options) => runCompanyTransaction(dependencies, { ...options, companyId }, callback),
     });
   };
-}
-
-export async function enqueueForEachCompany(dependencies: ServerDependencies, job: Pick<Job, 'name'>): Promise<void> {
-  for (const { id } of await dependencies.database.selectFrom('companies').select('id').execute()) {
-    await runCompanyTransaction(dependencies, { companyId: id }, (context) => enqueueJob(context, job, id));
-  }
 }
 
 export function createWorkerOptions(jobs: Job[], dependencies: ServerDependencies): RunnerOptions {
