@@ -85,9 +85,9 @@ export const exportRoutes = {
     params: v.object({ entity: importEntitySchema }),
     response: fileDownloadSchema,
   },
-  getFailedRows: {
+  getSkippedRows: {
     method: 'GET',
-    path: '/imports/:id/failed-rows',
+    path: '/imports/:id/skipped-rows',
     summary: "Get the signed URL of a workbook with an import's skipped rows and their errors",
     params: idParamsSchema,
     response: fileDownloadSchema,

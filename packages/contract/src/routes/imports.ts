@@ -20,7 +20,7 @@ export interface ImportErrors {
   ambiguous_columns: { ambiguousColumns: AmbiguousColumn[] };
 }
 
-/** In the order in which a business moves in: an entity refers only to those before it. */
+/** In dependency order: an entity refers only to those before it. */
 export const IMPORT_ENTITIES = {
   branches: { label: 'Branches', permission: 'company.manage' },
   people: { label: 'People', permission: 'people.manage' },

@@ -3,7 +3,7 @@ import { ScrollScreen } from '../../components/detail-screen';
 import { ListRow } from '../../components/rows';
 import { Section } from '../../components/section';
 import { useAppNavigation } from '../../navigation/hooks';
-import { LockDateRow } from './lock-date-screen';
+import { LockDateRow } from './lock-date-row';
 import { AGEING_TITLES } from './reports/ageing-screen';
 
 export function AccountingScreen() {

@@ -1,4 +1,4 @@
-import type { Backfill } from '@company-manager/contract';
+import type { Backfill, ResponseOf } from '@company-manager/contract';
 import { View } from 'react-native';
 import { ProgressBar, Text } from 'react-native-paper';
 import { useRouteQuery } from '../../api/hooks';
@@ -43,9 +43,29 @@ function BackfillState({ backfill }: { backfill: Backfill }) {
   );
 }
 
+function LedgerCompleteness({ status }: { status: ResponseOf<'getLedgerStatus'> }) {
+  const navigation = useAppNavigation();
+  const { ledgerCompleteFrom, firstEventDate, latestBackfill } = status;
+  // Turning the mode off after a backfill leaves a new gap.
+  const isOutdated = latestBackfill?.status === 'done' && (ledgerCompleteFrom ?? '') > latestBackfill.startDate;
+  return (
+    <>
+      <DetailRow label="First activity" value={firstEventDate ? formatDate(firstEventDate) : 'None yet'} />
+      <DetailRow label="Ledger complete from" value={ledgerCompleteFrom && formatDate(ledgerCompleteFrom)} />
+      {firstEventDate && (
+        <View style={[layout.paddedStack, { paddingBottom: 0 }]}>
+          {latestBackfill && !isOutdated && <BackfillState backfill={latestBackfill} />}
+          {firstEventDate < (ledgerCompleteFrom ?? '') && !isUnfinished(latestBackfill) && (
+            <Button label="Post past activity" onPress={() => navigation.push('BackfillForm', { firstEventDate })} />
+          )}
+        </View>
+      )}
+    </>
+  );
+}
+
 /** Shows how far back the ledger is complete, and the progress of posting earlier activity. */
 export function BackfillSection() {
-  const navigation = useAppNavigation();
   const query = useRouteQuery(
     'getLedgerStatus',
     {},
@@ -53,29 +73,7 @@ export function BackfillSection() {
   );
   return (
     <Section title="Past activity">
-      <QueryView query={query}>
-        {({ ledgerCompleteFrom, firstEventDate, latestBackfill }) => {
-          // Turning the mode off after a backfill leaves a new gap.
-          const isOutdated = latestBackfill?.status === 'done' && (ledgerCompleteFrom ?? '') > latestBackfill.startDate;
-          return (
-            <>
-              <DetailRow label="First activity" value={firstEventDate ? formatDate(firstEventDate) : 'None yet'} />
-              <DetailRow label="Ledger complete from" value={ledgerCompleteFrom && formatDate(ledgerCompleteFrom)} />
-              {firstEventDate && (
-                <View style={[layout.paddedStack, { paddingBottom: 0 }]}>
-                  {latestBackfill && !isOutdated && <BackfillState backfill={latestBackfill} />}
-                  {firstEventDate < (ledgerCompleteFrom ?? '') && !isUnfinished(latestBackfill) && (
-                    <Button
-                      label="Post past activity"
-                      onPress={() => navigation.push('BackfillForm', { firstEventDate })}
-                    />
-                  )}
-                </View>
-              )}
-            </>
-          );
-        }}
-      </QueryView>
+      <QueryView query={query}>{(status) => <LedgerCompleteness status={status} />}</QueryView>
     </Section>
   );
 }

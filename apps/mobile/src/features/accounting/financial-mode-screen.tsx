@@ -8,7 +8,7 @@ import { DetailHeader, ScrollScreen } from '../../components/detail-screen';
 import { Section } from '../../components/section';
 import { layout } from '../../theme';
 import { BackfillSection } from './backfill-section';
-import { LockDateRow } from './lock-date-screen';
+import { LockDateRow } from './lock-date-row';
 import { OpeningPreview } from './opening-preview';
 
 const ACTIVATION: Confirmation = {

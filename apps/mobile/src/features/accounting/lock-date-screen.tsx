@@ -5,22 +5,6 @@ import { useMembership } from '../../api/session-hooks';
 import { DateField } from '../../components/form/fields';
 import { FormScreen } from '../../components/form/form-screen';
 import { useSchemaForm } from '../../components/form/use-schema-form';
-import { ListRow } from '../../components/rows';
-import { formatDate } from '../../formatting/dates';
-import { useAppNavigation } from '../../navigation/hooks';
-
-export function LockDateRow() {
-  const navigation = useAppNavigation();
-  const { lockDate } = useMembership().company;
-  return (
-    <ListRow
-      icon="lock-outline"
-      title="Lock date"
-      subtitle={lockDate ? `Locked through ${formatDate(lockDate)}` : 'No period is locked'}
-      onPress={() => navigation.push('LockDate')}
-    />
-  );
-}
 
 export function LockDateScreen() {
   const form = useSchemaForm(lockDateInputSchema, { lockDate: useMembership().company.lockDate });

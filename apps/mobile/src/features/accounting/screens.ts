@@ -22,8 +22,6 @@ import { TrialBalanceScreen } from './reports/trial-balance-screen';
 import type { LineFilters } from './reports/use-open-lines';
 import { ReversalFormScreen } from './reversal-form-screen';
 
-type ReportParams = ReportSelection | undefined;
-
 export type AccountingParamList = {
   AccountList: undefined;
   AccountDetail: { id: string };
@@ -37,12 +35,12 @@ export type AccountingParamList = {
   FinancialMode: undefined;
   BackfillForm: { firstEventDate: string };
   LockDate: undefined;
-  BalanceSheet: ReportParams;
-  ProfitAndLoss: ReportParams;
-  TrialBalance: ReportParams;
-  CashFlow: ReportParams;
-  AggregatedStatements: ReportParams;
-  TaxSummary: ReportParams;
+  BalanceSheet: undefined;
+  ProfitAndLoss: undefined;
+  TrialBalance: undefined;
+  CashFlow: undefined;
+  AggregatedStatements: undefined;
+  TaxSummary: undefined;
   Ageing: { contactType: ContactType; bucket?: AgeingBucket; selection?: ReportSelection };
   Reconciliation: undefined;
 };

@@ -34,8 +34,8 @@ function ImportProblems({ job: { id, status, skippedCount } }: { job: ImportJob 
     return null;
   }
 
-  async function shareFailedRows() {
-    await shareDownload(services, await services.api.callRoute('getFailedRows', { params: { id } }));
+  async function shareSkippedRows() {
+    await shareDownload(services, await services.api.callRoute('getSkippedRows', { params: { id } }));
   }
   return (
     <View style={[layout.paddedStack, { paddingBottom: 0 }]}>
@@ -50,7 +50,7 @@ function ImportProblems({ job: { id, status, skippedCount } }: { job: ImportJob 
           label="Get the skipped rows"
           icon="export-variant"
           variant="secondary"
-          onPress={shareFailedRows}
+          onPress={shareSkippedRows}
         />
       )}
     </View>

@@ -13,7 +13,7 @@ export function ImportScreen({ route }: ScreenProps<'Import'>) {
   const { entity } = route.params;
   const navigation = useAppNavigation();
   const services = useServices();
-  const { requiredColumns, matching } = IMPORT_GUIDES[entity];
+  const { requiredColumns, matchingRule } = IMPORT_GUIDES[entity];
 
   async function chooseFile() {
     const file = await services.adapters.files.pickFile('xlsx');
@@ -41,7 +41,7 @@ export function ImportScreen({ route }: ScreenProps<'Import'>) {
           title="Columns it needs"
           subtitle={`${requiredColumns}. The template lists the optional ones.`}
         />
-        <ListRow icon="sync" title="Existing records" subtitle={matching} />
+        <ListRow icon="sync" title="Existing records" subtitle={matchingRule} />
       </ScrollScreen>
       <BottomBar>
         <ActionButton label="Get the template" variant="text" onPress={shareTemplate} />

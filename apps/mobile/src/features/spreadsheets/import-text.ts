@@ -1,40 +1,40 @@
 import type { ImportEntity, ImportSummary, RowOutcome } from '@company-manager/contract';
 import type { Status } from '../../components/status-chip';
 
-export const IMPORT_GUIDES: Record<ImportEntity, { requiredColumns: string; matching: string }> = {
-  branches: { requiredColumns: 'Name', matching: 'A row with the name of an existing branch updates it.' },
+export const IMPORT_GUIDES: Record<ImportEntity, { requiredColumns: string; matchingRule: string }> = {
+  branches: { requiredColumns: 'Name', matchingRule: 'A row with the name of an existing branch updates it.' },
   people: {
     requiredColumns: 'Name, Email',
-    matching: 'A known email address updates that person. Everyone else gets an invitation by email.',
+    matchingRule: 'A known email address updates that person. Everyone else gets an invitation by email.',
   },
   pos_units: {
     requiredColumns: 'Name, Branch',
-    matching: 'A row with the same name and branch updates that point of sale.',
+    matchingRule: 'A row with the same name and branch updates that point of sale.',
   },
-  customers: { requiredColumns: 'Name', matching: 'A row with a known tax ID updates that customer.' },
-  suppliers: { requiredColumns: 'Name', matching: 'A row with a known tax ID updates that supplier.' },
-  products: { requiredColumns: 'SKU, Name, Base price', matching: 'A row with a known SKU updates that product.' },
+  customers: { requiredColumns: 'Name', matchingRule: 'A row with a known tax ID updates that customer.' },
+  suppliers: { requiredColumns: 'Name', matchingRule: 'A row with a known tax ID updates that supplier.' },
+  products: { requiredColumns: 'SKU, Name, Base price', matchingRule: 'A row with a known SKU updates that product.' },
   price_rules: {
     requiredColumns: 'SKU, Customer or Agent, Price',
-    matching: 'A row with the same product, customer or agent, and start date updates that price.',
+    matchingRule: 'A row with the same product, customer or agent, and start date updates that price.',
   },
   bom_lines: {
     requiredColumns: 'Product SKU, Component SKU, Quantity',
-    matching: 'A row adds a component or changes its quantity. Other components stay.',
+    matchingRule: 'A row adds a component or changes its quantity. Other components stay.',
   },
   opening_stock: {
     requiredColumns: 'SKU, Warehouse, Quantity',
-    matching: 'A product gets opening stock only once in each warehouse.',
+    matchingRule: 'A product gets opening stock only once in each warehouse.',
   },
   comp_entries: {
     requiredColumns: 'Person, Kind, Amount, Date',
-    matching: 'A row that equals a saved entry is not added again.',
+    matchingRule: 'A row that equals a saved entry is not added again.',
   },
   assets: {
     requiredColumns: 'Tag, Name, Category, Purchase cost, Purchase date',
-    matching: 'A row with a known tag updates that asset.',
+    matchingRule: 'A row with a known tag updates that asset.',
   },
-  accounts: { requiredColumns: 'Code, Name, Type', matching: 'A row with a known code updates that account.' },
+  accounts: { requiredColumns: 'Code, Name, Type', matchingRule: 'A row with a known code updates that account.' },
 };
 
 export const PLANNED_OUTCOME_STATUSES: Record<RowOutcome, Status> = {

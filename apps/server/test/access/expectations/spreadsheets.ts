@@ -33,7 +33,7 @@ export const expectations = {
   createImport: OWN_UPLOAD_EXPECTATION,
   listImports: { otherOwner: 200, otherManager: 200, employee: 403, accountant: 200 },
   getImport: OWN_IMPORT_EXPECTATION,
-  getFailedRows: OWN_IMPORT_EXPECTATION,
+  getSkippedRows: OWN_IMPORT_EXPECTATION,
   getImportTemplate: {
     otherOwner: 200,
     otherManager: 200,

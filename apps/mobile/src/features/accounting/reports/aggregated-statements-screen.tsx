@@ -7,7 +7,6 @@ import { ChipGroup, createOptions } from '../../../components/chip';
 import type { PickerItem } from '../../../components/picker/picker-source';
 import { SecondaryText } from '../../../components/text';
 import { useFormatters } from '../../../formatting/use-formatters';
-import type { ScreenProps } from '../../../navigation/types';
 import { spacing } from '../../../theme';
 import { useExportButton } from '../../spreadsheets/list-actions';
 import { convertToExactBranch } from '../picker-sources';
@@ -21,11 +20,11 @@ const STATEMENT_OPTIONS = createOptions<keyof Statements>({
   balanceSheet: 'Balance sheet',
 });
 
-export function AggregatedStatementsScreen({ route }: ScreenProps<'AggregatedStatements'>) {
+export function AggregatedStatementsScreen() {
   const openLines = useOpenLines();
   const { fiscalStart } = useMembership().company;
   const { getToday } = useFormatters();
-  const filters = useFiscalYearFilters(route.params);
+  const filters = useFiscalYearFilters();
   useExportButton('aggregated_statements', filters.query);
   const { selection } = filters;
   const [statementName, setStatementName] = useState<keyof Statements>('profitAndLoss');

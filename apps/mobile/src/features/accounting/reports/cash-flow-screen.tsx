@@ -2,7 +2,6 @@ import type { CashFlow, SourceType } from '@company-manager/contract';
 import { useRouteQuery } from '../../../api/hooks';
 import { Section } from '../../../components/section';
 import { useFormatters } from '../../../formatting/use-formatters';
-import type { ScreenProps } from '../../../navigation/types';
 import type { ReportSelection } from '../../organisation/use-report-filters';
 import { useExportButton } from '../../spreadsheets/list-actions';
 import { SOURCE_TYPE_LABELS } from '../ledger-text';
@@ -88,8 +87,8 @@ function ClosingSection({ report, selection }: { report: CashFlow; selection: Re
   );
 }
 
-export function CashFlowScreen({ route }: ScreenProps<'CashFlow'>) {
-  const filters = useFiscalYearFilters(route.params);
+export function CashFlowScreen() {
+  const filters = useFiscalYearFilters();
   const { selection } = filters;
   useExportButton('cash_flow', filters.query);
   return (

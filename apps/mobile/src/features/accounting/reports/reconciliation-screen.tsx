@@ -22,7 +22,7 @@ const RECORD_LABELS: Record<ControlAccountKey, string> = {
   staff_payable: 'Staff',
   inter_branch: 'Inter-branch',
 };
-const AGREES: Status = { label: 'Agrees', tone: 'success' };
+const RECONCILED_STATUS: Status = { label: 'Agrees', tone: 'success' };
 
 /** Shows one control account, and its branches when expanded. An account with a difference starts expanded. */
 function AccountComparison({ account }: { account: ReconciledAccount }) {
@@ -39,7 +39,7 @@ function AccountComparison({ account }: { account: ReconciledAccount }) {
       <ListRow
         title={RECORD_LABELS[account.systemKey]}
         subtitle={describeBalances(account)}
-        status={account.isReconciled ? AGREES : { label: 'Differs', tone: 'error' }}
+        status={account.isReconciled ? RECONCILED_STATUS : { label: 'Differs', tone: 'error' }}
         trailing={
           <View style={{ opacity: hasBranches ? 1 : 0 }}>
             <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={20} />
@@ -56,7 +56,7 @@ function AccountComparison({ account }: { account: ReconciledAccount }) {
             subtitle={describeBalances(branch)}
             status={
               branch.differenceMinor === 0
-                ? AGREES
+                ? RECONCILED_STATUS
                 : { label: `Differs by ${formatMoney(Math.abs(branch.differenceMinor))}`, tone: 'error' }
             }
             onPress={() =>

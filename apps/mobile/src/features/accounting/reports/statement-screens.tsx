@@ -3,7 +3,6 @@ import { useMembership } from '../../../api/session-hooks';
 import type { PickerItem } from '../../../components/picker/picker-source';
 import { Section } from '../../../components/section';
 import { useFormatters } from '../../../formatting/use-formatters';
-import type { ScreenProps } from '../../../navigation/types';
 import { useExportButton } from '../../spreadsheets/list-actions';
 import { AmountRow } from './amount-row';
 import { ReportScreen, useFiscalYearFilters } from './report-screen';
@@ -19,10 +18,10 @@ function StatementSections({ groups, branch }: { groups: StatementGroup[]; branc
   ));
 }
 
-export function BalanceSheetScreen({ route }: ScreenProps<'BalanceSheet'>) {
+export function BalanceSheetScreen() {
   const { fiscalStart } = useMembership().company;
   const { getToday } = useFormatters();
-  const filters = useFiscalYearFilters(route.params);
+  const filters = useFiscalYearFilters();
   const { to = getToday(), branch } = filters.query;
   useExportButton('balance_sheet', filters.query);
   return (
@@ -40,8 +39,8 @@ export function BalanceSheetScreen({ route }: ScreenProps<'BalanceSheet'>) {
   );
 }
 
-export function ProfitAndLossScreen({ route }: ScreenProps<'ProfitAndLoss'>) {
-  const filters = useFiscalYearFilters(route.params);
+export function ProfitAndLossScreen() {
+  const filters = useFiscalYearFilters();
   const { period, branch } = filters.selection;
   useExportButton('profit_and_loss', filters.query);
   return (

@@ -2,7 +2,6 @@ import type { TaxSummary } from '@company-manager/contract';
 import { useRouteQuery } from '../../../api/hooks';
 import { Section } from '../../../components/section';
 import { useFormatters } from '../../../formatting/use-formatters';
-import type { ScreenProps } from '../../../navigation/types';
 import type { ReportSelection } from '../../organisation/use-report-filters';
 import { useExportButton } from '../../spreadsheets/list-actions';
 import { SOURCE_TYPE_LABELS } from '../ledger-text';
@@ -66,8 +65,8 @@ function TotalsSection({ report, selection }: { report: TaxSummary; selection: R
   );
 }
 
-export function TaxSummaryScreen({ route }: ScreenProps<'TaxSummary'>) {
-  const filters = useFiscalYearFilters(route.params);
+export function TaxSummaryScreen() {
+  const filters = useFiscalYearFilters();
   useExportButton('tax_summary', filters.query);
   return (
     <ReportScreen

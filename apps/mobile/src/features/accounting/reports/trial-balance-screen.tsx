@@ -4,7 +4,6 @@ import { ListRow } from '../../../components/rows';
 import { Section } from '../../../components/section';
 import { useFormatters, type Formatters } from '../../../formatting/use-formatters';
 import { useAppNavigation } from '../../../navigation/hooks';
-import type { ScreenProps } from '../../../navigation/types';
 import { useExportButton } from '../../spreadsheets/list-actions';
 import { formatAccountName, formatSidedAmount } from '../ledger-text';
 import { AmountRow } from './amount-row';
@@ -20,10 +19,10 @@ function describeMovement(account: TrialBalance['accounts'][number], formatters:
     .join('\n');
 }
 
-export function TrialBalanceScreen({ route }: ScreenProps<'TrialBalance'>) {
+export function TrialBalanceScreen() {
   const navigation = useAppNavigation();
   const formatters = useFormatters();
-  const filters = useFiscalYearFilters(route.params);
+  const filters = useFiscalYearFilters();
   useExportButton('trial_balance', filters.query);
   return (
     <ReportScreen

@@ -31,7 +31,7 @@ function joinMessages(errors: RowError[]): string {
   return errors.map(({ columnName, message }) => (columnName ? `${columnName}: ${message}.` : `${message}.`)).join(' ');
 }
 
-export async function buildFailedRowSheets(context: RequestContext, importId: string): Promise<ExportSheet[]> {
+export async function buildSkippedRowSheets(context: RequestContext, importId: string): Promise<ExportSheet[]> {
   const record = await getImport(context, importId);
   const { headerRow, dataRows, usedIndexes } = await readTable(context, await getFile(context, record.fileKey), record);
   const errorsByRowNumber = Map.groupBy(record.rowErrors, (error) => error.rowNumber);

@@ -9,13 +9,14 @@ import { finished } from 'node:stream/promises';
 import { setTimeout } from 'node:timers/promises';
 
 const POLL_INTERVAL_MS = 20;
+const CHUNK_SIZE_BYTES = 64 * 1024;
 
 /**
- * Yields what `produce` writes, through a temporary file, so that the producer never waits for a slow consumer. It throws
+ * Yields what `writeContent` writes, through a temporary file, so that the producer never waits for a slow consumer. It throws
  * the producer's error, and aborts the producer if the consumer stops early.
  */
 export async function* spoolThroughFile(
-  produce: (output: Writable, signal: AbortSignal) => Promise<void>,
+  writeContent: (output: Writable, signal: AbortSignal) => Promise<void>,
 ): AsyncGenerator<Buffer> {
   const filePath = path.join(tmpdir(), `company-manager-export-${randomUUID()}`);
   await using input = await open(filePath, 'wx+', 0o600);
@@ -26,7 +27,7 @@ export async function* spoolThroughFile(
 
   const controller = new AbortController();
   const state = { isComplete: false };
-  Promise.all([produce(output, controller.signal), finished(output)]).then(
+  Promise.all([writeContent(output, controller.signal), finished(output)]).then(
     () => (state.isComplete = true),
     (error: unknown) => controller.abort(error),
   );
@@ -35,7 +36,7 @@ export async function* spoolThroughFile(
     while (true) {
       controller.signal.throwIfAborted();
       const wasComplete = state.isComplete;
-      const { buffer, bytesRead } = await input.read({ buffer: Buffer.allocUnsafe(64 * 1024) });
+      const { buffer, bytesRead } = await input.read({ buffer: Buffer.allocUnsafe(CHUNK_SIZE_BYTES) });
       if (bytesRead > 0) {
         yield buffer.subarray(0, bytesRead);
       } else if (wasComplete) {

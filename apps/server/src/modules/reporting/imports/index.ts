@@ -1,4 +1,5 @@
-export { formatEnumValue, type CellFormat, type CellValue } from './columns/column.ts';
+export { formatEnumValue } from './columns/column-types.ts';
+export { type CellFormat, type CellValue } from './columns/column.ts';
 export { selectNamedCompEntries } from './entities/comp-entries.ts';
 export { getOpeningBalanceByContactId } from './entities/opening-balances.ts';
 export { selectOpeningLines } from './entities/opening-stock.ts';

@@ -64,7 +64,7 @@ async function commitBatch({ job, entity, memberId }: ImportRun, rows: PlannedRo
   return isCommitted ?? false;
 }
 
-/** A use case can refuse a row that the plan accepted. The batch is then bisected until only that row is skipped. */
+/** A use case can reject a row that the plan accepted. The batch is then bisected until only that row is skipped. */
 async function commitValidRows(run: ImportRun, rows: PlannedRow[]): Promise<boolean> {
   const [firstRow] = rows;
   if (!firstRow) {

@@ -90,7 +90,7 @@ test("an instant is a date cell in the company's time zone", async () => {
   });
 });
 
-test('a download is refused once its member has lost the permission', async () => {
+test('a download is forbidden once its member has lost the permission', async () => {
   const { client, member } = await createMember(server, shop.company, { role: 'accountant' });
   const download = await client.callRoute('getExport', { params: { exportType: 'journal' } });
 

@@ -1,6 +1,6 @@
 import XLSX from '@e965/xlsx';
 import { describe, expect, test } from 'vitest';
-import { DATE, MONEY, PERCENT, QTY, TEXT } from '../../../../src/modules/reporting/imports/columns/column.ts';
+import { DATE, MONEY, PERCENT, QTY, TEXT } from '../../../../src/modules/reporting/imports/columns/column-types.ts';
 import { convertCell } from '../../../../src/modules/reporting/imports/workbook/convert-cell.ts';
 import { buildNumberCell } from '../../../factories/spreadsheets.ts';
 

@@ -6,6 +6,7 @@ import {
   generateEmail,
   inviteMember,
 } from '../../../factories/companies.ts';
+import { findAccount } from '../../../factories/ledger.ts';
 import { importWorkbook, previewWorkbook } from '../../../factories/spreadsheets.ts';
 import { setUpTestServer } from '../../../support/test-server.ts';
 
@@ -143,32 +144,52 @@ describe('compensation entries', () => {
   });
 });
 
-test('an asset is created, then updated by its tag', async () => {
-  const { owner } = await createTestCompany(server);
-  await importWorkbook(server, owner, 'assets', [
+describe('assets', () => {
+  const VAN_ROWS = [
     ['Tag', 'Name', 'Category', 'Cost', 'Purchased'],
     ['V1', 'Van', 'Vehicles', 9000, '2025-06-30'],
-  ]);
+  ];
 
-  await importWorkbook(server, owner, 'assets', [
-    ['Tag', 'Name'],
-    ['V1', 'Blue van'],
-  ]);
+  test('a new tag creates an asset', async () => {
+    const { owner } = await createTestCompany(server);
 
-  expect((await owner.callRoute('listAssets')).items).toMatchObject([
-    { name: 'Blue van', purchaseCostMinor: 900_000, purchaseDate: '2025-06-30' },
-  ]);
+    await importWorkbook(server, owner, 'assets', VAN_ROWS);
+
+    expect((await owner.callRoute('listAssets')).items).toMatchObject([
+      { name: 'Van', purchaseCostMinor: 900_000, purchaseDate: '2025-06-30' },
+    ]);
+  });
+
+  test('an existing tag updates its asset', async () => {
+    const { owner } = await createTestCompany(server);
+    await importWorkbook(server, owner, 'assets', VAN_ROWS);
+
+    await importWorkbook(server, owner, 'assets', [
+      ['Tag', 'Name'],
+      ['V1', 'Blue van'],
+    ]);
+
+    expect((await owner.callRoute('listAssets')).items).toMatchObject([{ name: 'Blue van' }]);
+  });
 });
 
-test('an account is added, but a system account is not retyped', async () => {
-  const { owner } = await createTestCompany(server, { financialMode: true });
-  const cash = (await owner.callRoute('listAccounts')).items.find((account) => account.systemKey === 'cash');
+describe('accounts', () => {
+  const HEADER = ['Code', 'Name', 'Type'];
 
-  const result = await importWorkbook(server, owner, 'accounts', [
-    ['Code', 'Name', 'Type'],
-    [7777, 'Tips', 'Revenue'],
-    [cash.code, 'Cash', 'Expense'],
-  ]);
+  test('a new code creates an account', async () => {
+    const { owner } = await createTestCompany(server, { financialMode: true });
 
-  expect(result).toMatchObject({ createdCount: 1, rowErrors: [{ rowNumber: 3 }] });
+    await importWorkbook(server, owner, 'accounts', [HEADER, [7777, 'Tips', 'Revenue']]);
+
+    expect(await findAccount(owner, 'Tips')).toMatchObject({ code: '7777', type: 'income' });
+  });
+
+  test('a row that changes the type of a system account is skipped', async () => {
+    const { owner } = await createTestCompany(server, { financialMode: true });
+    const { code } = await findAccount(owner, 'Cash');
+
+    const { rowErrors } = await importWorkbook(server, owner, 'accounts', [HEADER, [code, 'Cash', 'Expense']]);
+
+    expect(rowErrors).toMatchObject([{ message: expect.stringContaining('The app posts to this account') }]);
+  });
 });

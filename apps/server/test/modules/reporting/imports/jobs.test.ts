@@ -20,9 +20,9 @@ const CUSTOMER_ROWS = [
 
 const server = setUpTestServer();
 
-async function downloadFailedRows(client) {
+async function downloadSkippedRows(client) {
   const { id } = await importWorkbook(server, client, 'customers', CUSTOMER_ROWS);
-  return downloadWorkbook(server, await client.callRoute('getFailedRows', { params: { id } }));
+  return downloadWorkbook(server, await client.callRoute('getSkippedRows', { params: { id } }));
 }
 
 test('a preview writes nothing', async () => {
@@ -64,7 +64,7 @@ test('imported records are audited as changes by the member', async () => {
   expect(items.map((event) => event.actorName)).toEqual(['Olivia', 'Olivia']);
 });
 
-test('a row that only its use case refuses is skipped without its batch', async () => {
+test('a row that only its use case rejects is skipped without its batch', async () => {
   const { owner } = await createTestCompany(server);
   await createBranch(owner, { name: 'South' });
   await owner.callRoute('createDepartment', {
@@ -94,18 +94,18 @@ test('an import fails if its member loses the permission while it is queued', as
   expect(await owner.callRoute('getImport', { params: { id } })).toMatchObject({ status: 'failed', rowsOk: 0 });
 });
 
-test('the workbook of failed rows has the reason beside each', async () => {
+test('the workbook of skipped rows has the reason beside each', async () => {
   const { owner } = await createTestCompany(server);
 
-  expect(readRecords(await downloadFailedRows(owner))).toEqual([
+  expect(readRecords(await downloadSkippedRows(owner))).toEqual([
     { Phone: 2, 'Original row': 3, 'Reason skipped': 'Name: Fill this in.' },
   ]);
 });
 
-test('a failed row reads the same when its workbook is imported', async () => {
+test('a skipped row reads the same when its workbook is imported', async () => {
   const { owner } = await createTestCompany(server);
 
-  const { firstRows } = await previewWorkbook(server, owner, 'customers', await downloadFailedRows(owner));
+  const { firstRows } = await previewWorkbook(server, owner, 'customers', await downloadSkippedRows(owner));
 
   expect(firstRows).toMatchObject([{ cells: [{ label: 'Phone', value: '0002' }] }]);
 });

@@ -6,7 +6,7 @@ import { createBranch, createTestCompany } from '../../../factories/companies.ts
 import { uploadWorkbook } from '../../../factories/spreadsheets.ts';
 import { createContact } from '../../../factories/trade.ts';
 
-const POLLING = { timeout: 30_000 };
+const POLL_OPTIONS = { timeout: 30_000 };
 
 test('an import whose process is killed between its batches finishes later without duplicates', async () => {
   const installation = await createTemporaryInstallation();
@@ -27,7 +27,7 @@ test('an import whose process is killed between its batches finishes later witho
   await connection.query('begin; select from contacts for update');
   const { id } = await owner.callRoute('createImport', input);
   const getImport = () => owner.callRoute('getImport', { params: { id } });
-  await expect.poll(getImport, POLLING).toMatchObject({ status: 'validating', createdCount: 100 });
+  await expect.poll(getImport, POLL_OPTIONS).toMatchObject({ status: 'validating', createdCount: 100 });
 
   childProcess.kill('SIGKILL');
   await once(childProcess, 'exit');
@@ -38,7 +38,7 @@ test('an import whose process is killed between its batches finishes later witho
     `select graphile_worker.add_job('enqueue_for_each_company', '{"name": "resume_import_workbook"}')`,
   );
 
-  await expect.poll(getImport, POLLING).toMatchObject({ status: 'done', createdCount: 199, updatedCount: 1 });
+  await expect.poll(getImport, POLL_OPTIONS).toMatchObject({ status: 'done', createdCount: 199, updatedCount: 1 });
   const totals = await connection.query(`select (select count(*)::int from contacts) as "contactCount",
     (select sum(amount_minor)::int from balance_adjustments) as "balanceMinor"`);
   expect(totals.rows).toEqual([{ contactCount: 200, balanceMinor: 20_000 }]);

@@ -22,7 +22,7 @@ async function createManager({ company, pos }) {
 }
 
 describe('products', () => {
-  test('an existing SKU is updated, and a blank cell keeps its value', async () => {
+  test('a row with an existing SKU changes only the values that it has', async () => {
     const { owner, product } = await createCatalogue();
 
     await importWorkbook(server, owner, 'products', [
@@ -36,7 +36,11 @@ describe('products', () => {
   test.each([
     ['a SKU of an earlier row', ['NUT', 'Other nut', 1], { columnName: 'SKU', message: 'This repeats row 2' }],
     ["another product's barcode", ['PIN', 'Pin', 1, '111'], { columnName: 'Barcode' }],
-    ['a value that the form refuses', ['PIN', 'Pin', -1], { columnName: 'Base price', message: 'Enter zero or more' }],
+    [
+      'a value that the schema rejects',
+      ['PIN', 'Pin', -1],
+      { columnName: 'Base price', message: 'Enter zero or more' },
+    ],
   ])('a row with %s is skipped', async (_name, row, expectedError) => {
     const { owner } = await createCatalogue();
 
@@ -55,16 +59,26 @@ describe('products', () => {
     expect((await importWorkbook(server, owner, 'products', [['SKU'], [sku]])).unchangedCount).toBe(1);
   });
 
-  test('a manager adds products but changes none', async () => {
+  test('a manager adds a product', async () => {
     const manager = await createManager(await createCatalogue());
 
     const result = await importWorkbook(server, manager, 'products', [
       ['SKU', 'Name', 'Base price'],
       ['NUT', 'Nut', 1],
-      ['BOLT', 'Bolt', 1],
     ]);
 
-    expect(result).toMatchObject({ createdCount: 1, updatedCount: 0, rowErrors: [{ rowNumber: 3 }] });
+    expect(result.createdCount).toBe(1);
+  });
+
+  test('a manager cannot change a product', async () => {
+    const manager = await createManager(await createCatalogue());
+
+    const { rowErrors } = await importWorkbook(server, manager, 'products', [
+      ['SKU', 'Base price'],
+      ['BOLT', 1],
+    ]);
+
+    expect(rowErrors).toMatchObject([{ message: expect.stringContaining('only an Owner can change it') }]);
   });
 });
 
@@ -112,7 +126,7 @@ describe('contacts', () => {
   test('a row of totals is skipped again in the download of skipped rows', async () => {
     const { owner } = await createCatalogue();
     const { id } = await importWorkbook(server, owner, 'customers', [...BALANCE_ROWS, ['Total', null, 150.5]]);
-    const bytes = await downloadWorkbook(server, await owner.callRoute('getFailedRows', { params: { id } }));
+    const bytes = await downloadWorkbook(server, await owner.callRoute('getSkippedRows', { params: { id } }));
 
     expect(await importWorkbook(server, owner, 'customers', bytes)).toMatchObject({ createdCount: 0, skippedCount: 1 });
   });

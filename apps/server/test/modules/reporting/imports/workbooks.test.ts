@@ -226,7 +226,7 @@ describe('column mapping', () => {
   });
 });
 
-describe('refusals', () => {
+describe('workbook validation', () => {
   test.each([
     ['CSV text', () => Buffer.from('Name\nLuna\n'), { error: 'not_xlsx' }],
     ['an Excel 97 workbook', () => buildWorkbook(buildNameRows(1), { bookType: 'biff8' }), { error: 'not_xlsx' }],
@@ -246,13 +246,13 @@ describe('refusals', () => {
       () => buildExcelJsWorkbook([['x'.repeat(51 * 1024 * 1024)]]),
       { error: 'workbook_too_large' },
     ],
-  ])('name the cause for %s', async (_name, buildContent, expectedBody) => {
+  ])('names the cause for %s', async (_name, buildContent, expectedBody) => {
     const input = await uploadWorkbook(server, owner, 'customers', await buildContent());
 
     expect(await owner.sendRequest('createImport', input)).toMatchObject({ status: 409, body: expectedBody });
   });
 
-  test('do not count a title and a header towards the row limit', async () => {
+  test('does not count a title and a header towards the row limit', async () => {
     const preview = await previewWorkbook(server, owner, 'customers', [['Customers'], ...buildNameRows(5000)]);
 
     expect(preview.createdCount).toBe(5000);
@@ -261,7 +261,7 @@ describe('refusals', () => {
   test.each([
     { timeoutMs: 1, maxHeapMb: 256 },
     { timeoutMs: 60_000, maxHeapMb: 16 },
-  ])('stop a worker at the limits %j', async (limits) => {
+  ])('stops a worker at the limits %j', async (limits) => {
     const bytes = buildWorkbook(Array.from({ length: 5000 }, () => Array(30).fill(1.5)));
 
     await expect(readSheet(bytes, limits)).rejects.toMatchObject({ code: 'workbook_too_large' });

@@ -58,12 +58,8 @@ export const reportSources = {
   customer_ageing: createAgeingSource('customer'),
   supplier_ageing: createAgeingSource('supplier'),
 
-  async trial_balance(context, { from, to, branch }, title) {
-    const { accounts, totalDebitMinor, totalCreditMinor, completeFrom } = await getTrialBalance(context, {
-      from,
-      to,
-      branch,
-    });
+  async trial_balance(context, filters, title) {
+    const { accounts, totalDebitMinor, totalCreditMinor, completeFrom } = await getTrialBalance(context, filters);
     const totals = {
       code: null,
       name: 'Total',
@@ -75,16 +71,12 @@ export const reportSources = {
     };
     return [
       createSheet(title, TRIAL_BALANCE_COLUMNS, [...accounts, totals]),
-      await buildAboutSheet(context, { from, to, branch, completeFrom }),
+      await buildAboutSheet(context, { ...filters, completeFrom }),
     ];
   },
 
-  async cash_flow(context, { from, to, branch }, title) {
-    const { openingMinor, flows, netMinor, closingMinor, completeFrom } = await getCashFlow(context, {
-      from,
-      to,
-      branch,
-    });
+  async cash_flow(context, filters, title) {
+    const { openingMinor, flows, netMinor, closingMinor, completeFrom } = await getCashFlow(context, filters);
     const columns = [
       defineColumn('Source'),
       ...['Money in', 'Money out', 'Amount'].map((label) => defineColumn(label, 'money')),
@@ -95,11 +87,11 @@ export const reportSources = {
       ['Net cash flow', sumField(flows, 'inflowMinor'), sumField(flows, 'outflowMinor'), netMinor],
       ['Closing cash', null, null, closingMinor],
     ];
-    return [{ name: title, columns, rows }, await buildAboutSheet(context, { from, to, branch, completeFrom })];
+    return [{ name: title, columns, rows }, await buildAboutSheet(context, { ...filters, completeFrom })];
   },
 
-  async tax_summary(context, { from, to, branch }, title) {
-    const { accounts, netTaxMinor, owedMinor, completeFrom } = await getTaxSummary(context, { from, to, branch });
+  async tax_summary(context, filters, title) {
+    const { accounts, netTaxMinor, owedMinor, completeFrom } = await getTaxSummary(context, filters);
     const columns = [defineColumn('Account'), defineColumn('Item'), defineColumn('Amount', 'money')];
     const rows = [
       ...accounts.flatMap(({ name, openingMinor, movements, closingMinor }) => [
@@ -110,7 +102,7 @@ export const reportSources = {
       [null, 'Tax on sales less tax on purchases', netTaxMinor],
       [null, 'Tax owed', owedMinor],
     ];
-    return [{ name: title, columns, rows }, await buildAboutSheet(context, { from, to, branch, completeFrom })];
+    return [{ name: title, columns, rows }, await buildAboutSheet(context, { ...filters, completeFrom })];
   },
 
   async reconciliation(context, _filters, title) {

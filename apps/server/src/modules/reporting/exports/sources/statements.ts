@@ -75,16 +75,16 @@ export const statementSources = {
     ];
   },
 
-  async profit_and_loss(context, { from, to, branch }, title) {
-    const { completeFrom, ...statement } = await getProfitAndLoss(context, { from, to, branch });
+  async profit_and_loss(context, filters, title) {
+    const { completeFrom, ...statement } = await getProfitAndLoss(context, filters);
     return [
       createStatementSheet(title, buildProfitAndLossRows([statement])),
-      await buildAboutSheet(context, { from, to, branch, completeFrom }),
+      await buildAboutSheet(context, { ...filters, completeFrom }),
     ];
   },
 
-  async aggregated_statements(context, { from, to, branch }) {
-    const { completeFrom, branches, total } = await getAggregatedStatements(context, { from, to, branch });
+  async aggregated_statements(context, filters) {
+    const { completeFrom, branches, total } = await getAggregatedStatements(context, filters);
     const labels = [...branches.map(({ branchName }) => branchName ?? 'Company'), 'Total'];
     const statements = [...branches, total];
     return [
@@ -98,7 +98,7 @@ export const statementSources = {
         buildBalanceSheetRows(statements.map(({ balanceSheet }) => balanceSheet)),
         labels,
       ),
-      await buildAboutSheet(context, { from, to, branch, completeFrom }),
+      await buildAboutSheet(context, { ...filters, completeFrom }),
     ];
   },
 } satisfies Record<string, ExportSource>;

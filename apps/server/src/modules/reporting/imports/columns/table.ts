@@ -1,7 +1,8 @@
 import { ApiError, createFieldError, type ColumnMapping, type RowError } from '@company-manager/contract';
 import { MAX_ROW_COUNT, type Sheet, type SheetRow } from '../workbook/sheet.ts';
 import { removeUnstorableCharacters } from './cell-error.ts';
-import { TEXT, type ColumnSet } from './column.ts';
+import { TEXT } from './column-types.ts';
+import { type ColumnSet } from './column.ts';
 import { findHeader, listHeaderMatches } from './headers.ts';
 import { mapColumns, type MappedColumns } from './map-columns.ts';
 

@@ -3,9 +3,9 @@ import { parseRequestValue } from '#platform/http/parse-request-value.ts';
 import { accountInputSchema, accountTypeSchema, routes } from '@company-manager/contract';
 import { sql } from 'kysely';
 import { buildNameOrCodeSynonyms } from '../columns/ambiguous-synonyms.ts';
-import { BOOLEAN, createEnumType, ID_COLUMN, TEXT } from '../columns/column.ts';
+import { BOOLEAN, createEnumType, ID_COLUMN, TEXT } from '../columns/column-types.ts';
 import { ROW_BY_ROW_WRITER, type Importer } from '../planning/importer.ts';
-import { RowMatcher } from '../planning/record-index.ts';
+import { RowMatcher } from '../planning/row-matcher.ts';
 import { pickChanges } from '../planning/row-rules.ts';
 
 const columns = {

@@ -5,11 +5,12 @@ import { parseRequestValue } from '#platform/http/parse-request-value.ts';
 import { assetInputSchema, routes } from '@company-manager/contract';
 import { sql } from 'kysely';
 import { buildNameOrCodeSynonyms } from '../columns/ambiguous-synonyms.ts';
-import { DATE, ID_COLUMN, MONEY, TEXT } from '../columns/column.ts';
+import { DATE, ID_COLUMN, MONEY, TEXT } from '../columns/column-types.ts';
 import { ROW_BY_ROW_WRITER, type Importer } from '../planning/importer.ts';
-import { matchTexts, RowMatcher } from '../planning/record-index.ts';
 import { BRANCH_COLUMN, listRowIds, loadBranchIndex } from '../planning/references.ts';
+import { RowMatcher } from '../planning/row-matcher.ts';
 import { isUnchanged, pickChanges } from '../planning/row-rules.ts';
+import { matchTexts } from '../planning/text-keys.ts';
 
 const columns = {
   tag: {

@@ -2,7 +2,7 @@ import { getBom, setBom } from '#modules/trade/catalogue';
 import { parseRequestValue } from '#platform/http/parse-request-value.ts';
 import { ApiError, bomInputSchema, qtySchema } from '@company-manager/contract';
 import * as v from 'valibot';
-import { QTY } from '../columns/column.ts';
+import { QTY } from '../columns/column-types.ts';
 import type { Importer } from '../planning/importer.ts';
 import { loadProductIndex, SKU_COLUMN } from '../planning/references.ts';
 import { createRepetitionCheck, requireValue } from '../planning/row-rules.ts';
@@ -35,7 +35,7 @@ const columns = {
 
 const lineQtySchema = v.object({ qty: qtySchema });
 
-function formsCycle(linesByProductId: Map<string, BomLine[]>, { productId, componentId }: BomLine): boolean {
+function isCyclicLine(linesByProductId: Map<string, BomLine[]>, { productId, componentId }: BomLine): boolean {
   const reachableIds = new Set([componentId]);
   // A Set's iterator also visits the ids that are added during the loop.
   for (const id of reachableIds) {
@@ -73,7 +73,7 @@ export const bomLineImporter: Importer<typeof columns, BomLine> = {
         if (stored) {
           return stored.qty === line.qty ? null : { outcome: 'updated', write: line };
         }
-        if (formsCycle(linesByProductId, line)) {
+        if (isCyclicLine(linesByProductId, line)) {
           throw new ApiError('bom_cycle');
         }
         linesByProductId.set(productId, [...lines, line]);

@@ -2,11 +2,13 @@ import { createBranch, updateBranch } from '#modules/core/organisation';
 import type { RequestContext } from '#platform/context.ts';
 import { parseRequestValue } from '#platform/http/parse-request-value.ts';
 import { ApiError, branchInputSchema } from '@company-manager/contract';
-import { ID_COLUMN, TEXT } from '../columns/column.ts';
+import { ID_COLUMN, TEXT } from '../columns/column-types.ts';
 import { ROW_BY_ROW_WRITER, type Importer } from '../planning/importer.ts';
-import { matchTexts, normalizeKey, RecordIndex, RowMatcher } from '../planning/record-index.ts';
+import { RecordIndex } from '../planning/record-index.ts';
 import { listBranchesInScope } from '../planning/references.ts';
+import { RowMatcher } from '../planning/row-matcher.ts';
 import { isUnchanged } from '../planning/row-rules.ts';
+import { matchTexts, normalizeKey } from '../planning/text-keys.ts';
 
 const columns = {
   name: { ...TEXT, label: 'Name', isRequired: true, synonyms: ['Branch name', 'Branch'] },

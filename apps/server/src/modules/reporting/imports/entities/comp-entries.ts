@@ -13,11 +13,12 @@ import {
 } from '@company-manager/contract';
 import { canManageCompensation, COMP_ENTRY_KINDS, isPaymentKind } from '@company-manager/domain';
 import { sql, type SqlBool } from 'kysely';
-import { createEnumType, DATE, ID_COLUMN, MONEY, TEXT } from '../columns/column.ts';
+import { createEnumType, DATE, ID_COLUMN, MONEY, TEXT } from '../columns/column-types.ts';
 import { ROW_BY_ROW_WRITER, type Importer } from '../planning/importer.ts';
-import { normalizeKey, RowMatcher } from '../planning/record-index.ts';
 import { BRANCH_COLUMN, listRowIds, loadBranchIndex, loadMemberIndex } from '../planning/references.ts';
+import { RowMatcher } from '../planning/row-matcher.ts';
 import { createRepetitionCheck, rejectChanges, requireValue } from '../planning/row-rules.ts';
+import { normalizeKey } from '../planning/text-keys.ts';
 
 const columns = {
   memberName: {

@@ -1,6 +1,6 @@
 import type { ContactType } from '@company-manager/contract';
 import { buildNameOrCodeSynonyms, hasTaxIds } from '../columns/ambiguous-synonyms.ts';
-import { BOOLEAN, DATE, ID_COLUMN, MONEY, TEXT } from '../columns/column.ts';
+import { BOOLEAN, DATE, ID_COLUMN, MONEY, TEXT } from '../columns/column-types.ts';
 import { BRANCH_COLUMN, EMAIL_COLUMN } from '../planning/references.ts';
 
 const NAME_SYNONYMS = {

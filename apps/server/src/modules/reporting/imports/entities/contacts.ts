@@ -10,9 +10,10 @@ import { contactInputSchema, routes, type ContactType } from '@company-manager/c
 import { sql, type SqlBool } from 'kysely';
 import type { RowValues } from '../columns/column.ts';
 import { ROW_BY_ROW_WRITER, type Importer, type RowChange, type UseCaseCall } from '../planning/importer.ts';
-import { matchTexts, RowMatcher } from '../planning/record-index.ts';
 import { listRowIds, loadBranchIndex } from '../planning/references.ts';
+import { RowMatcher } from '../planning/row-matcher.ts';
 import { isUnchanged, pickChanges } from '../planning/row-rules.ts';
+import { matchTexts } from '../planning/text-keys.ts';
 import { buildContactColumns } from './contact-columns.ts';
 import { createDuplicateDetector, normalizePhone } from './duplicate-contacts.ts';
 import { getOpeningBalanceByContactId, planOpeningBalance, type OpeningBalance } from './opening-balances.ts';
@@ -21,6 +22,7 @@ type Columns = ReturnType<typeof buildContactColumns>;
 type Values = RowValues<Columns>;
 type StoredContact = Awaited<ReturnType<typeof listCandidates>>[number];
 
+/** Lists the contacts that a row could match or duplicate. */
 async function listCandidates(context: RequestContext, type: ContactType, rows: Values[]) {
   const taxIds = rows.map((row) => row.taxId);
   const rowsWithoutId = rows.filter((row) => !row.id);

@@ -1,7 +1,7 @@
 // A row whose ID and tax ID match no contact never updates one, because two people can share a name or a phone number.
 import { createFieldError } from '@company-manager/contract';
 import { quoteText } from '../columns/cell-error.ts';
-import { normalizeKey } from '../planning/record-index.ts';
+import { normalizeKey } from '../planning/text-keys.ts';
 
 /** A row or a stored contact. */
 interface ContactValues {

@@ -9,10 +9,12 @@ import { amountSchema, createFieldError, dateSchema, MAX_LINE_COUNT, qtySchema }
 import { sumQty } from '@company-manager/domain';
 import * as v from 'valibot';
 import type { ColumnEvidence } from '../columns/ambiguous-synonyms.ts';
-import { DATE, ID_COLUMN, MONEY, QTY, TEXT, type RowValues } from '../columns/column.ts';
+import { DATE, ID_COLUMN, MONEY, QTY, TEXT } from '../columns/column-types.ts';
+import { type RowValues } from '../columns/column.ts';
 import type { Importer } from '../planning/importer.ts';
-import { RecordIndex, RowMatcher } from '../planning/record-index.ts';
+import { RecordIndex } from '../planning/record-index.ts';
 import { BRANCH_COLUMN, loadBranchIndex, loadProductIndex, SKU_COLUMN } from '../planning/references.ts';
+import { RowMatcher } from '../planning/row-matcher.ts';
 import { createRepetitionCheck, rejectChanges, requireValue } from '../planning/row-rules.ts';
 
 const LINE_TOTAL_HEADERS = ['Total', 'Total cost', 'Total value', 'Stock value'];

@@ -7,10 +7,11 @@ import { createFieldError, memberInputSchema, memberUpdateSchema } from '@compan
 import { canManageMember, ROLES, type Role } from '@company-manager/domain';
 import { sql } from 'kysely';
 import { buildNameOrCodeSynonyms } from '../columns/ambiguous-synonyms.ts';
-import { createEnumType, ID_COLUMN, TEXT } from '../columns/column.ts';
+import { createEnumType, ID_COLUMN, TEXT } from '../columns/column-types.ts';
 import { ROW_BY_ROW_WRITER, type Importer } from '../planning/importer.ts';
-import { RecordIndex, RowMatcher } from '../planning/record-index.ts';
+import { RecordIndex } from '../planning/record-index.ts';
 import { EMAIL_COLUMN, loadBranchIndex } from '../planning/references.ts';
+import { RowMatcher } from '../planning/row-matcher.ts';
 import { isUnchanged, pickChanges, rejectChanges } from '../planning/row-rules.ts';
 
 const columns = {

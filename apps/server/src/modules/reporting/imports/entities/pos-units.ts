@@ -10,10 +10,11 @@ import type { RequestContext } from '#platform/context.ts';
 import { parseRequestValue } from '#platform/http/parse-request-value.ts';
 import { nameSchema, posUnitInputSchema, routes, type PosUnit } from '@company-manager/contract';
 import * as v from 'valibot';
-import { BOOLEAN, ID_COLUMN, TEXT } from '../columns/column.ts';
+import { BOOLEAN, ID_COLUMN, TEXT } from '../columns/column-types.ts';
 import { ROW_BY_ROW_WRITER, type Importer } from '../planning/importer.ts';
-import { RecordIndex, RowMatcher } from '../planning/record-index.ts';
+import { RecordIndex } from '../planning/record-index.ts';
 import { BRANCH_COLUMN, loadBranchIndex, loadSellerIndex } from '../planning/references.ts';
+import { RowMatcher } from '../planning/row-matcher.ts';
 import { isUnchanged, pickChanges, rejectChanges, requireValue } from '../planning/row-rules.ts';
 
 const columns = {

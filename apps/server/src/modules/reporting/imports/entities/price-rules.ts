@@ -4,11 +4,14 @@ import type { RequestContext } from '#platform/context.ts';
 import { matchIds } from '#platform/database/conditions.ts';
 import { parseRequestValue } from '#platform/http/parse-request-value.ts';
 import { createFieldError, priceRuleInputSchema, type PriceRule } from '@company-manager/contract';
-import { DATE, ID_COLUMN, MONEY, TEXT, type RowValues } from '../columns/column.ts';
+import { DATE, ID_COLUMN, MONEY, TEXT } from '../columns/column-types.ts';
+import { type RowValues } from '../columns/column.ts';
 import { ROW_BY_ROW_WRITER, type Importer } from '../planning/importer.ts';
-import { matchTexts, RecordIndex, RowMatcher } from '../planning/record-index.ts';
+import { RecordIndex } from '../planning/record-index.ts';
 import { listRowIds, loadMemberIndex, loadProductIndex, SKU_COLUMN } from '../planning/references.ts';
+import { RowMatcher } from '../planning/row-matcher.ts';
 import { pickChanges, rejectChanges, requireValue } from '../planning/row-rules.ts';
+import { matchTexts } from '../planning/text-keys.ts';
 
 const columns = {
   sku: { ...SKU_COLUMN, field: 'productId', synonyms: [...SKU_COLUMN.synonyms, 'Product'] },

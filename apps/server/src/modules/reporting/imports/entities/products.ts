@@ -12,11 +12,13 @@ import {
   type ColumnEvidence,
 } from '../columns/ambiguous-synonyms.ts';
 import { quoteText, removeUnstorableCharacters } from '../columns/cell-error.ts';
-import { BOOLEAN, ID_COLUMN, MONEY, PERCENT, TEXT, type RowValues } from '../columns/column.ts';
+import { BOOLEAN, ID_COLUMN, MONEY, PERCENT, TEXT } from '../columns/column-types.ts';
+import { type RowValues } from '../columns/column.ts';
 import type { Importer } from '../planning/importer.ts';
-import { matchTexts, RowMatcher } from '../planning/record-index.ts';
 import { GENERIC_CODE_HEADERS, listRowIds, SKU_COLUMN, SKU_HEADERS } from '../planning/references.ts';
+import { RowMatcher } from '../planning/row-matcher.ts';
 import { createRepetitionCheck, pickChanges } from '../planning/row-rules.ts';
+import { matchTexts } from '../planning/text-keys.ts';
 
 const DEFAULT_UNIT = 'piece';
 const COST_HEADERS = ['Unit cost', 'Cost price', 'Cost', 'Purchase price', 'Buying price'];

@@ -3,8 +3,9 @@ import { matchMemberScope } from '#modules/core/organisation';
 import { matchBranches } from '#platform/access.ts';
 import type { RequestContext } from '#platform/context.ts';
 import { hasPermission } from '@company-manager/domain';
-import { TEXT } from '../columns/column.ts';
-import { matchTexts, RecordIndex } from './record-index.ts';
+import { TEXT } from '../columns/column-types.ts';
+import { RecordIndex } from './record-index.ts';
+import { matchTexts } from './text-keys.ts';
 
 export const BRANCH_COLUMN = {
   ...TEXT,

@@ -48,7 +48,7 @@ function listFieldErrors(error: unknown): FieldError[] | undefined {
   return fieldError && [fieldError];
 }
 
-/** Words an error that a row's content caused. Rethrows any other, such as a lost connection. */
+/** Converts an `error` that a row's content caused. Rethrows any other, such as a lost connection. */
 export function convertToRowErrors(error: unknown, table: Table, rowNumber: number): RowError[] {
   const fieldErrors = listFieldErrors(error);
   if (!fieldErrors) {
