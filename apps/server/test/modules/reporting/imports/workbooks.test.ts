@@ -146,6 +146,15 @@ describe('row errors', () => {
     expect(rowErrors).toMatchObject([{ rowNumber: 3, message: expect.stringContaining('currency is “USD”') }]);
   });
 
+  test('are reported instead of a column that a price update does not need', async () => {
+    const { rowErrors } = await previewWorkbook(server, owner, 'products', [
+      ['SKU', 'Base price'],
+      ['007', buildNumberCell(2.5, '"$"0.00')],
+    ]);
+
+    expect(rowErrors).toMatchObject([{ message: expect.stringContaining('marked “$” instead of EUR') }]);
+  });
+
   test('include a word that stands for an unknown amount', async () => {
     const { rowErrors } = await previewWorkbook(server, owner, 'customers', [
       ['Name', 'Credit limit'],
