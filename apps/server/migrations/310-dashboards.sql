@@ -50,13 +50,16 @@ CROSS JOIN LATERAL (
   SELECT 'purchased_product', doc.branch_id, product_id, NULL, kind.item_count, kind.sign * qty, kind.sign * net_minor, 0
   FROM stock_doc_lines WHERE kind.is_purchase AND doc_id = doc.id
   UNION ALL
-  SELECT 'consumed_product', doc.branch_id, product_id, NULL, 1, -qty, 0, -value_minor
-  FROM stock_movements WHERE doc.type = 'manufacture' AND doc_id = doc.id AND event = 'post' AND qty < 0
-  UNION ALL
   -- A void can move another value than its posting did, so it uses its own movements, which already have its sign.
   SELECT 'warehouse', (SELECT branch_id FROM warehouses WHERE id = warehouse_id), warehouse_id,
     CASE WHEN qty > 0 THEN 'in' ELSE 'out' END, 0, 0, doc_event.sign * sum(value_minor)::bigint, 0
   FROM stock_movements WHERE doc_id = doc.id AND event = doc_event.event GROUP BY warehouse_id, qty > 0
+  UNION ALL
+  -- item_count counts the issues to a sale or a manufacture.
+  SELECT 'stocked_product', (SELECT branch_id FROM warehouses WHERE id = warehouse_id), product_id, NULL,
+    (doc.type IN ('sale', 'manufacture') AND doc_event.sign * qty < 0)::integer, doc_event.sign * qty,
+    doc_event.sign * value_minor, 0
+  FROM stock_movements WHERE doc_id = doc.id AND event = doc_event.event
 ) AS fact (series, branch_id, record_id, category, item_count, qty, amount_minor, cost_minor)
 WHERE doc.posted_at IS NOT NULL AND doc_event.date IS NOT NULL;
 GRANT SELECT ON trade_facts TO pg_database_owner;
@@ -82,69 +85,93 @@ WHEN (NEW.posted_at IS NOT NULL) EXECUTE FUNCTION append_trade_event();
 CREATE TRIGGER append_event_on_update AFTER UPDATE ON stock_docs FOR EACH ROW
 WHEN (NEW.posted_at IS NOT NULL AND NEW.status <> OLD.status) EXECUTE FUNCTION append_trade_event();
 
--- Rollup of trade_facts by branch and day.
+-- Rollup of trade_facts by day, for trends. scope_id is a branch's id, or the company's id for all branches together.
 CREATE TABLE trade_daily_totals (
   company_id uuid NOT NULL DEFAULT get_current_company_id(),
-  branch_id uuid NOT NULL,
-  record_id uuid,
+  scope_id uuid NOT NULL,
+  series text COLLATE "C" NOT NULL,
+  date date NOT NULL,
+  category text,
+  item_count bigint NOT NULL,
   amount_minor bigint NOT NULL,
   cost_minor bigint NOT NULL,
-  item_count integer NOT NULL,
-  date date NOT NULL,
-  series text COLLATE "C" NOT NULL,
-  category text,
-  qty numeric NOT NULL,
-  UNIQUE NULLS NOT DISTINCT (company_id, series, branch_id, date, record_id, category)
-    INCLUDE (item_count, amount_minor, cost_minor, qty)
+  UNIQUE NULLS NOT DISTINCT (scope_id, series, date, category)
 );
 CALL enable_tenancy('trade_daily_totals');
 COMMENT ON TABLE trade_daily_totals IS 'Not audited: derived from trade_facts.';
 
--- Company-wide rollup of trade_facts by calendar period. date is the period's first day.
-CREATE TABLE trade_period_totals (
+-- Rollup of trade_facts by record, for rankings. dates lists the days with a fact in ascending order, and each other
+-- array holds the running total through those days. The sum over any range is then one subtraction in one row.
+CREATE TABLE trade_running_totals (
   company_id uuid NOT NULL DEFAULT get_current_company_id(),
-  record_id uuid,
-  amount_minor bigint NOT NULL,
-  cost_minor bigint NOT NULL,
-  item_count integer NOT NULL,
-  date date NOT NULL,
+  scope_id uuid NOT NULL,
   series text COLLATE "C" NOT NULL,
-  granularity text COLLATE "C" NOT NULL CHECK (granularity IN ('month', 'quarter', 'year')),
+  record_id uuid,
   category text,
-  qty numeric NOT NULL,
-  UNIQUE NULLS NOT DISTINCT (company_id, series, granularity, date, record_id, category)
-) WITH (fillfactor = 85);
-CALL enable_tenancy('trade_period_totals');
-COMMENT ON TABLE trade_period_totals IS 'Not audited: derived from trade_facts.';
+  dates date[] NOT NULL,
+  item_count bigint[] NOT NULL,
+  qty numeric[] NOT NULL,
+  amount_minor bigint[] NOT NULL,
+  cost_minor bigint[] NOT NULL,
+  UNIQUE NULLS NOT DISTINCT (scope_id, series, record_id, category)
+-- A row stays uncompressed for as long as it fits in a page.
+) WITH (toast_tuple_target = 8160);
+CALL enable_tenancy('trade_running_totals');
+COMMENT ON TABLE trade_running_totals IS 'Not audited: derived from trade_facts.';
+
+-- width_bucket finds the index of the last date through end_date by binary search, and gives 0 if there is none.
+CREATE FUNCTION get_running_total(dates date[], totals anyarray, end_date date) RETURNS anyelement
+LANGUAGE sql IMMUTABLE PARALLEL SAFE AS $$
+  SELECT coalesce(totals[width_bucket(end_date, dates)], 0)
+$$;
 
 -- Moves the current company's pending events into both rollups. Only a job calls it, so no sale waits for these rows.
 CREATE PROCEDURE roll_up_trade_events()
 LANGUAGE sql AS $$
   WITH events AS (
-    DELETE FROM pending_trade_events WHERE company_id = get_current_company_id() RETURNING doc_id, event
+    DELETE FROM pending_trade_events WHERE company_id = get_current_company_id() RETURNING *
   ), deltas AS (
-    SELECT series, branch_id, date, record_id, category, sum(item_count) AS item_count, sum(qty) AS qty,
+    SELECT scope_id, series, record_id, category, date, sum(item_count) AS item_count, sum(qty) AS qty,
       sum(amount_minor) AS amount_minor, sum(cost_minor) AS cost_minor
     -- OFFSET 0 makes the planner look up each event's document, whatever it estimates for the pending table.
-    FROM events, LATERAL (SELECT * FROM trade_facts WHERE doc_id = events.doc_id AND event = events.event OFFSET 0) AS facts
-    GROUP BY series, branch_id, date, record_id, category
+    FROM events, LATERAL (SELECT * FROM trade_facts WHERE doc_id = events.doc_id AND event = events.event OFFSET 0) AS facts,
+      LATERAL (VALUES (facts.branch_id), (events.company_id)) AS scopes (scope_id)
+    GROUP BY scope_id, series, record_id, category, date
   ), daily_totals AS (
-    INSERT INTO trade_daily_totals AS total (series, branch_id, date, record_id, category, item_count, qty, amount_minor, cost_minor)
-    SELECT * FROM deltas
-    ORDER BY series, branch_id, date, record_id
-    ON CONFLICT (company_id, series, branch_id, date, record_id, category) DO UPDATE
-    SET item_count = total.item_count + excluded.item_count, qty = total.qty + excluded.qty,
-      amount_minor = total.amount_minor + excluded.amount_minor, cost_minor = total.cost_minor + excluded.cost_minor
+    INSERT INTO trade_daily_totals AS total (scope_id, series, date, category, item_count, amount_minor, cost_minor)
+    SELECT scope_id, series, date, category, sum(item_count), sum(amount_minor), sum(cost_minor)
+    FROM deltas
+    GROUP BY scope_id, series, date, category
+    ON CONFLICT (scope_id, series, date, category) DO UPDATE
+    SET item_count = total.item_count + excluded.item_count, amount_minor = total.amount_minor + excluded.amount_minor,
+      cost_minor = total.cost_minor + excluded.cost_minor
+  ), running_deltas AS (
+    SELECT scope_id, series, record_id, category, date, sum(item_count) OVER through_date AS item_count,
+      sum(qty) OVER through_date AS qty, sum(amount_minor) OVER through_date AS amount_minor,
+      sum(cost_minor) OVER through_date AS cost_minor
+    FROM deltas
+    WINDOW through_date AS (PARTITION BY record_id, series, scope_id, category ORDER BY date)
   )
-  INSERT INTO trade_period_totals AS total (series, granularity, date, record_id, category, item_count, qty, amount_minor, cost_minor)
-  SELECT series, granularity, date_trunc(granularity, date::timestamp)::date AS start_date, record_id, category,
-    sum(item_count), sum(qty), sum(amount_minor), sum(cost_minor)
-  FROM deltas, unnest(ARRAY['month', 'quarter', 'year']) AS granularity
-  GROUP BY series, granularity, start_date, record_id, category
-  ORDER BY series, granularity, start_date, record_id
-  ON CONFLICT (company_id, series, granularity, date, record_id, category) DO UPDATE
-  SET item_count = total.item_count + excluded.item_count, qty = total.qty + excluded.qty,
-    amount_minor = total.amount_minor + excluded.amount_minor, cost_minor = total.cost_minor + excluded.cost_minor;
+  INSERT INTO trade_running_totals AS total (scope_id, series, record_id, category, dates, item_count, qty, amount_minor, cost_minor)
+  SELECT scope_id, series, record_id, category, array_agg(date ORDER BY date), array_agg(item_count ORDER BY date),
+    array_agg(qty ORDER BY date), array_agg(amount_minor ORDER BY date), array_agg(cost_minor ORDER BY date)
+  FROM running_deltas
+  GROUP BY record_id, series, scope_id, category
+  ON CONFLICT (scope_id, series, record_id, category) DO UPDATE
+  -- The totals before the first new date are kept. Each later one is the sum of the stored and the new running total.
+  SET (dates, item_count, qty, amount_minor, cost_minor) = (
+    SELECT total.dates[:kept_count] || array_agg(date ORDER BY date),
+      total.item_count[:kept_count] || array_agg(get_running_total(total.dates, total.item_count, date)
+        + get_running_total(excluded.dates, excluded.item_count, date) ORDER BY date),
+      total.qty[:kept_count] || array_agg(get_running_total(total.dates, total.qty, date)
+        + get_running_total(excluded.dates, excluded.qty, date) ORDER BY date),
+      total.amount_minor[:kept_count] || array_agg(get_running_total(total.dates, total.amount_minor, date)
+        + get_running_total(excluded.dates, excluded.amount_minor, date) ORDER BY date),
+      total.cost_minor[:kept_count] || array_agg(get_running_total(total.dates, total.cost_minor, date)
+        + get_running_total(excluded.dates, excluded.cost_minor, date) ORDER BY date)
+    FROM width_bucket(excluded.dates[1] - 1, total.dates) AS kept_count,
+      LATERAL (SELECT DISTINCT unnest(total.dates[kept_count + 1:] || excluded.dates)) AS changed_dates (date)
+    GROUP BY kept_count);
 $$;
 
 -- An item is a document with its returns and linked payments, or a transaction that is linked to no document. A row

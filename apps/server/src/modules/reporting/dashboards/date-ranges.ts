@@ -10,11 +10,6 @@ export function countDays({ from, to }: DateRange): number {
   return (Date.parse(to) - Date.parse(from)) / DAY_MS + 1;
 }
 
-/** Returns the range of every date through `to`. It starts before the earliest date that the API accepts. */
-export function getRangeThrough(to: string): DateRange {
-  return { from: '1800-01-01', to };
-}
-
 export function chooseInterval(range: DateRange): Interval {
   const dayCount = countDays(range);
   if (dayCount <= MAX_DAY_BUCKET_COUNT) {

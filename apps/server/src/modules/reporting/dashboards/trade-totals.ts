@@ -1,11 +1,9 @@
-// Subqueries over one series of `trade_facts`. Each adds the pending events to the rollups, so its sums are exact.
-// Their rows have date, record_id, category, item_count, qty, amount_minor and cost_minor.
+// Subqueries over one series of `trade_facts`. Each adds the pending events to a rollup, so its sums are exact.
 import { matchBranches } from '#platform/access.ts';
-import { matchDateRange } from '#platform/database/conditions.ts';
+import { matchDateRange, matchIds } from '#platform/database/conditions.ts';
 import { addDays, type DateRange } from '@company-manager/domain';
 import { sql, type RawBuilder } from 'kysely';
 import type { DashboardContext } from './dashboard-context.ts';
-import { listRollupSegments, type RollupSegment } from './rollup-segments.ts';
 
 type TradeSeries =
   | 'pos'
@@ -17,65 +15,67 @@ type TradeSeries =
   | 'purchase'
   | 'supplier'
   | 'purchased_product'
-  | 'consumed_product'
+  | 'stocked_product'
   | 'warehouse';
 
-const COLUMNS = sql`date, record_id, category, item_count, qty, amount_minor, cost_minor`;
-const NEGATED_COLUMNS = sql`date, record_id, category, -item_count, -qty, -amount_minor, -cost_minor`;
-
-function matchFacts({ branchIds }: DashboardContext, series: TradeSeries, range: DateRange) {
-  return sql`series = ${series} and ${matchBranches('branchId', branchIds)} and ${matchDateRange('date', range)}`;
+/** The sum of one column of `trade_facts` over a range of dates. An absent end leaves the range open. */
+interface RangeSum extends Partial<DateRange> {
+  column: 'itemCount' | 'qty' | 'amountMinor' | 'costMinor';
 }
 
-/** The index has branch_id before date, so a company-wide query lists every branch. */
-function matchDailyTotals(context: DashboardContext, series: TradeSeries, range: DateRange) {
-  const condition = matchFacts(context, series, range);
-  return context.branchIds ? condition : sql`${condition} and branch_id = any(array(select id from branches))`;
-}
-
-function selectPendingFacts(context: DashboardContext, series: TradeSeries, range: DateRange) {
+/** Builds a FROM item with the facts that the dashboard's rollup rows lack. The rollups have no rows for a member. */
+function selectUnrolledFacts({ branchIds, ownMemberId }: DashboardContext, series: TradeSeries) {
+  const facts = sql`select * from trade_facts where series = ${series} and ${matchBranches('branchId', branchIds)}`;
+  if (ownMemberId) {
+    return sql`(${facts} and agent_id = ${ownMemberId}) as facts`;
+  }
   // OFFSET 0 makes the planner look up each event's document, whatever it estimates for the pending table.
-  return sql`select ${COLUMNS} from pending_trade_events as pending, lateral (
-    select * from trade_facts
-    where doc_id = pending.doc_id and event = pending.event and ${matchFacts(context, series, range)} offset 0) as facts`;
+  return sql`pending_trade_events as pending,
+    lateral (${facts} and doc_id = pending.doc_id and event = pending.event offset 0) as facts`;
 }
 
-function selectSegment(
-  context: DashboardContext,
-  series: TradeSeries,
-  { granularity, start, end, sign }: RollupSegment,
-) {
-  const columns = sign === 1 ? COLUMNS : NEGATED_COLUMNS;
-  const range = { from: start, to: addDays(end, -1) };
-  return granularity === 'day'
-    ? sql`select ${columns} from trade_daily_totals where ${matchDailyTotals(context, series, range)}`
-    : sql`select ${columns} from trade_period_totals
-        where series = ${series} and granularity = ${granularity} and ${matchDateRange('date', range)}`;
+function matchRollupRows({ branchIds, ownMemberId, company }: DashboardContext, series: TradeSeries) {
+  const scopeIds = ownMemberId ? [] : (branchIds ?? [company.id]);
+  return sql`series = ${series} and ${matchIds('scopeId', scopeIds)}`;
 }
 
-/** Builds a FROM item whose rows can be grouped by date. */
-export function selectDailyTotals(
+/** Builds a FROM item with date, category, item_count, amount_minor and cost_minor. A date can have several rows. */
+export function selectDailyTotals(context: DashboardContext, series: TradeSeries): RawBuilder<unknown> {
+  const columns = sql`date, category, item_count, amount_minor, cost_minor`;
+  return sql`(
+    select ${columns} from trade_daily_totals where ${matchRollupRows(context, series)}
+    union all select ${columns} from ${selectUnrolledFacts(context, series)}) as totals`;
+}
+
+function subtractRunningTotals({ column, from, to = 'infinity' }: RangeSum) {
+  const getTotalThrough = (date: string) => sql`get_running_total(dates, ${sql.ref(column)}, ${date})`;
+  return from ? sql`${getTotalThrough(to)} - ${getTotalThrough(addDays(from, -1))}` : getTotalThrough(to);
+}
+
+function selectValueInRange(sum: RangeSum) {
+  return sql`case when ${matchDateRange('date', sum)} then ${sql.ref(sum.column)} else 0 end`;
+}
+
+/** Builds a FROM item with one row per record and category: id, category and a column for each of `sumByName`. */
+export function selectRecordTotals(
   context: DashboardContext,
   series: TradeSeries,
-  range: DateRange,
+  sumByName: Record<string, RangeSum>,
 ): RawBuilder<unknown> {
-  if (context.ownMemberId) {
-    return sql`(select ${COLUMNS} from trade_facts
-      where agent_id = ${context.ownMemberId} and ${matchFacts(context, series, range)}) as totals`;
-  }
-  return sql`(${selectPendingFacts(context, series, range)} union all
-    select ${COLUMNS} from trade_daily_totals where ${matchDailyTotals(context, series, range)}) as totals`;
-}
-
-/** Builds a FROM item whose sums by record_id or category cover `range`. A single row has no meaning of its own. */
-export function selectRangeTotals(
-  context: DashboardContext,
-  series: TradeSeries,
-  range = context.period,
-): RawBuilder<unknown> {
-  if (context.ownMemberId || context.branchIds) {
-    return selectDailyTotals(context, series, range);
-  }
-  const segments = listRollupSegments(range).map((segment) => selectSegment(context, series, segment));
-  return sql`(${sql.join([selectPendingFacts(context, series, range), ...segments], sql` union all `)}) as totals`;
+  const sums = Object.values(sumByName);
+  const names = Object.keys(sumByName).map((name) => sql.ref(name));
+  const isInAnyRange = sql.join(
+    sums.map((sum) => matchDateRange('date', sum)),
+    sql` or `,
+  );
+  return sql`(
+    select id, category, ${sql.join(names.map((name) => sql`sum(${name}) as ${name}`))}
+    from (
+      select record_id, category, ${sql.join(sums.map(subtractRunningTotals))}
+      from trade_running_totals where ${matchRollupRows(context, series)}
+      union all
+      select record_id, category, ${sql.join(sums.map(selectValueInRange))} from ${selectUnrolledFacts(context, series)}
+      where ${isInAnyRange}
+    ) as parts (id, category, ${sql.join(names)})
+    group by id, category) as totals`;
 }

@@ -22,7 +22,7 @@ test('reading pending sales starts no parallel worker, however cheap the planner
       await resolveMemberContext(companyContext, memberships[0].memberId),
       {},
     );
-    return sql`explain select * from ${selectDailyTotals(context, 'pos', context.period)}`.execute(transaction);
+    return sql`explain select * from ${selectDailyTotals(context, 'pos')}`.execute(transaction);
   });
 
   expect(JSON.stringify(plan.rows)).not.toContain('Gather');

@@ -1,13 +1,12 @@
-import { addDays, type DateRange } from '@company-manager/domain';
+import { addDays } from '@company-manager/domain';
 import { sql, type RawBuilder } from 'kysely';
 import { getAgeingFigures, getClosingDate } from '../ageing.ts';
 import { buildRankingChart } from '../charts.ts';
 import type { DashboardContext, DashboardDefinition } from '../dashboard-context.ts';
-import { getRangeThrough } from '../date-ranges.ts';
 import { buildMetric, defineField } from '../fields.ts';
 import { buildTable, selectTableRows, type TableDefinition, type TableRow } from '../tables.ts';
-import { selectRangeTotals } from '../trade-totals.ts';
-import { fetchComparedMetric } from '../trends.ts';
+import { selectDailyTotals, selectRecordTotals } from '../trade-totals.ts';
+import { buildTrendMetric, fetchTrend } from '../trends.ts';
 import { NET_SALES, SALE_COUNT } from './sales.ts';
 
 const LAPSE_DAY_COUNT = 90;
@@ -40,43 +39,29 @@ const LAPSED_CUSTOMERS = defineCustomerTable(
 /** Returns the rows of all three tables, so that the totals are grouped by customer only once. */
 async function fetchCustomerRows(context: DashboardContext): Promise<TableRow[]> {
   const { period, previousPeriod } = context;
-  const rangeByName = {
-    period,
-    earlier: getRangeThrough(previousPeriod.to),
-    recent: { from: addDays(getClosingDate(context), 1 - LAPSE_DAY_COUNT), to: period.to },
-  };
-  const rangeTotals = Object.entries(rangeByName).map(
-    ([name, range]) => sql`select ${sql.lit(name)}::text as range_name, record_id, item_count, amount_minor
-      from ${selectRangeTotals(context, 'customer', range)}`,
-  );
+  const history = selectRecordTotals(context, 'customer', {
+    netSalesMinor: { column: 'amountMinor', ...period },
+    saleCount: { column: 'itemCount', ...period },
+    earlierMinor: { column: 'amountMinor', to: previousPeriod.to },
+    earlierCount: { column: 'itemCount', to: previousPeriod.to },
+    recentCount: { column: 'itemCount', from: addDays(getClosingDate(context), 1 - LAPSE_DAY_COUNT), to: period.to },
+  });
   const tableRows = [ACTIVE_CUSTOMERS, NEW_CUSTOMERS, LAPSED_CUSTOMERS].map(
     (table) => sql`(${selectTableRows(context, table)})`,
   );
   const { rows } = await sql<TableRow>`
-    with history as (
-      select record_id as id,
-        coalesce(sum(amount_minor) filter (where range_name = 'period'), 0)::bigint as net_sales_minor,
-        coalesce(sum(item_count) filter (where range_name = 'period'), 0) as sale_count,
-        coalesce(sum(amount_minor) filter (where range_name = 'earlier'), 0)::bigint as earlier_minor,
-        coalesce(sum(item_count) filter (where range_name = 'earlier'), 0) as earlier_count,
-        coalesce(sum(item_count) filter (where range_name = 'recent'), 0) as recent_count
-      from (${sql.join(rangeTotals, sql` union all `)}) as range_totals
-      group by record_id
-    )
+    with history as (select * from ${history})
     select * from (${sql.join(tableRows, sql` union all `)}) as table_rows order by net_sales_minor desc, id
   `.execute(context.transaction);
   return rows;
 }
 
-async function sumCustomerSales(context: DashboardContext, range: DateRange): Promise<number> {
-  const { rows } = await sql<{ amountMinor: number | null }>`
-    select sum(amount_minor) as amount_minor from ${selectRangeTotals(context, 'customer', range)}
-  `.execute(context.transaction);
-  return rows[0]?.amountMinor ?? 0;
-}
-
-function getCustomerSalesMetric(context: DashboardContext) {
-  return fetchComparedMetric(context, CUSTOMER_SALES, (range) => sumCustomerSales(context, range));
+async function getCustomerSalesMetric(context: DashboardContext) {
+  const totals = selectDailyTotals(context, 'customer');
+  return buildTrendMetric(
+    await fetchTrend(context, totals, { customerSalesMinor: sql`sum(amount_minor)` }),
+    CUSTOMER_SALES,
+  );
 }
 
 export const customersDashboard: DashboardDefinition = {

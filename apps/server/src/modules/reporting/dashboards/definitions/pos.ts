@@ -3,7 +3,7 @@ import { buildCategoryChart, buildTrendChart, fillCategories, type ChartPoint } 
 import type { DashboardContext, DashboardDefinition } from '../dashboard-context.ts';
 import { defineField } from '../fields.ts';
 import { fetchTable } from '../tables.ts';
-import { selectRangeTotals } from '../trade-totals.ts';
+import { selectRecordTotals } from '../trade-totals.ts';
 import { buildTrendMetric } from '../trends.ts';
 import { AVERAGE_SALE, fetchSalesTrend, NET_SALES, SALE_COUNT } from './sales.ts';
 
@@ -13,9 +13,10 @@ const TOTAL = defineField('totalMinor', 'Total with tax', 'money');
 const METHOD_LABELS = { cash: 'Cash', card: 'Card', bank: 'Bank', account: 'On account' };
 
 async function sumByCategory(context: DashboardContext, series: 'hour' | 'payment_method') {
-  const { rows } = await sql<{ category: string; value: number }>`
-    select category, sum(amount_minor) as value from ${selectRangeTotals(context, series)} group by category
-  `.execute(context.transaction);
+  const totals = selectRecordTotals(context, series, { value: { column: 'amountMinor', ...context.period } });
+  const { rows } = await sql<{ category: string; value: number }>`select category, value from ${totals}`.execute(
+    context.transaction,
+  );
   return rows;
 }
 
@@ -25,6 +26,19 @@ async function listHourlySales(context: DashboardContext): Promise<ChartPoint[]>
     label: `${String(hour).padStart(2, '0')}:00`,
     value: rows.find((row) => Number(row.category) === hour)?.value ?? 0,
   }));
+}
+
+function selectSalesByPos(context: DashboardContext) {
+  const totals = selectRecordTotals(context, 'pos', {
+    amountMinor: { column: 'amountMinor', ...context.period },
+    itemCount: { column: 'itemCount', ...context.period },
+  });
+  return sql`
+    select id, sum(amount_minor) as net_sales_minor, sum(item_count) as sale_count,
+      coalesce(-sum(amount_minor) filter (where category = 'return'), 0) as returns_minor,
+      coalesce(-sum(amount_minor) filter (where category = 'void'), 0) as voids_minor
+    from ${totals} where item_count <> 0 or amount_minor <> 0
+    group by id`;
 }
 
 export const posDashboard: DashboardDefinition = {
@@ -44,16 +58,7 @@ export const posDashboard: DashboardDefinition = {
       entity: 'pos_units',
       nameLabel: 'Point of sale',
       fields: [NET_SALES, SALE_COUNT, RETURNS, VOIDS],
-      query: sql`
-        select record_id as id, sum(amount_minor) as net_sales_minor, sum(item_count) as sale_count,
-          coalesce(-sum(amount_minor) filter (where category = 'return'), 0) as returns_minor,
-          coalesce(-sum(amount_minor) filter (where category = 'void'), 0) as voids_minor
-        from (
-          select record_id, category, sum(amount_minor) as amount_minor, sum(item_count) as item_count
-          from ${selectRangeTotals(context, 'pos')}
-          group by record_id, category having sum(item_count) <> 0 or sum(amount_minor) <> 0
-        ) as categories
-        group by record_id`,
+      query: selectSalesByPos(context),
       orderBy: sql`net_sales_minor desc`,
     });
     return {

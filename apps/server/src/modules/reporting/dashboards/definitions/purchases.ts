@@ -3,7 +3,7 @@ import { buildRankingChart, buildTrendChart } from '../charts.ts';
 import type { DashboardContext, DashboardDefinition } from '../dashboard-context.ts';
 import { defineField } from '../fields.ts';
 import { fetchTable } from '../tables.ts';
-import { selectDailyTotals, selectRangeTotals } from '../trade-totals.ts';
+import { selectDailyTotals, selectRecordTotals } from '../trade-totals.ts';
 import { buildTrendMetric, fetchTrend } from '../trends.ts';
 
 export const SPEND = defineField('spendMinor', 'Spend', 'money');
@@ -12,7 +12,7 @@ const RETURNS = defineField('returnsMinor', 'Returned', 'money');
 const QTY = defineField('qty', 'Quantity', 'number');
 
 export function fetchPurchaseTrend(context: DashboardContext) {
-  return fetchTrend(context, selectDailyTotals(context, 'purchase', context.bothPeriods), {
+  return fetchTrend(context, selectDailyTotals(context, 'purchase'), {
     spendMinor: sql`sum(amount_minor)`,
     purchaseCount: sql`sum(item_count)`,
     returnsMinor: sql`-sum(amount_minor) filter (where category = 'return')`,
@@ -20,10 +20,13 @@ export function fetchPurchaseTrend(context: DashboardContext) {
 }
 
 function selectSpendByRecord(context: DashboardContext, series: 'supplier' | 'purchased_product') {
-  return sql`
-    select record_id as id, sum(amount_minor) as spend_minor, sum(item_count) as purchase_count, sum(qty) as qty
-    from ${selectRangeTotals(context, series)}
-    group by record_id having sum(item_count) <> 0 or sum(amount_minor) <> 0`;
+  const { period } = context;
+  const totals = selectRecordTotals(context, series, {
+    spendMinor: { column: 'amountMinor', ...period },
+    purchaseCount: { column: 'itemCount', ...period },
+    qty: { column: 'qty', ...period },
+  });
+  return sql`select * from ${totals} where purchase_count <> 0 or spend_minor <> 0`;
 }
 
 export function fetchSupplierTable(context: DashboardContext) {

@@ -4,7 +4,7 @@ import { buildRankingChart, buildTrendChart } from '../charts.ts';
 import type { DashboardContext, DashboardDefinition } from '../dashboard-context.ts';
 import { calculatePercent, defineField } from '../fields.ts';
 import { fetchTable } from '../tables.ts';
-import { selectDailyTotals, selectRangeTotals } from '../trade-totals.ts';
+import { selectDailyTotals, selectRecordTotals } from '../trade-totals.ts';
 import { buildTrendMetric, fetchTrend, mapTrend } from '../trends.ts';
 
 export const NET_SALES = defineField('netSalesMinor', 'Net sales', 'money');
@@ -15,7 +15,7 @@ const MARGIN_RATE = defineField('marginPercent', 'Margin rate', 'percent');
 const QTY = defineField('qty', 'Quantity', 'number');
 
 export async function fetchSalesTrend(context: DashboardContext) {
-  const trend = await fetchTrend(context, selectDailyTotals(context, 'pos', context.bothPeriods), {
+  const trend = await fetchTrend(context, selectDailyTotals(context, 'pos'), {
     netSalesMinor: sql`sum(amount_minor)`,
     saleCount: sql`sum(item_count)`,
     marginMinor: sql`sum(amount_minor - cost_minor)`,
@@ -31,11 +31,15 @@ export async function fetchSalesTrend(context: DashboardContext) {
 
 /** Selects the sales of the period for each record of `series`. */
 function selectSalesByRecord(context: DashboardContext, series: 'sold_product' | 'agent') {
-  return sql`
-    select record_id as id, sum(amount_minor) as net_sales_minor, sum(item_count) as sale_count, sum(qty) as qty,
-      sum(amount_minor - cost_minor) as margin_minor
-    from ${selectRangeTotals(context, series)}
-    group by record_id having sum(item_count) <> 0 or sum(amount_minor) <> 0`;
+  const { period } = context;
+  const totals = selectRecordTotals(context, series, {
+    netSalesMinor: { column: 'amountMinor', ...period },
+    costMinor: { column: 'costMinor', ...period },
+    saleCount: { column: 'itemCount', ...period },
+    qty: { column: 'qty', ...period },
+  });
+  return sql`select *, net_sales_minor - cost_minor as margin_minor from ${totals}
+    where sale_count <> 0 or net_sales_minor <> 0`;
 }
 
 export const salesDashboard: DashboardDefinition = {

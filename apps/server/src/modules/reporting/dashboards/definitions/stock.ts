@@ -1,13 +1,11 @@
 import { matchBranches } from '#platform/access.ts';
-import { matchIds } from '#platform/database/conditions.ts';
 import { sumMinor } from '@company-manager/domain';
 import { sql } from 'kysely';
 import { buildRankingChart, buildTrendChart } from '../charts.ts';
 import type { DashboardContext, DashboardDefinition } from '../dashboard-context.ts';
-import { getRangeThrough } from '../date-ranges.ts';
 import { buildMetric, defineField } from '../fields.ts';
 import { fetchTable } from '../tables.ts';
-import { selectDailyTotals, selectRangeTotals } from '../trade-totals.ts';
+import { selectDailyTotals, selectRecordTotals } from '../trade-totals.ts';
 import { buildTrendMetric, fetchComparedMetric, fetchTrend } from '../trends.ts';
 
 const VALUE = defineField('valueMinor', 'Stock value', 'money');
@@ -15,10 +13,9 @@ const STOCK_IN = defineField('inMinor', 'Stock in', 'money');
 const STOCK_OUT = defineField('outMinor', 'Stock out', 'money');
 
 function selectWarehouseValues(context: DashboardContext, date: string) {
+  const totals = selectRecordTotals(context, 'warehouse', { valueMinor: { column: 'amountMinor', to: date } });
   return sql<{ valueMinor: number }>`
-    select record_id as id, sum(amount_minor) as value_minor
-    from ${selectRangeTotals(context, 'warehouse', getRangeThrough(date))}
-    group by record_id having sum(amount_minor) <> 0`;
+    select id, sum(value_minor) as value_minor from ${totals} group by id having sum(value_minor) <> 0`;
 }
 
 async function getStockValue(context: DashboardContext, date: string): Promise<number> {
@@ -51,36 +48,19 @@ function fetchOutOfStockTable(context: DashboardContext) {
   });
 }
 
-async function listUnusedProductIds(context: DashboardContext): Promise<string[]> {
-  const candidates = context.branchIds
-    ? sql`(select product_id as id from stock_levels where ${matchWarehouses(context)}) as stocked_products`
-    : sql`products`;
-  const { rows } = await sql<{ ids: string[] }>`
-    select array(
-      select id from (
-        select id, 0 as item_count from ${candidates}
-        union all select record_id, item_count from ${selectRangeTotals(context, 'sold_product')}
-        union all select record_id, item_count from ${selectRangeTotals(context, 'consumed_product')}
-      ) as uses
-      group by id having sum(item_count) <= 0) as ids
-  `.execute(context.transaction);
-  return rows[0]?.ids ?? [];
-}
-
-async function fetchNotMovingTable(context: DashboardContext) {
-  // With the ids as a parameter, the planner knows whether to use the index or to scan every stock level.
-  const productIds = await listUnusedProductIds(context);
+function fetchNotMovingTable(context: DashboardContext) {
+  const totals = selectRecordTotals(context, 'stocked_product', {
+    useCount: { column: 'itemCount', ...context.period },
+    valueMinor: { column: 'amountMinor' },
+    qty: { column: 'qty' },
+  });
   return fetchTable(context, {
     key: 'notMoving',
     title: 'Not moving',
     entity: 'products',
     nameLabel: 'Product',
     fields: [VALUE, defineField('qty', 'On hand', 'number')],
-    query: sql`
-      select product_id as id, sum(value_minor) as value_minor, sum(qty) as qty
-      from stock_levels
-      where ${matchWarehouses(context)} and ${matchIds('productId', productIds)}
-      group by product_id having sum(qty) > 0`,
+    query: sql`select * from ${totals} where use_count <= 0 and qty > 0`,
     orderBy: sql`value_minor desc`,
   });
 }
@@ -90,7 +70,7 @@ export const stockDashboard: DashboardDefinition = {
   getPrimaryMetric: getValueMetric,
 
   async getContent(context) {
-    const trend = await fetchTrend(context, selectDailyTotals(context, 'warehouse', context.bothPeriods), {
+    const trend = await fetchTrend(context, selectDailyTotals(context, 'warehouse'), {
       inMinor: sql`sum(amount_minor) filter (where category = 'in')`,
       outMinor: sql`-sum(amount_minor) filter (where category = 'out')`,
     });

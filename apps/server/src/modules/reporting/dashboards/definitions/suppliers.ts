@@ -4,14 +4,13 @@ import { getAgeingFigures } from '../ageing.ts';
 import { buildRankingChart } from '../charts.ts';
 import type { DashboardContext, DashboardDefinition } from '../dashboard-context.ts';
 import { defineField } from '../fields.ts';
-import { selectRangeTotals } from '../trade-totals.ts';
+import { selectRecordTotals } from '../trade-totals.ts';
 import { buildTrendMetric, fetchComparedMetric } from '../trends.ts';
 import { fetchPurchaseTrend, fetchSupplierTable, SPEND } from './purchases.ts';
 
 async function countActiveSuppliers(context: DashboardContext, range: DateRange): Promise<number> {
-  const { rows } = await sql`
-    select from ${selectRangeTotals(context, 'supplier', range)} group by record_id having sum(item_count) > 0
-  `.execute(context.transaction);
+  const totals = selectRecordTotals(context, 'supplier', { purchaseCount: { column: 'itemCount', ...range } });
+  const { rows } = await sql`select from ${totals} where purchase_count > 0`.execute(context.transaction);
   return rows.length;
 }
 
