@@ -17,6 +17,7 @@ export interface Services {
 
 export interface Actor {
   memberId: string;
+  name: string;
   role: Role;
   /** The member's assigned branches. */
   branchIds: string[];

@@ -16,8 +16,8 @@ const BRANCH_SCOPED_ROLES = ROLES.filter((role) => !hasCompanyWideScope({ role }
 async function enterCompanyAsMember(context: SystemContext, condition: Expression<unknown>): Promise<RequestContext[]> {
   const { rows } = await sql<{ company: Company; actor: Actor }>`
     select to_json(companies) as company, ${buildCompanyEntry(sql`companies.id`, sql`members.id`)},
-      json_build_object('member_id', members.id, 'role', role, 'branch_ids', branch_ids, 'scope_branch_ids',
-        case when role = any(${BRANCH_SCOPED_ROLES}) then list_branch_subtree_ids(company_id, branch_ids) end) as actor
+      json_build_object('member_id', members.id, 'name', members.name, 'role', role, 'branch_ids', branch_ids,
+        'scope_branch_ids', case when role = any(${BRANCH_SCOPED_ROLES}) then list_branch_subtree_ids(company_id, branch_ids) end) as actor
     from members join companies on companies.id = company_id
     where status = 'active' and ${condition}
   `.execute(context.transaction);

@@ -1,8 +1,8 @@
 import { postJournalEntries } from '#modules/core/ledger';
 import { lockCompany, type PostingContext } from '#modules/core/organisation';
-import { buildPaymentEntry, insertPayments, type NewPayment } from '#modules/trade/payments';
+import { buildPaymentEntry, insertPayments } from '#modules/trade/payments';
 import {
-  buildDraft,
+  applyDocAccess,
   findRepeatedDoc,
   getStockDoc,
   insertDraft,
@@ -12,61 +12,12 @@ import {
 import { requirePermission } from '#platform/access.ts';
 import type { RequestContext } from '#platform/context.ts';
 import { hashRequest } from '#platform/idempotency.ts';
-import { ApiError, isApiError, type SaleInput, type StockDoc } from '@company-manager/contract';
-import { sumLineAmounts, sumMinor } from '@company-manager/domain';
-import { priceSaleLines } from './sale-lines.ts';
-import { checkCustomer, resolveSaleAgent, resolveSalePos } from './sale-parties.ts';
-import { resolveSaleTime } from './sale-time.ts';
-import { resolveViolations } from './violations.ts';
-
-async function buildSaleDraft(context: PostingContext, input: SaleInput, requestHash: Buffer): Promise<StockDocRecord> {
-  const { id, posId, contactId = null, isOffline = false } = input;
-  const pos = await resolveSalePos(context, input);
-  const { agentId, violations: agentViolations } = await resolveSaleAgent(context, input);
-  const time = resolveSaleTime(context, input);
-  const pricing = await priceSaleLines(context, input, { date: time.date, customerId: contactId, agentId });
-
-  const { totalMinor } = sumLineAmounts(pricing.lines);
-  const unpaidMinor = totalMinor - sumMinor(input.payments.map((payment) => payment.amountMinor));
-  const customerViolations = await checkCustomer(context, input, pos.branchId, unpaidMinor);
-  const reviewReasons = resolveViolations(
-    [...pos.violations, ...agentViolations, ...time.violations, ...pricing.violations, ...customerViolations],
-    isOffline,
-  );
-  if (unpaidMinor < 0) {
-    throw new ApiError('payments_exceed_total', { totalMinor });
-  }
-
-  return buildDraft(
-    context,
-    {
-      id,
-      requestHash,
-      type: 'sale',
-      date: time.date,
-      occurredAt: time.occurredAt,
-      branchId: pos.branchId,
-      posId,
-      fromWarehouseId: pos.warehouseId,
-      contactId,
-      agentId,
-      isOffline,
-      pricesIncludeTax: pricing.pricesIncludeTax,
-      reviewReasons,
-      needsReview: reviewReasons.length > 0,
-    },
-    pricing.lines,
-  );
-}
-
-function buildSalePayments({ id: docId, branchId, contactId, date }: StockDocRecord, input: SaleInput): NewPayment[] {
-  return input.payments
-    .filter((payment) => payment.amountMinor > 0)
-    .map((payment) => ({ ...payment, docId, branchId, contactId, date, contactType: 'customer', direction: 'in' }));
-}
+import { isApiError, type SaleInput, type StockDoc } from '@company-manager/contract';
+import assert from 'node:assert';
+import { prepareSale, type PreparedSale } from './prepare-sale.ts';
 
 /** A queued sale has already happened, so its money is recorded although its stock cannot be. */
-async function holdForReview(context: PostingContext, draft: StockDocRecord, payments: NewPayment[]): Promise<void> {
+async function holdForReview(context: PostingContext, { draft, payments }: PreparedSale): Promise<void> {
   await insertDraft(context, {
     ...draft,
     needsReview: true,
@@ -74,6 +25,25 @@ async function holdForReview(context: PostingContext, draft: StockDocRecord, pay
   });
   const storedPayments = await insertPayments(context, payments);
   await postJournalEntries(context, storedPayments.map(buildPaymentEntry));
+}
+
+/** Returns what `getStockDoc` would read, without a query while the stock levels and the counter are locked. */
+function buildSaleResponse({ actor }: PostingContext, sale: PreparedSale, postedDoc: StockDocRecord): StockDoc {
+  const productById = new Map(sale.products.map((product) => [product.id, product]));
+  return applyDocAccess(actor, {
+    ...postedDoc,
+    contactName: sale.customer?.name ?? null,
+    posName: sale.pos.name,
+    agentName: sale.agent.name,
+    fromWarehouseName: sale.pos.warehouseName,
+    toWarehouseName: null,
+    payments: sale.payments,
+    lines: postedDoc.lines.map((line) => {
+      const product = productById.get(line.productId);
+      assert(product, `sale.products must include productId ${line.productId}`);
+      return { ...line, productName: product.name, sku: product.sku, unit: product.unit };
+    }),
+  });
 }
 
 export async function createSale(requestContext: RequestContext, input: SaleInput): Promise<StockDoc> {
@@ -86,19 +56,15 @@ export async function createSale(requestContext: RequestContext, input: SaleInpu
     return repeatedSale;
   }
 
-  const draft = await buildSaleDraft(context, input, requestHash);
-  const payments = buildSalePayments(draft, input);
+  const sale = await prepareSale(context, input, requestHash);
   try {
-    await postNewDoc(
-      context,
-      draft,
-      payments.map((payment) => ({ ...payment, isPartOfSale: true })),
-    );
+    const ownPayments = sale.payments.map((payment) => ({ ...payment, isPartOfSale: true }));
+    return buildSaleResponse(context, sale, await postNewDoc(context, sale.draft, ownPayments));
   } catch (error) {
     if (!input.isOffline || !isApiError(error, 'insufficient_stock')) {
       throw error;
     }
-    await holdForReview(context, draft, payments);
+    await holdForReview(context, sale);
+    return getStockDoc(context, input.id);
   }
-  return getStockDoc(context, draft.id);
 }

@@ -49,7 +49,12 @@ export async function getSaleDataChanges(context: RequestContext, encodedCursor?
   const warehouseIds = [...new Set(posUnits.map((pos) => pos.warehouseId))].sort();
   const { identity, ...snapshot } = await getDatabaseState(context);
 
-  const cacheKey = hash('sha256', JSON.stringify([identity, context.actor, warehouseIds]), 'base64url');
+  const { memberId, role, scopeBranchIds } = context.actor;
+  const cacheKey = hash(
+    'sha256',
+    JSON.stringify([identity, memberId, role, scopeBranchIds, warehouseIds]),
+    'base64url',
+  );
   const clientCursor = encodedCursor ? decodeCursor(encodedCursor, cursorSchema) : undefined;
   const cursor = clientCursor?.cacheKey === cacheKey ? clientCursor : createPassCursor(cacheKey, null);
   const passSnapshot = cursor.passSnapshot ?? snapshot;

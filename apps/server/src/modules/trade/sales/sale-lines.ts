@@ -1,7 +1,7 @@
 import { attachProducts } from '#modules/trade/catalogue';
 import type { DraftLine } from '#modules/trade/stock-docs';
 import type { RequestContext } from '#platform/context.ts';
-import { ApiError, type SaleInput } from '@company-manager/contract';
+import { ApiError, type Product, type SaleInput } from '@company-manager/contract';
 import { calculateLineAmounts, hasPermission, resolvePrice, type PriceCriteria } from '@company-manager/domain';
 import type { Violation } from './violations.ts';
 
@@ -10,16 +10,17 @@ export async function priceSaleLines(
   context: RequestContext,
   input: SaleInput,
   criteria: PriceCriteria,
-): Promise<{ lines: DraftLine[]; pricesIncludeTax: boolean; violations: Violation[] }> {
+): Promise<{ lines: DraftLine[]; products: Product[]; pricesIncludeTax: boolean; violations: Violation[] }> {
   const { company, actor } = context;
   const { pricesIncludeTax = company.pricesIncludeTax } = input;
   const canOverride = hasPermission(actor, 'sales.override');
   const maxDiscountPercent = canOverride ? 100 : company.maxSellerDiscountPercent;
   const scopeIds = [criteria.customerId, criteria.agentId].filter((id) => id !== null);
 
+  const inputLines = await attachProducts(context, input.lines, scopeIds);
   const lines: DraftLine[] = [];
   const violations: Violation[] = [];
-  for (const { product, ...line } of await attachProducts(context, input.lines, scopeIds)) {
+  for (const { product, ...line } of inputLines) {
     const cataloguePrice = resolvePrice(product, criteria);
     const {
       qty,
@@ -53,5 +54,5 @@ export async function priceSaleLines(
     const pricing = { qty, unitPriceMinor, discountPercent, taxRatePercent };
     lines.push({ productId: product.id, priceSource, ...pricing, ...calculateLineAmounts(pricing, pricesIncludeTax) });
   }
-  return { lines, pricesIncludeTax, violations };
+  return { lines, products: inputLines.map((line) => line.product), pricesIncludeTax, violations };
 }

@@ -3,25 +3,39 @@ import { getContactBalance, matchContactScope } from '#modules/trade/contacts';
 import { matchPosScope } from '#modules/trade/inventory';
 import { createNotFoundError, requirePermission } from '#platform/access.ts';
 import type { RequestContext } from '#platform/context.ts';
+import { selectName } from '#platform/database/names.ts';
 import { ApiError, type SaleInput } from '@company-manager/contract';
 import { hasPermission } from '@company-manager/domain';
 import { sql } from 'kysely';
 import { hasManagedBranch, listRecentStates } from './former-access.ts';
 import type { Violation } from './violations.ts';
 
+interface SalePos {
+  name: string;
+  branchId: string;
+  warehouseId: string;
+  warehouseName: string | null;
+  violations: Violation[];
+}
+
+interface SaleParty {
+  id: string;
+  name: string;
+  violations: Violation[];
+}
+
 /** A queued sale is also accepted at a POS that the seller has since lost. */
-export async function resolveSalePos(
-  context: RequestContext,
-  input: SaleInput,
-): Promise<{ branchId: string; warehouseId: string; violations: Violation[] }> {
+export async function resolveSalePos(context: RequestContext, input: SaleInput): Promise<SalePos> {
   const { transaction, actor } = context;
   const wasAssigned = sql<boolean>`exists (select from pos_assignments where pos_id = id and member_id = ${actor.memberId})`;
   const pos = await transaction
     .selectFrom('posUnits')
     .select([
+      'name',
       'branchId',
       'warehouseId',
       'active',
+      selectName('warehouses', 'posUnits.warehouseId').as('warehouseName'),
       sql<boolean>`${matchPosScope(actor)}`.as('isInScope'),
       wasAssigned.as('wasAssigned'),
     ])
@@ -42,28 +56,25 @@ export async function resolveSalePos(
 }
 
 /** The agent is the seller, unless an Owner or manager names another member of their branches. */
-export async function resolveSaleAgent(
-  context: RequestContext,
-  { agentId, isOffline }: SaleInput,
-): Promise<{ agentId: string; violations: Violation[] }> {
+export async function resolveSaleAgent(context: RequestContext, { agentId, isOffline }: SaleInput): Promise<SaleParty> {
   const { transaction, actor } = context;
   if (!agentId || agentId === actor.memberId) {
-    return { agentId: actor.memberId, violations: [] };
+    return { id: actor.memberId, name: actor.name, violations: [] };
   }
   const agent = await transaction
     .selectFrom('members')
-    .select(['branchIds', sql<boolean>`${matchMemberScope(actor)}`.as('isInScope')])
+    .select(['id', 'name', 'branchIds', sql<boolean>`${matchMemberScope(actor)}`.as('isInScope')])
     .where('id', '=', agentId)
     .where('kind', '=', 'person')
     .executeTakeFirst();
   if (agent?.isInScope) {
-    return { agentId, violations: [] };
+    return { ...agent, violations: [] };
   }
 
   if (agent && isOffline) {
     const branchIds = (await listRecentStates(context, agentId, agent)).flatMap((state) => state.branchIds);
     if (await hasManagedBranch(context, branchIds)) {
-      return { agentId, violations: [{ reviewReason: 'branch_changed' }] };
+      return { ...agent, violations: [{ reviewReason: 'branch_changed' }] };
     }
   }
   requirePermission(actor, 'sales.override');
@@ -80,25 +91,25 @@ async function wasCustomerAvailable(
   return branchIds.includes(null) || branchIds.includes(posBranchId) || hasManagedBranch(context, ownBranchIds);
 }
 
-/** Checks that the sale's customer, if it needs or has one, may take `unpaidMinor` on account. */
-export async function checkCustomer(
+/** Returns the sale's customer, if it has one, and checks that they may take `unpaidMinor` on account. */
+export async function resolveSaleCustomer(
   context: RequestContext,
   input: SaleInput,
   posBranchId: string,
   unpaidMinor: number,
-): Promise<Violation[]> {
+): Promise<SaleParty | undefined> {
   const { transaction, actor } = context;
   if (!input.contactId) {
     if (unpaidMinor > 0) {
       throw new ApiError('customer_required');
     }
-    return [];
+    return undefined;
   }
 
   const isAvailable = sql<boolean>`(branch_id is null or branch_id = ${posBranchId} or ${matchContactScope(actor)})`;
   const customer = await transaction
     .selectFrom('contacts')
-    .select(['id', 'branchId', 'archived', 'creditLimitMinor', isAvailable.as('isAvailable')])
+    .select(['id', 'name', 'branchId', 'archived', 'creditLimitMinor', isAvailable.as('isAvailable')])
     .where('id', '=', input.contactId)
     .where('type', '=', 'customer')
     .forNoKeyUpdate()
@@ -125,5 +136,5 @@ export async function checkCustomer(
       });
     }
   }
-  return violations;
+  return { ...customer, violations };
 }

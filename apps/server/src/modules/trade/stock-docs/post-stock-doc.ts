@@ -45,13 +45,15 @@ export async function postNewDoc(
   context: PostingContext,
   draft: StockDocRecord,
   salePayments: NewPayment[] = [],
-): Promise<void> {
+): Promise<StockDocRecord> {
   const { changes, statements } = await planPosting(context, draft, salePayments);
+  const doc = { ...draft, ...changes };
   await executeStatements(context, [
-    ...buildDocInserts({ ...draft, ...changes }),
+    ...buildDocInserts(doc),
     ...buildPaymentInserts(context, salePayments),
     ...statements,
   ]);
+  return doc;
 }
 
 /** A held sale cannot be edited, so it moves to the first open date if its own date has been locked. */

@@ -86,14 +86,19 @@ const selectDocDetail = precompileQuery(
   },
 );
 
-export async function getStockDoc({ transaction, actor }: RequestContext, docId: string): Promise<StockDoc> {
-  const [doc] = await selectDocDetail(transaction, { actor, docId });
-  if (!doc) {
-    throw createNotFoundError();
-  }
+/** Adds what the actor may do with `doc`, and removes its cost if they may not read it. */
+export function applyDocAccess(actor: Actor, doc: Omit<StockDoc, 'canManage'>): StockDoc {
   return {
     ...doc,
     costMinor: hasPermission(actor, 'stock.read') ? doc.costMinor : undefined,
     canManage: hasPermission(actor, 'stock.manage') && isBranchInScope(actor, doc.branchId),
   };
+}
+
+export async function getStockDoc({ transaction, actor }: RequestContext, docId: string): Promise<StockDoc> {
+  const [doc] = await selectDocDetail(transaction, { actor, docId });
+  if (!doc) {
+    throw createNotFoundError();
+  }
+  return applyDocAccess(actor, doc);
 }

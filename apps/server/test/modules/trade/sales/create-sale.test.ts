@@ -249,3 +249,37 @@ describe('seller', () => {
     expect((await client.sendRequest('createSale', buildCashSale({ pos, product, isOffline }))).status).toBe(404);
   });
 });
+
+describe('the response equals the stored sale', () => {
+  test("for a seller's cash sale", async () => {
+    const { company, pos, product } = await createTestShop(server);
+    const seller = await createSeller(server, company, pos);
+
+    const sale = await seller.client.callRoute('createSale', buildCashSale({ pos, product }));
+
+    expect(sale).toEqual(await seller.client.callRoute('getStockDoc', { params: sale }));
+  });
+
+  test('for a sale with a customer, another agent, a discount and two payments', async () => {
+    const { owner, company, pos, product } = await createTestShop(server, { taxRatePercent: 7.5 });
+
+    const sale = await owner.callRoute('createSale', {
+      body: {
+        id: crypto.randomUUID(),
+        posId: pos.id,
+        contactId: (await createContact(owner)).id,
+        agentId: (await createSeller(server, company, pos)).member.id,
+        lines: [
+          { productId: product.id, qty: 1.25, discountPercent: 12.5 },
+          { productId: product.id, qty: 2 },
+        ],
+        payments: [
+          { method: 'cash', amountMinor: 300 },
+          { method: 'card', amountMinor: 200 },
+        ],
+      },
+    });
+
+    expect(sale).toEqual(await owner.callRoute('getStockDoc', { params: sale }));
+  });
+});
