@@ -1,4 +1,4 @@
-import { SoftwareAuthenticator } from '../../../server/test/fakes/software-authenticator.ts';
+import { SoftwareAuthenticator } from '../../../server/dev/software-authenticator.ts';
 
 export function createFakePasskeys() {
   return new SoftwareAuthenticator();

@@ -1,4 +1,4 @@
-import { SoftwareAuthenticator } from '../fakes/software-authenticator.ts';
+import { SoftwareAuthenticator } from '../../dev/software-authenticator.ts';
 
 export async function buildRegistrationInput(client, authenticator = new SoftwareAuthenticator()) {
   const credential = await authenticator.createCredential(await client.callRoute('startPasskeyRegistration'));

@@ -1,8 +1,8 @@
 import { MINUTE_MS } from '@company-manager/domain';
 import { beforeEach, expect, test } from 'vitest';
+import { SoftwareAuthenticator } from '../../../../dev/software-authenticator.ts';
 import { signInUser } from '../../../factories/companies.ts';
 import { buildAuthenticationInput, buildRegistrationInput, registerPasskey } from '../../../factories/passkeys.ts';
-import { SoftwareAuthenticator } from '../../../fakes/software-authenticator.ts';
 import { setUpTestServer } from '../../../support/test-server.ts';
 
 const FINGERPRINT = Array(32).fill('00').join(':');

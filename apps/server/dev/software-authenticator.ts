@@ -1,21 +1,22 @@
+import type { PasskeyCreationOptions, PasskeyRequestOptions } from '@company-manager/contract';
 import { isoCBOR } from '@simplewebauthn/server/helpers';
-import { createHash, generateKeyPairSync, randomBytes, sign } from 'node:crypto';
+import { createHash, generateKeyPairSync, randomBytes, sign, type KeyObject } from 'node:crypto';
 
 const FLAGS = { userPresent: 0x01, userVerified: 0x04, attestedCredentialData: 0x40 };
 const AAGUID = Buffer.alloc(16);
 
-function hashSha256(data) {
+function hashSha256(data: string | Buffer): Buffer {
   return createHash('sha256').update(data).digest();
 }
 
-function encodeCbor(entries) {
+function encodeCbor(entries: [string | number, Parameters<typeof isoCBOR.encode>[0]][]): Buffer {
   return Buffer.from(isoCBOR.encode(new Map(entries)));
 }
 
 /** Encodes a COSE key with type EC2, algorithm ES256 and curve P-256. */
-function encodePublicKey(publicKey) {
-  const { x, y } = publicKey.export({ format: 'jwk' });
-  const decodeCoordinate = (text) => new Uint8Array(Buffer.from(text, 'base64url'));
+function encodePublicKey(publicKey: KeyObject): Buffer {
+  const { x = '', y = '' } = publicKey.export({ format: 'jwk' });
+  const decodeCoordinate = (text: string) => new Uint8Array(Buffer.from(text, 'base64url'));
   return encodeCbor([
     [1, 2],
     [3, -7],
@@ -31,9 +32,9 @@ export class SoftwareAuthenticator {
   credentialId = randomBytes(16);
   flags = FLAGS.userPresent | FLAGS.userVerified;
   /** If undefined, it is `https://<rpId>`, as on iOS. */
-  origin = undefined;
+  origin: string | undefined;
 
-  async createCredential({ challenge, rp }) {
+  createCredential({ challenge, rp }: PasskeyCreationOptions) {
     const authenticatorData = Buffer.concat([
       this.buildAuthenticatorData(rp.id, FLAGS.attestedCredentialData),
       AAGUID,
@@ -51,7 +52,7 @@ export class SoftwareAuthenticator {
     });
   }
 
-  async getCredential({ challenge, rpId }) {
+  getCredential({ challenge, rpId }: PasskeyRequestOptions) {
     const authenticatorData = this.buildAuthenticatorData(rpId);
     const clientDataJSON = this.buildClientData('webauthn.get', challenge, rpId);
     const signature = sign(
@@ -62,16 +63,20 @@ export class SoftwareAuthenticator {
     return this.encodeCredential({ clientDataJSON, authenticatorData, signature });
   }
 
-  buildAuthenticatorData(rpId, extraFlags = 0) {
+  private buildAuthenticatorData(rpId: string, extraFlags = 0): Buffer {
     return Buffer.concat([hashSha256(rpId), Buffer.from([this.flags | extraFlags]), Buffer.alloc(4)]);
   }
 
-  buildClientData(type, challenge, rpId) {
+  private buildClientData(type: string, challenge: string, rpId: string): Buffer {
     return Buffer.from(JSON.stringify({ type, challenge, origin: this.origin ?? `https://${rpId}` }));
   }
 
-  encodeCredential(bufferByField) {
-    const entries = Object.entries(bufferByField).map(([field, buffer]) => [field, buffer.toString('base64url')]);
-    return { id: this.credentialId.toString('base64url'), response: Object.fromEntries(entries) };
+  private encodeCredential<Field extends string>(bufferByField: Record<Field, Buffer>) {
+    const entries = Object.entries<Buffer>(bufferByField).map(([field, buffer]) => [
+      field,
+      buffer.toString('base64url'),
+    ]);
+    const response = Object.fromEntries(entries) as Record<Field, string>;
+    return Promise.resolve({ id: this.credentialId.toString('base64url'), response });
   }
 }
