@@ -85,17 +85,17 @@ WHEN (NEW.posted_at IS NOT NULL) EXECUTE FUNCTION append_trade_event();
 CREATE TRIGGER append_event_on_update AFTER UPDATE ON stock_docs FOR EACH ROW
 WHEN (NEW.posted_at IS NOT NULL AND NEW.status <> OLD.status) EXECUTE FUNCTION append_trade_event();
 
--- Rollup of trade_facts by day, for trends. scope_id is a branch's id, or the company's id for all branches together.
+-- Rollup of trade_facts by day, for trends. In both rollups, a row with a null branch_id sums all branches.
 CREATE TABLE trade_daily_totals (
   company_id uuid NOT NULL DEFAULT get_current_company_id(),
-  scope_id uuid NOT NULL,
+  branch_id uuid,
   series text COLLATE "C" NOT NULL,
   date date NOT NULL,
   category text,
   item_count bigint NOT NULL,
   amount_minor bigint NOT NULL,
   cost_minor bigint NOT NULL,
-  UNIQUE NULLS NOT DISTINCT (scope_id, series, date, category)
+  UNIQUE NULLS NOT DISTINCT (company_id, series, branch_id, date, category)
 );
 CALL enable_tenancy('trade_daily_totals');
 COMMENT ON TABLE trade_daily_totals IS 'Not audited: derived from trade_facts.';
@@ -104,7 +104,7 @@ COMMENT ON TABLE trade_daily_totals IS 'Not audited: derived from trade_facts.';
 -- array holds the running total through those days. The sum over any range is then one subtraction in one row.
 CREATE TABLE trade_running_totals (
   company_id uuid NOT NULL DEFAULT get_current_company_id(),
-  scope_id uuid NOT NULL,
+  branch_id uuid,
   series text COLLATE "C" NOT NULL,
   record_id uuid,
   category text,
@@ -113,7 +113,7 @@ CREATE TABLE trade_running_totals (
   qty numeric[] NOT NULL,
   amount_minor bigint[] NOT NULL,
   cost_minor bigint[] NOT NULL,
-  UNIQUE NULLS NOT DISTINCT (scope_id, series, record_id, category)
+  UNIQUE NULLS NOT DISTINCT (company_id, series, branch_id, record_id, category)
 -- A row stays uncompressed for as long as it fits in a page.
 ) WITH (toast_tuple_target = 8160);
 CALL enable_tenancy('trade_running_totals');
@@ -129,35 +129,35 @@ $$;
 CREATE PROCEDURE roll_up_trade_events()
 LANGUAGE sql AS $$
   WITH events AS (
-    DELETE FROM pending_trade_events WHERE company_id = get_current_company_id() RETURNING *
+    DELETE FROM pending_trade_events WHERE company_id = get_current_company_id() RETURNING doc_id, event
   ), deltas AS (
-    SELECT scope_id, series, record_id, category, date, sum(item_count) AS item_count, sum(qty) AS qty,
+    SELECT scopes.branch_id, series, record_id, category, date, sum(item_count) AS item_count, sum(qty) AS qty,
       sum(amount_minor) AS amount_minor, sum(cost_minor) AS cost_minor
     -- OFFSET 0 makes the planner look up each event's document, whatever it estimates for the pending table.
     FROM events, LATERAL (SELECT * FROM trade_facts WHERE doc_id = events.doc_id AND event = events.event OFFSET 0) AS facts,
-      LATERAL (VALUES (facts.branch_id), (events.company_id)) AS scopes (scope_id)
-    GROUP BY scope_id, series, record_id, category, date
+      LATERAL (VALUES (facts.branch_id), (NULL)) AS scopes (branch_id)
+    GROUP BY scopes.branch_id, series, record_id, category, date
   ), daily_totals AS (
-    INSERT INTO trade_daily_totals AS total (scope_id, series, date, category, item_count, amount_minor, cost_minor)
-    SELECT scope_id, series, date, category, sum(item_count), sum(amount_minor), sum(cost_minor)
+    INSERT INTO trade_daily_totals AS total (branch_id, series, date, category, item_count, amount_minor, cost_minor)
+    SELECT branch_id, series, date, category, sum(item_count), sum(amount_minor), sum(cost_minor)
     FROM deltas
-    GROUP BY scope_id, series, date, category
-    ON CONFLICT (scope_id, series, date, category) DO UPDATE
+    GROUP BY branch_id, series, date, category
+    ON CONFLICT (company_id, series, branch_id, date, category) DO UPDATE
     SET item_count = total.item_count + excluded.item_count, amount_minor = total.amount_minor + excluded.amount_minor,
       cost_minor = total.cost_minor + excluded.cost_minor
   ), running_deltas AS (
-    SELECT scope_id, series, record_id, category, date, sum(item_count) OVER through_date AS item_count,
+    SELECT branch_id, series, record_id, category, date, sum(item_count) OVER through_date AS item_count,
       sum(qty) OVER through_date AS qty, sum(amount_minor) OVER through_date AS amount_minor,
       sum(cost_minor) OVER through_date AS cost_minor
     FROM deltas
-    WINDOW through_date AS (PARTITION BY record_id, series, scope_id, category ORDER BY date)
+    WINDOW through_date AS (PARTITION BY record_id, series, branch_id, category ORDER BY date)
   )
-  INSERT INTO trade_running_totals AS total (scope_id, series, record_id, category, dates, item_count, qty, amount_minor, cost_minor)
-  SELECT scope_id, series, record_id, category, array_agg(date ORDER BY date), array_agg(item_count ORDER BY date),
+  INSERT INTO trade_running_totals AS total (branch_id, series, record_id, category, dates, item_count, qty, amount_minor, cost_minor)
+  SELECT branch_id, series, record_id, category, array_agg(date ORDER BY date), array_agg(item_count ORDER BY date),
     array_agg(qty ORDER BY date), array_agg(amount_minor ORDER BY date), array_agg(cost_minor ORDER BY date)
   FROM running_deltas
-  GROUP BY record_id, series, scope_id, category
-  ON CONFLICT (scope_id, series, record_id, category) DO UPDATE
+  GROUP BY record_id, series, branch_id, category
+  ON CONFLICT (company_id, series, branch_id, record_id, category) DO UPDATE
   -- The totals before the first new date are kept. Each later one is the sum of the stored and the new running total.
   SET (dates, item_count, qty, amount_minor, cost_minor) = (
     SELECT total.dates[:kept_count] || array_agg(date ORDER BY date),

@@ -34,9 +34,11 @@ function selectUnrolledFacts({ branchIds, ownMemberId }: DashboardContext, serie
     lateral (${facts} and doc_id = pending.doc_id and event = pending.event offset 0) as facts`;
 }
 
-function matchRollupRows({ branchIds, ownMemberId, company }: DashboardContext, series: TradeSeries) {
-  const scopeIds = ownMemberId ? [] : (branchIds ?? [company.id]);
-  return sql`series = ${series} and ${matchIds('scopeId', scopeIds)}`;
+function matchRollupRows({ branchIds, ownMemberId }: DashboardContext, series: TradeSeries) {
+  if (ownMemberId) {
+    return sql`false`;
+  }
+  return sql`series = ${series} and ${branchIds ? matchIds('branchId', branchIds) : sql`branch_id is null`}`;
 }
 
 /** Builds a FROM item with date, category, item_count, amount_minor and cost_minor. A date can have several rows. */

@@ -16,10 +16,10 @@ import { setUpTestServer } from '../../../support/test-server.ts';
 const server = setUpTestServer();
 
 const FACTS_BY_SCOPE = `trade_facts join branches on branches.id = branch_id,
-  lateral (values (branch_id), (company_id)) as scopes (scope_id)`;
+  lateral (values (branch_id), (null)) as scopes (scope_id)`;
 
 async function selectRows(query) {
-  return (await server.pool.query({ text: `${query} order by 1, 2, 3, 4, 5`, rowMode: 'array' })).rows;
+  return (await server.pool.query({ text: `${query} order by 1, 2, 3, 4, 5, 6`, rowMode: 'array' })).rows;
 }
 
 /** Runs the rollup job several times, so that it both inserts and updates rows. */
@@ -37,11 +37,13 @@ test('the daily totals equal the sums of their source rows', async () => {
 
   expect(
     await selectRows(
-      `select scope_id, series, date, category, item_count, amount_minor, cost_minor from trade_daily_totals`,
+      `select company_id, branch_id, series, date, category, item_count, amount_minor, cost_minor
+      from trade_daily_totals`,
     ),
   ).toEqual(
-    await selectRows(`select scope_id, series, date, category, sum(item_count), sum(amount_minor), sum(cost_minor)
-      from ${FACTS_BY_SCOPE} group by 1, 2, 3, 4`),
+    await selectRows(`select company_id, scope_id, series, date, category,
+        sum(item_count), sum(amount_minor), sum(cost_minor)
+      from ${FACTS_BY_SCOPE} group by 1, 2, 3, 4, 5`),
   );
 });
 
@@ -49,12 +51,14 @@ test('the running totals equal the cumulative sums of their source rows', async 
   await rollUpWorkedExample();
 
   expect(
-    await selectRows(`select scope_id, series, record_id, category, totals.*
+    await selectRows(`select company_id, branch_id, series, record_id, category, totals.*
       from trade_running_totals, unnest(dates, item_count, qty, amount_minor, cost_minor) as totals`),
   ).toEqual(
-    await selectRows(`select distinct scope_id, series, record_id, category, date, sum(item_count) over through_date,
-        sum(qty) over through_date, sum(amount_minor) over through_date, sum(cost_minor) over through_date
-      from ${FACTS_BY_SCOPE} window through_date as (partition by scope_id, series, record_id, category order by date)`),
+    await selectRows(`select distinct company_id, scope_id, series, record_id, category, date,
+        sum(item_count) over through_date, sum(qty) over through_date,
+        sum(amount_minor) over through_date, sum(cost_minor) over through_date
+      from ${FACTS_BY_SCOPE}
+      window through_date as (partition by company_id, scope_id, series, record_id, category order by date)`),
   );
 });
 
