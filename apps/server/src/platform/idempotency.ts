@@ -1,5 +1,5 @@
 import { ApiError } from '@company-manager/contract';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { createHash } from 'node:crypto';
 import pg from 'pg';
 import type { Actor, RequestContext, SystemContext, UserContext } from './context.ts';
@@ -15,6 +15,19 @@ export function hashRequest(caller: Actor | UserContext['user'], body: object): 
   return createHash('sha256').update(callerId).update(JSON.stringify(body)).digest();
 }
 
+/** Builds the expression that locks the client's `id`. Pass its value to `checkStoredHash`. */
+export function buildClientIdLock(table: keyof DB, id: string, requestHash: Buffer): RawBuilder<boolean | null> {
+  return sql`lock_client_id(${convertToSnakeCase(table)}, ${id}, ${requestHash})`;
+}
+
+/** Returns whether the request is a repeat. Throws `idempotency_conflict` if another request has used its id. */
+export function checkStoredHash(hasSameHash: boolean | null): boolean {
+  if (hasSameHash === false) {
+    throw new ApiError('idempotency_conflict');
+  }
+  return hasSameHash === true;
+}
+
 /**
  * Locks the client's `id` and returns whether an earlier copy of the request created the row. Call it before
  * validation: a retry must succeed even if a price or a setting has changed since.
@@ -25,12 +38,10 @@ export async function isRepeatedRequest(
   id: string,
   requestHash: Buffer,
 ): Promise<boolean> {
-  const query = sql<{ requestHash: Buffer | null }>`select * from lock_client_id(${convertToSnakeCase(table)}, ${id})`;
-  const [storedRow] = (await query.execute(transaction)).rows;
-  if (storedRow && !storedRow.requestHash?.equals(requestHash)) {
-    throw new ApiError('idempotency_conflict');
-  }
-  return storedRow !== undefined;
+  const { hasSameHash } = await transaction
+    .selectNoFrom(buildClientIdLock(table, id, requestHash).as('hasSameHash'))
+    .executeTakeFirstOrThrow();
+  return checkStoredHash(hasSameHash);
 }
 
 function isDuplicateIdError(error: unknown): boolean {

@@ -1,9 +1,14 @@
-import { lockCompany, requireOpenDate, resolveRecordBranchId } from '#modules/core/organisation';
+import {
+  lockCompany,
+  lockCompanyAndClientId,
+  requireOpenDate,
+  resolveRecordBranchId,
+} from '#modules/core/organisation';
 import { createNotFoundError } from '#platform/access.ts';
 import type { RequestContext } from '#platform/context.ts';
 import { matchIds } from '#platform/database/conditions.ts';
 import { acquireAdvisoryLock } from '#platform/database/transactions.ts';
-import { hashRequest, isRepeatedRequest } from '#platform/idempotency.ts';
+import { hashRequest } from '#platform/idempotency.ts';
 import {
   ApiError,
   createFieldError,
@@ -36,11 +41,11 @@ export async function createJournalEntry(
   requestContext: RequestContext,
   input: JournalEntryInput,
 ): Promise<JournalEntry> {
-  const context = await lockCompany(requestContext);
-  requireLedgerAccess(context);
   const { id = randomUUID(), date, memo, lines } = input;
-  const requestHash = hashRequest(context.actor, input);
-  if (await isRepeatedRequest(context, 'journalEntries', id, requestHash)) {
+  const requestHash = hashRequest(requestContext.actor, input);
+  const { context, isRepeated } = await lockCompanyAndClientId(requestContext, 'journalEntries', id, requestHash);
+  requireLedgerAccess(context);
+  if (isRepeated) {
     return getJournalEntry(context, id);
   }
 

@@ -16,6 +16,7 @@ export { getManagedMember, getMemberInScope, matchMemberScope } from './member-s
 export {
   extendLedgerCompleteness,
   lockCompany,
+  lockCompanyAndClientId,
   precheckOpenDate,
   requireOpenDate,
   updateLedgerSettings,

@@ -1,4 +1,6 @@
 import type { CompanyContext, RequestContext } from '#platform/context.ts';
+import type { DB } from '#platform/database/schema.ts';
+import { buildClientIdLock, checkStoredHash } from '#platform/idempotency.ts';
 import { ApiError, type Company } from '@company-manager/contract';
 import { sql } from 'kysely';
 import { rejectFutureDate } from './future-date.ts';
@@ -8,19 +10,36 @@ export interface PostingContext extends RequestContext {
   isCompanyLocked: true;
 }
 
+type LockMode = 'shared' | 'exclusive';
+type LockedSettings = Pick<Company, 'financialMode' | 'lockDate'>;
+
+function selectLockedSettings({ transaction }: RequestContext, mode: LockMode) {
+  return transaction.selectFrom(sql<LockedSettings>`lock_company(${mode === 'exclusive'})`.as('settings')).selectAll();
+}
+
+function createPostingContext(context: RequestContext, settings: LockedSettings): PostingContext {
+  return { ...context, company: { ...context.company, ...settings }, isCompanyLocked: true };
+}
+
 /**
  * Takes the first lock of a transaction that moves money or stock. A change of financial mode or lock date takes it
  * exclusively. The remaining order is: client id, original document, contact, stock levels, number counter.
  */
-export async function lockCompany(
+export async function lockCompany(context: RequestContext, mode: LockMode = 'shared'): Promise<PostingContext> {
+  return createPostingContext(context, await selectLockedSettings(context, mode).executeTakeFirstOrThrow());
+}
+
+/** Does the work of `lockCompany` and then of `isRepeatedRequest`, in one round trip. */
+export async function lockCompanyAndClientId(
   context: RequestContext,
-  mode: 'shared' | 'exclusive' = 'shared',
-): Promise<PostingContext> {
-  const settings = await context.transaction
-    .selectFrom(sql<Pick<Company, 'financialMode' | 'lockDate'>>`lock_company(${mode === 'exclusive'})`.as('settings'))
-    .selectAll()
+  table: keyof DB,
+  id: string,
+  requestHash: Buffer,
+): Promise<{ context: PostingContext; isRepeated: boolean }> {
+  const { hasSameHash, ...settings } = await selectLockedSettings(context, 'shared')
+    .select(buildClientIdLock(table, id, requestHash).as('hasSameHash'))
     .executeTakeFirstOrThrow();
-  return { ...context, company: { ...context.company, ...settings }, isCompanyLocked: true };
+  return { context: createPostingContext(context, settings), isRepeated: checkStoredHash(hasSameHash) };
 }
 
 /** Refuses a business date that is in the future or not after the lock date. */

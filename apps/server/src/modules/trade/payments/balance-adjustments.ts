@@ -1,10 +1,10 @@
 import { buildReversalEntry, postJournalEntries } from '#modules/core/ledger';
-import { lockCompany, requireOpenDate } from '#modules/core/organisation';
+import { lockCompany, lockCompanyAndClientId, requireOpenDate } from '#modules/core/organisation';
 import { getContact, getContactBalance, getContactForUpdate } from '#modules/trade/contacts';
 import { createNotFoundError, matchBranches, requirePermission } from '#platform/access.ts';
 import type { RequestContext } from '#platform/context.ts';
 import { selectName } from '#platform/database/names.ts';
-import { hashRequest, isRepeatedRequest } from '#platform/idempotency.ts';
+import { hashRequest } from '#platform/idempotency.ts';
 import { ApiError, type BalanceAdjustment, type BalanceAdjustmentInput } from '@company-manager/contract';
 import { randomUUID } from 'node:crypto';
 import { buildBalanceAdjustmentEntry } from './journal-entries.ts';
@@ -42,10 +42,10 @@ export async function createBalanceAdjustment(
   input: BalanceAdjustmentInput,
 ): Promise<BalanceAdjustment> {
   requirePermission(requestContext.actor, 'payments.manage');
-  const context = await lockCompany(requestContext);
-  const { id = randomUUID(), date = context.today } = input;
-  const requestHash = hashRequest(context.actor, input);
-  if (await isRepeatedRequest(context, 'balanceAdjustments', id, requestHash)) {
+  const { id = randomUUID(), date = requestContext.today } = input;
+  const requestHash = hashRequest(requestContext.actor, input);
+  const { context, isRepeated } = await lockCompanyAndClientId(requestContext, 'balanceAdjustments', id, requestHash);
+  if (isRepeated) {
     return getBalanceAdjustment(context, id);
   }
 

@@ -1,12 +1,12 @@
 import { postJournalEntries } from '#modules/core/ledger';
-import { lockCompany, requireOpenDate, type PostingContext } from '#modules/core/organisation';
+import { lockCompanyAndClientId, requireOpenDate, type PostingContext } from '#modules/core/organisation';
 import { getContactForUpdate, matchTradeBranches } from '#modules/trade/contacts';
 import { getPosUnit } from '#modules/trade/inventory';
 import { createNotFoundError, requirePermission } from '#platform/access.ts';
 import type { RequestContext } from '#platform/context.ts';
 import { matchValues } from '#platform/database/conditions.ts';
 import type { StockDocs } from '#platform/database/schema.ts';
-import { hashRequest, isRepeatedRequest } from '#platform/idempotency.ts';
+import { hashRequest } from '#platform/idempotency.ts';
 import {
   ApiError,
   createFieldError,
@@ -60,10 +60,10 @@ async function requirePayableDoc(
 }
 
 export async function createPayment(requestContext: RequestContext, input: PaymentInput): Promise<Payment> {
-  const context = await lockCompany(requestContext);
-  const { id = randomUUID(), date = context.today } = input;
-  const requestHash = hashRequest(context.actor, input);
-  if (await isRepeatedRequest(context, 'payments', id, requestHash)) {
+  const { id = randomUUID(), date = requestContext.today } = input;
+  const requestHash = hashRequest(requestContext.actor, input);
+  const { context, isRepeated } = await lockCompanyAndClientId(requestContext, 'payments', id, requestHash);
+  if (isRepeated) {
     return getPayment(context, id);
   }
 

@@ -1,14 +1,7 @@
 import { postJournalEntries } from '#modules/core/ledger';
-import { lockCompany, type PostingContext } from '#modules/core/organisation';
+import { lockCompanyAndClientId, type PostingContext } from '#modules/core/organisation';
 import { buildPaymentEntry, insertPayments } from '#modules/trade/payments';
-import {
-  applyDocAccess,
-  findRepeatedDoc,
-  getStockDoc,
-  insertDraft,
-  postNewDoc,
-  type StockDocRecord,
-} from '#modules/trade/stock-docs';
+import { applyDocAccess, getStockDoc, insertDraft, postNewDoc, type StockDocRecord } from '#modules/trade/stock-docs';
 import { requirePermission } from '#platform/access.ts';
 import type { RequestContext } from '#platform/context.ts';
 import { hashRequest } from '#platform/idempotency.ts';
@@ -48,12 +41,11 @@ function buildSaleResponse({ actor }: PostingContext, sale: PreparedSale, posted
 
 export async function createSale(requestContext: RequestContext, input: SaleInput): Promise<StockDoc> {
   requirePermission(requestContext.actor, 'sales.record');
-  const context = await lockCompany(requestContext);
   // A sale whose response was lost is sent again from the queue, with isOffline set.
-  const requestHash = hashRequest(context.actor, { ...input, isOffline: undefined });
-  const repeatedSale = await findRepeatedDoc(context, input.id, requestHash);
-  if (repeatedSale) {
-    return repeatedSale;
+  const requestHash = hashRequest(requestContext.actor, { ...input, isOffline: undefined });
+  const { context, isRepeated } = await lockCompanyAndClientId(requestContext, 'stockDocs', input.id, requestHash);
+  if (isRepeated) {
+    return getStockDoc(context, input.id);
   }
 
   const sale = await prepareSale(context, input, requestHash);

@@ -1,26 +1,13 @@
 import type { PostingContext } from '#modules/core/organisation';
 import type { StockDocLines, StockDocs } from '#platform/database/schema.ts';
 import { buildInsert, executeStatements, type Statement } from '#platform/database/statements.ts';
-import { isRepeatedRequest } from '#platform/idempotency.ts';
-import type { StockDoc } from '@company-manager/contract';
 import { sumLineAmounts } from '@company-manager/domain';
 import type { Insertable } from 'kysely';
 import { randomUUID } from 'node:crypto';
-import { getStockDoc } from './read-stock-docs.ts';
 import type { StockDocRecord } from './records.ts';
 
 export type DraftHeader = Omit<Insertable<StockDocs>, 'netMinor' | 'taxMinor' | 'totalMinor' | 'createdBy'>;
 export type DraftLine = Omit<Insertable<StockDocLines>, 'docId' | 'lineIndex'>;
-
-/** Locks the client's id and returns the document that an earlier copy of the request created, if any. */
-export async function findRepeatedDoc(
-  context: PostingContext,
-  docId: string,
-  requestHash: Buffer,
-): Promise<StockDoc | undefined> {
-  const isRepeated = await isRepeatedRequest(context, 'stockDocs', docId, requestHash);
-  return isRepeated ? getStockDoc(context, docId) : undefined;
-}
 
 const HEADER_DEFAULTS = {
   status: 'draft',

@@ -1,4 +1,4 @@
-export { buildDraft, findRepeatedDoc, insertDraft, type DraftLine } from './drafts.ts';
+export { buildDraft, insertDraft, type DraftLine } from './drafts.ts';
 export { buildPostingEntries, buildVoidEntries } from './journal-entries.ts';
 export { postNewDoc, postStockDoc } from './post-stock-doc.ts';
 export { applyDocAccess, getStockDoc, listStockDocs } from './read-stock-docs.ts';

@@ -1,5 +1,5 @@
 import { postJournalEntries } from '#modules/core/ledger';
-import { lockCompany, type PostingContext } from '#modules/core/organisation';
+import { lockCompanyAndClientId, type PostingContext } from '#modules/core/organisation';
 import { buildPaymentEntry, getDocSettlement, insertPayments } from '#modules/trade/payments';
 import { requirePermission } from '#platform/access.ts';
 import type { RequestContext } from '#platform/context.ts';
@@ -7,7 +7,7 @@ import { hashRequest } from '#platform/idempotency.ts';
 import { ApiError, type PaymentMethod, type StockDoc, type StockReturnInput } from '@company-manager/contract';
 import { calculateRefund, scaleMinor } from '@company-manager/domain';
 import { randomUUID } from 'node:crypto';
-import { buildDraft, findRepeatedDoc, type DraftLine } from './drafts.ts';
+import { buildDraft, type DraftLine } from './drafts.ts';
 import { postNewDoc } from './post-stock-doc.ts';
 import { getStockDoc } from './read-stock-docs.ts';
 import { getStockDocForUpdate, requireExistingBranches, type StockDocRecord } from './records.ts';
@@ -75,12 +75,11 @@ export async function createReturn(
   input: StockReturnInput,
 ): Promise<StockDoc> {
   requirePermission(requestContext.actor, 'stock.manage');
-  const context = await lockCompany(requestContext);
   const { id = randomUUID(), note } = input;
-  const requestHash = hashRequest(context.actor, { ...input, originalDocId });
-  const repeatedDoc = await findRepeatedDoc(context, id, requestHash);
-  if (repeatedDoc) {
-    return repeatedDoc;
+  const requestHash = hashRequest(requestContext.actor, { ...input, originalDocId });
+  const { context, isRepeated } = await lockCompanyAndClientId(requestContext, 'stockDocs', id, requestHash);
+  if (isRepeated) {
+    return getStockDoc(context, id);
   }
 
   const original = await getStockDocForUpdate(context, originalDocId);

@@ -1,4 +1,4 @@
-import { lockCompany, requireOpenDate } from '#modules/core/organisation';
+import { lockCompany, lockCompanyAndClientId, requireOpenDate } from '#modules/core/organisation';
 import { requirePermission } from '#platform/access.ts';
 import type { RequestContext } from '#platform/context.ts';
 import { hashRequest } from '#platform/idempotency.ts';
@@ -13,18 +13,17 @@ import {
 import { randomUUID } from 'node:crypto';
 import * as v from 'valibot';
 import { buildDraftLines, resolveDraftParties } from './draft-content.ts';
-import { buildDraft, findRepeatedDoc, insertDraft, replaceDraft } from './drafts.ts';
+import { buildDraft, insertDraft, replaceDraft } from './drafts.ts';
 import { getStockDoc } from './read-stock-docs.ts';
 import { getStockDocForUpdate, type StockDocRecord } from './records.ts';
 
 export async function createStockDoc(requestContext: RequestContext, input: StockDocInput): Promise<StockDoc> {
   requirePermission(requestContext.actor, 'stock.manage');
-  const context = await lockCompany(requestContext);
-  const { id = randomUUID(), type, date = context.today, note } = input;
-  const requestHash = hashRequest(context.actor, input);
-  const repeatedDoc = await findRepeatedDoc(context, id, requestHash);
-  if (repeatedDoc) {
-    return repeatedDoc;
+  const { id = randomUUID(), type, date = requestContext.today, note } = input;
+  const requestHash = hashRequest(requestContext.actor, input);
+  const { context, isRepeated } = await lockCompanyAndClientId(requestContext, 'stockDocs', id, requestHash);
+  if (isRepeated) {
+    return getStockDoc(context, id);
   }
 
   requireOpenDate(context, date);

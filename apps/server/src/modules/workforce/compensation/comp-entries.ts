@@ -1,9 +1,15 @@
 import { postJournalEntries } from '#modules/core/ledger';
-import { getMemberInScope, lockCompany, requireOpenDate, resolveRecordBranchId } from '#modules/core/organisation';
+import {
+  getMemberInScope,
+  lockCompany,
+  lockCompanyAndClientId,
+  requireOpenDate,
+  resolveRecordBranchId,
+} from '#modules/core/organisation';
 import { createNotFoundError, requirePermission } from '#platform/access.ts';
 import type { RequestContext } from '#platform/context.ts';
 import { selectName } from '#platform/database/names.ts';
-import { hashRequest, isRepeatedRequest } from '#platform/idempotency.ts';
+import { hashRequest } from '#platform/idempotency.ts';
 import { ApiError, type CompEntry, type CompEntryInput } from '@company-manager/contract';
 import { canManageCompensation, isPaymentKind } from '@company-manager/domain';
 import { randomUUID } from 'node:crypto';
@@ -29,15 +35,15 @@ export function getCompEntry(context: RequestContext, entryId: string): Promise<
 export async function createCompEntry(requestContext: RequestContext, input: CompEntryInput): Promise<CompEntry> {
   const { transaction, actor, now } = requestContext;
   requirePermission(actor, 'compensation.manage');
-  const context = await lockCompany(requestContext);
+  const id = input.id ?? randomUUID();
+  const requestHash = hashRequest(actor, input);
+  const { context, isRepeated } = await lockCompanyAndClientId(requestContext, 'compEntries', id, requestHash);
   const member = await getMemberInScope(context, input.memberId);
   if (!canManageCompensation(actor, member)) {
     throw new ApiError('forbidden');
   }
 
-  const id = input.id ?? randomUUID();
-  const requestHash = hashRequest(actor, input);
-  if (await isRepeatedRequest(context, 'compEntries', id, requestHash)) {
+  if (isRepeated) {
     return getCompEntry(context, id);
   }
 
