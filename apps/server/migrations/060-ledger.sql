@@ -40,6 +40,8 @@ CREATE TABLE journal_entries (
 CREATE INDEX ON journal_entries (company_id, date, sequence_number);
 CREATE INDEX ON journal_entries (company_id, date, sequence_number) WHERE source_type <> 'sale';
 CREATE INDEX ON journal_entries (company_id, source_type, date, sequence_number) WHERE source_type <> 'sale';
+CREATE INDEX ON journal_entries (company_id, date, sequence_number) WHERE event = 'void';
+CREATE INDEX ON journal_entries (memo) WHERE source_type NOT IN ('sale', 'manual');
 CALL enable_tenancy('journal_entries');
 CALL enable_append_only('journal_entries');
 CALL enable_audit('journal_entries', branch_columns => '{branch_id}', omitted_columns => '{sequence_number}');

@@ -6,7 +6,7 @@ import { fetchPage } from '#platform/database/pagination.ts';
 import type { JournalEntry, JournalQuery, Page } from '@company-manager/contract';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { requireLedgerAccess } from './access.ts';
-import { matchJournalSearch } from './journal-search.ts';
+import { resolveJournalSearch } from './journal-search.ts';
 import { buildReversalEntry, type JournalEntryDraft, type JournalLineDraft } from './post-journal-entries.ts';
 
 export function selectJournalEntries({ transaction }: CompanyContext) {
@@ -42,7 +42,7 @@ export async function listJournalEntries(context: RequestContext, query: Journal
     .where(matchBranches('branchId', await resolveBranchFilter(context, query.branch)))
     .where(matchDateRange('date', query))
     .where(matchValues({ sourceType: query.sourceType, sourceId: query.sourceId }))
-    .where(matchJournalSearch(query.search));
+    .where(await resolveJournalSearch(context, query.search));
   return fetchPage(entries, query, { columns: ['date', 'sequenceNumber'], direction: 'desc' });
 }
 

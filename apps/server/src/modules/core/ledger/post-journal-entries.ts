@@ -5,6 +5,8 @@ import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import type { SystemKey } from './default-accounts.ts';
 
+export const VOID_MEMO_PREFIX = 'Void: ';
+
 /** `amountMinor` is positive for a debit and negative for a credit. */
 export type JournalLineDraft = ({ systemKey: SystemKey } | { accountId: string }) & { amountMinor: number };
 
@@ -45,7 +47,7 @@ export function buildReversalEntry(entry: JournalEntryDraft, voidDate: string | 
     sourceType,
     sourceId,
     event: 'void',
-    memo: `Void: ${memo}`,
+    memo: VOID_MEMO_PREFIX + memo,
     lines: negateLines(lines),
   };
 }

@@ -9,6 +9,7 @@ export {
 } from './branches.ts';
 export { incrementCounter } from './counters.ts';
 export { resolveChangedBranchId, resolveOwningBranchId, resolveRecordBranchId } from './default-branch.ts';
+export { formatNumberSuffix, listDocIdsByNumber } from './doc-numbers.ts';
 export { rejectFutureDate } from './future-date.ts';
 export { inviteMember } from './invitations.ts';
 export { setLocationConsent } from './location-consent.ts';

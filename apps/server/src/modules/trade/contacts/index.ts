@@ -11,4 +11,4 @@ export {
 } from './contacts.ts';
 export { contactsModule } from './routes.ts';
 export { matchContactScope, matchTradeBranches } from './scope.ts';
-export { resolveContactSearch } from './search.ts';
+export { searchByContact } from './search.ts';

@@ -1,10 +1,10 @@
 import { resolveBranchFilter, type PostingContext } from '#modules/core/organisation';
-import { resolveContactSearch } from '#modules/trade/contacts';
+import { searchByContact } from '#modules/trade/contacts';
 import { createNotFoundError, matchBranches } from '#platform/access.ts';
 import type { Actor, RequestContext } from '#platform/context.ts';
 import { matchDateRange, matchValues } from '#platform/database/conditions.ts';
 import { selectName } from '#platform/database/names.ts';
-import { fetchPage } from '#platform/database/pagination.ts';
+import { fetchPage, type SortOrder } from '#platform/database/pagination.ts';
 import type { Payments } from '#platform/database/schema.ts';
 import { buildInsert, type Statement } from '#platform/database/statements.ts';
 import type { Page, Payment, PaymentQuery } from '@company-manager/contract';
@@ -57,10 +57,8 @@ export async function listPayments(context: RequestContext, query: PaymentQuery)
   if (branch) {
     payments = payments.where(matchBranches('branchId', await resolveBranchFilter(context, branch)));
   }
-  if (search) {
-    payments = payments.where(await resolveContactSearch(context, search));
-  }
-  return fetchPage(payments, query, { columns: ['date', 'createdAt', 'id'], direction: 'desc' });
+  const sortOrder: SortOrder = { columns: ['date', 'createdAt', 'id'], direction: 'desc' };
+  return search ? searchByContact(context, payments, query, sortOrder) : fetchPage(payments, query, sortOrder);
 }
 
 export function getPayment(context: RequestContext, paymentId: string): Promise<Payment> {

@@ -1,4 +1,4 @@
-import { incrementCounter, type PostingContext } from '#modules/core/organisation';
+import { formatNumberSuffix, incrementCounter, type PostingContext } from '#modules/core/organisation';
 import type { StockDocType } from '@company-manager/contract';
 import { sql } from 'kysely';
 import type { StockDocRecord } from './records.ts';
@@ -19,5 +19,5 @@ export async function allocateDocNumber(context: PostingContext, doc: StockDocRe
       ? sql<string>`(select number_prefix from pos_units where id = ${doc.posId})`
       : PREFIX_BY_TYPE[doc.type];
   const { key, value } = await incrementCounter(context, prefix);
-  return `${key}-${String(value).padStart(6, '0')}`;
+  return key + formatNumberSuffix(value);
 }

@@ -1,16 +1,33 @@
-import { resolveBranchFilter } from '#modules/core/organisation';
-import { resolveContactSearch } from '#modules/trade/contacts';
+import { listDocIdsByNumber, resolveBranchFilter } from '#modules/core/organisation';
+import { searchByContact } from '#modules/trade/contacts';
 import { createNotFoundError, isBranchInScope } from '#platform/access.ts';
 import type { Actor, RequestContext } from '#platform/context.ts';
-import { matchDateRange, matchValues } from '#platform/database/conditions.ts';
+import { matchDateRange, matchIds, matchValues } from '#platform/database/conditions.ts';
 import type { Transaction } from '#platform/database/connection.ts';
 import { selectName } from '#platform/database/names.ts';
-import { fetchPage } from '#platform/database/pagination.ts';
+import { fetchPage, type SortOrder } from '#platform/database/pagination.ts';
 import { precompileQuery, type BindParameter } from '#platform/database/precompiled-query.ts';
-import type { Page, StockDoc, StockDocQuery, StockDocSummary } from '@company-manager/contract';
+import type {
+  ContactType,
+  Page,
+  StockDoc,
+  StockDocQuery,
+  StockDocSummary,
+  StockDocType,
+} from '@company-manager/contract';
 import { hasPermission } from '@company-manager/domain';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
+
+const CONTACT_TYPES_BY_DOC_TYPE: Record<StockDocType, ContactType[]> = {
+  sale: ['customer'],
+  sale_return: ['customer'],
+  purchase: ['supplier'],
+  purchase_return: ['supplier'],
+  transfer: [],
+  adjustment: [],
+  manufacture: [],
+};
 
 function matchEitherBranch(branchIds: Expression<string[] | null>): Expression<SqlBool> {
   return sql`(${branchIds}::uuid[] is null
@@ -50,11 +67,14 @@ export async function listStockDocs(
   if (branch) {
     docs = docs.where(matchEitherBranch(sql.val(await resolveBranchFilter(context, branch))));
   }
-  if (search) {
-    docs = docs.where(sql<SqlBool>`(starts_with(number, upper(${search}))
-      or ${await resolveContactSearch(context, search)})`);
+  const sortOrder: SortOrder = { columns: ['date', 'occurredAt', 'id'], direction: 'desc' };
+  if (!search) {
+    return fetchPage(docs, query, sortOrder);
   }
-  return fetchPage(docs, query, { columns: ['date', 'occurredAt', 'id'], direction: 'desc' });
+  const docIds = await listDocIdsByNumber(context, search);
+  return docIds.length > 0
+    ? fetchPage(docs.where(matchIds('id', docIds)), query, sortOrder)
+    : searchByContact(context, docs, { ...query, contactTypes: type && CONTACT_TYPES_BY_DOC_TYPE[type] }, sortOrder);
 }
 
 const selectDocDetail = precompileQuery(

@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { createTestCompany } from '../../../factories/companies.ts';
 import { postManualEntry } from '../../../factories/ledger.ts';
-import { buildCashSale, createTestShop } from '../../../factories/trade.ts';
+import { buildCashSale, createContact, createPayment, createTestShop, voidStockDoc } from '../../../factories/trade.ts';
 import { setUpTestServer } from '../../../support/test-server.ts';
 
 const server = setUpTestServer();
@@ -79,12 +79,19 @@ test('the merge job replaces the rollup rows of one key with their sum', async (
 });
 
 test.each([
-  ['s1-000001', ['Sale S1-000001', 'Card fee for S1-000001']],
-  ['sale 001', ['Sale S1-000001']],
+  ['s1-000001', ['Void: Sale S1-000001', 'Sale S1-000001', 'Card fee for S1-000001']],
+  ['S1-1', ['Void: Sale S1-000001', 'Sale S1-000001']],
+  ['sale 001', ['Void: Sale S1-000001', 'Sale S1-000001']],
+  ['sale 2', []],
+  ['void sale', ['Void: Sale S1-000001']],
+  ['refund', ['Customer refund']],
+  ['fee', ['Card fee for S1-000001']],
   ['purchase', ['Purchase PUR-000001']],
 ])('a search for %s finds %j', async (search, expectedMemos) => {
   const { owner, pos, product } = await createTestShop(server, { settings: { financialMode: true } });
-  await owner.callRoute('createSale', buildCashSale({ pos, product }));
+  await voidStockDoc(owner, await owner.callRoute('createSale', buildCashSale({ pos, product })));
+  const { id: contactId } = await createContact(owner);
+  await createPayment(owner, { contactId, branchId: pos.branchId, direction: 'out', amountMinor: 100 });
   await postManualEntry(owner, { memo: 'Card fee for S1-000001' });
 
   const { items } = await owner.callRoute('listJournalEntries', { query: { search } });
