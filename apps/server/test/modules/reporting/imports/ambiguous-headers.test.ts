@@ -17,7 +17,6 @@ function buildRows(valueByHeader) {
 test.each([
   ['products', { VAT: 1.9 }, 'taxRatePercent'],
   ['products', { Tax: 19 }, 'taxRatePercent'],
-  ['products', { Price: 5 }, 'basePriceMinor'],
   ['products', { Code: '4006381333931' }, 'sku'],
   ['customers', { Balance: 30 }, 'openingBalanceMinor'],
   ['customers', { VAT: 20 }, 'taxId'],
@@ -38,7 +37,8 @@ test.each([
   ['products', { VAT: '19%' }, 'Tax rate', 19],
   ['products', { 'VAT rate': 19 }, 'Tax rate', 19],
   ['products', { VAT: 1.9, 'VAT %': 19 }, 'Tax rate', 19],
-  ['products', { Price: 5, Cost: 3 }, 'Base price', 500],
+  ['products', { Price: 5 }, 'Base price', 500],
+  ['products', { 'Sale price': 4, Price: 5 }, 'Base price', 500],
   ['products', { Cost: 30, 'Unit cost': 3 }, 'Cost', 300],
   ['products', { Code: 'A1' }, 'SKU', 'A1'],
   ['customers', { VAT: 'DE123456789' }, 'Tax ID', 'DE123456789'],

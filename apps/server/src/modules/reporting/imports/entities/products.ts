@@ -24,10 +24,6 @@ const DEFAULT_UNIT = 'piece';
 const COST_HEADERS = ['Unit cost', 'Cost price', 'Cost', 'Purchase price', 'Buying price'];
 const BARCODE_HEADERS = ['Barcode', 'Barcode number', 'EAN', 'EAN number', 'EAN-13', 'GTIN', 'UPC', 'UPC number'];
 
-function hasCostColumn({ hasHeader }: ColumnEvidence): boolean {
-  return hasHeader(COST_HEADERS);
-}
-
 const columns = {
   sku: {
     ...SKU_COLUMN,
@@ -74,13 +70,14 @@ const columns = {
       'Sales price',
       'Retail price',
       'Regular price',
-      {
-        headers: ['Price', 'Unit price', 'Preis', 'Precio', 'Prix', 'Preço'],
-        meanings: 'what you charge or what you pay',
-        alternativeKey: 'costMinor',
-        isProven: hasCostColumn,
-      },
-      { headers: ['Sale price'], meanings: 'regular or reduced prices', isProven: hasCostColumn },
+      'Price',
+      'Unit price',
+      'Preis',
+      'Precio',
+      'Prix',
+      'Preço',
+      // Beside another price column, this one holds reduced prices.
+      'Sale price',
     ],
   },
   costMinor: { ...MONEY, label: 'Cost', synonyms: COST_HEADERS },
