@@ -1,6 +1,6 @@
 import { Pressable } from 'react-native';
 import { Text } from 'react-native-paper';
-import { layout, MIN_TOUCH_SIZE, spacing, useToneColors, type Tone } from '../theme';
+import { layout, MAX_HEADING_FONT_SCALE, MIN_TOUCH_SIZE, spacing, useToneColors, type Tone } from '../theme';
 import { Icon, type IconName } from './icon';
 
 /** A strip under the header for a state that concerns every screen. */
@@ -27,7 +27,7 @@ export function Banner({
       ]}
     >
       <Icon name={icon} size={18} color={color} />
-      <Text variant="titleSmall" style={[layout.fill, { color }]}>
+      <Text variant="titleSmall" maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE} style={[layout.fill, { color }]}>
         {message}
       </Text>
       <Icon name="chevron-right" size={18} color={color} />

@@ -16,7 +16,7 @@ interface ChipProps {
   label: string;
   icon?: IconName;
   isSelected?: boolean;
-  /** Shows that pressing opens a list of choices. */
+  /** Shows that pressing opens a list of choices. A long label is then truncated instead of wrapped. */
   hasMenu?: boolean;
   onPress: () => void;
 }
@@ -35,9 +35,9 @@ export function Chip({ label, icon, isSelected = false, hasMenu = false, onPress
       onPress={onPress}
       style={({ pressed }) => [styles.touchArea, pressed && styles.pressed]}
     >
-      <View style={[styles.outline, outlineStyle]}>
+      <View style={[styles.outline, outlineStyle, icon && styles.withIcon, hasMenu && styles.withMenu]}>
         {icon && <Icon name={icon} size={18} color={color} />}
-        <Text variant="titleSmall" numberOfLines={1} style={[styles.label, { color }]}>
+        <Text variant="titleSmall" numberOfLines={hasMenu ? 1 : undefined} style={[styles.label, { color }]}>
           {label}
         </Text>
         {hasMenu && <Icon name="chevron-down" size={18} color={color} />}
@@ -71,7 +71,13 @@ export function ChipGroup<Value extends string | number>({
 }
 
 const styles = StyleSheet.create({
-  touchArea: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, maxWidth: 280, justifyContent: 'center' },
+  touchArea: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    maxWidth: 280,
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+  },
   outline: {
     minHeight: 38,
     flexDirection: 'row',
@@ -79,9 +85,12 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
     borderWidth: 1,
     borderRadius: CORNER_RADIUS,
   },
+  withIcon: { paddingLeft: spacing.sm },
+  withMenu: { paddingRight: spacing.sm },
   label: { flexShrink: 1 },
   group: { rowGap: 0 },
   pressed: { opacity: 0.7 },

@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { layout, spacing, useAppTheme } from '../theme';
+import { layout, MAX_HEADING_FONT_SCALE, spacing, useAppTheme } from '../theme';
 import { QueryView, type QueryState } from './states';
 import { StatusChip, type Status } from './status-chip';
 import { useExclusiveAction } from './use-exclusive-action';
@@ -50,12 +50,17 @@ export function DetailHeader({ title, figure, caption, status }: DetailHeaderPro
   const { colors } = useAppTheme();
   return (
     <View style={[styles.header, { backgroundColor: colors.header }]}>
-      <Text variant={figure ? 'titleMedium' : 'headlineSmall'} style={{ color: colors.onHeader }}>
+      <Text
+        variant={figure ? 'titleMedium' : 'headlineSmall'}
+        maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
+        style={{ color: colors.onHeader }}
+      >
         {title}
       </Text>
       {figure ? (
         <Text
           variant="displaySmall"
+          maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
           numberOfLines={1}
           adjustsFontSizeToFit
           style={[layout.tabularFigures, { color: colors.onHeader }]}

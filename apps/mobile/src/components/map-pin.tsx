@@ -8,7 +8,12 @@ export function MapPin({ label }: { label: string }) {
   return (
     <View style={styles.pin}>
       <View style={[styles.label, { backgroundColor: colors.primary, borderColor: colors.surface }]}>
-        <Text variant="labelMedium" numberOfLines={2} style={{ color: colors.onPrimary, textAlign: 'center' }}>
+        <Text
+          variant="labelMedium"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.2}
+          style={{ color: colors.onPrimary, textAlign: 'center' }}
+        >
           {label}
         </Text>
       </View>

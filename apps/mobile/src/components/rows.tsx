@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Text } from 'react-native-paper';
 import { layout, MIN_TOUCH_SIZE, spacing, useAppTheme } from '../theme';
+import { SplitRow } from './adaptive-rows';
 import { Icon, type IconName } from './icon';
 import { StatusChip, type Status } from './status-chip';
-import { SecondaryText } from './text';
+import { SecondaryText, ValueText } from './text';
 
 interface RowFrameProps {
   label?: string;
@@ -40,6 +41,11 @@ export function RowFrame({ label, extraStyle, onPress, children }: RowFrameProps
   );
 }
 
+/** Returns the width that `title` needs beside a value, so that a long name does not wrap after every word. */
+export function getMinTitleWidth(title: string): number {
+  return title.length > 32 ? 160 : 112;
+}
+
 interface ListRowProps {
   title: string;
   subtitle?: string | null;
@@ -57,26 +63,22 @@ interface ListRowProps {
 export function ListRow({ title, subtitle, icon, value, status, leading, trailing, onPress }: ListRowProps) {
   const { colors } = useAppTheme();
   const hasChevron = onPress && !value && !status && trailing === undefined;
+  const end = (value || status) && (
+    <>
+      {value ? <ValueText variant="titleMedium">{value}</ValueText> : null}
+      {status && <StatusChip {...status} />}
+    </>
+  );
   return (
     <RowFrame label={[title, subtitle, value, status?.label].filter(Boolean).join(', ')} onPress={onPress}>
       {leading}
       {icon && <Icon name={icon} color={colors.primary} />}
       <View style={layout.fill}>
-        <Text variant="bodyLarge" numberOfLines={3}>
-          {title}
-        </Text>
-        {subtitle ? <SecondaryText variant="bodySmall">{subtitle}</SecondaryText> : null}
+        <SplitRow end={end} minStartWidth={getMinTitleWidth(title)}>
+          <Text variant="bodyLarge">{title}</Text>
+          {subtitle ? <SecondaryText variant="bodySmall">{subtitle}</SecondaryText> : null}
+        </SplitRow>
       </View>
-      {value || status ? (
-        <View style={styles.valueColumn}>
-          {value ? (
-            <Text variant="titleMedium" style={[layout.tabularFigures, styles.value]}>
-              {value}
-            </Text>
-          ) : null}
-          {status && <StatusChip {...status} />}
-        </View>
-      ) : null}
       {hasChevron ? <Icon name="chevron-right" size={20} /> : trailing}
     </RowFrame>
   );
@@ -100,15 +102,19 @@ export function DetailRow({ label, value, isTotal = false, onPress }: DetailRowP
   const variant = isTotal ? 'titleMedium' : 'bodyLarge';
   return (
     <RowFrame label={`${label}, ${value}`} onPress={onPress}>
-      <Text variant={variant} style={[styles.label, !isTotal && { color: colors.onSurfaceVariant }]}>
-        {label}
-      </Text>
-      <Text
-        variant={variant}
-        style={[layout.fill, layout.tabularFigures, styles.value, onPress && { color: colors.primary }]}
-      >
-        {value}
-      </Text>
+      <View style={layout.fill}>
+        <SplitRow
+          end={
+            <ValueText variant={variant} style={onPress && { color: colors.primary }}>
+              {value}
+            </ValueText>
+          }
+        >
+          <Text variant={variant} style={!isTotal && { color: colors.onSurfaceVariant }}>
+            {label}
+          </Text>
+        </SplitRow>
+      </View>
       {onPress && <Icon name="chevron-right" size={20} color={colors.primary} />}
     </RowFrame>
   );
@@ -121,7 +127,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     borderBottomWidth: StyleSheet.hairlineWidth,
   },
-  valueColumn: { alignItems: 'flex-end', gap: 2, maxWidth: '55%' },
-  label: { maxWidth: '55%' },
-  value: { textAlign: 'right' },
 });

@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { layout, MIN_TOUCH_SIZE, spacing } from '../theme';
+import { MIN_TOUCH_SIZE, spacing } from '../theme';
+import { SplitRow } from './adaptive-rows';
 import { Button } from './button';
 import type { Action } from './states';
 import { SecondaryText } from './text';
@@ -10,11 +11,12 @@ export function Section({ title, action, children }: PropsWithChildren<{ title?:
   return (
     <View style={{ marginTop: title ? spacing.xs : spacing.lg }}>
       {title && (
-        <View style={[layout.row, styles.header]}>
-          <SecondaryText role="heading" variant="titleSmall" style={layout.fill}>
-            {title}
-          </SecondaryText>
-          {action && <Button {...action} variant="text" />}
+        <View style={[styles.header, !action && { paddingRight: spacing.lg }]}>
+          <SplitRow end={action && <Button {...action} variant="text" />}>
+            <SecondaryText role="heading" variant="titleSmall">
+              {title}
+            </SecondaryText>
+          </SplitRow>
         </View>
       )}
       {children}
@@ -23,5 +25,5 @@ export function Section({ title, action, children }: PropsWithChildren<{ title?:
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: MIN_TOUCH_SIZE, paddingLeft: spacing.lg },
+  header: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingLeft: spacing.lg },
 });

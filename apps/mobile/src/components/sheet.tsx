@@ -3,7 +3,7 @@ import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { layout, MIN_TOUCH_SIZE, spacing, useAppTheme } from '../theme';
+import { layout, MAX_HEADING_FONT_SCALE, MIN_TOUCH_SIZE, spacing, useAppTheme } from '../theme';
 import { IconButton } from './button';
 
 type SheetProps = PropsWithChildren<{
@@ -33,7 +33,12 @@ export function Sheet({ title, isFullHeight = false, onClose, children }: SheetP
           ]}
         >
           <View style={[layout.row, styles.header]}>
-            <Text role="heading" variant="titleLarge" style={layout.fill}>
+            <Text
+              role="heading"
+              variant="titleLarge"
+              maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
+              style={layout.fill}
+            >
               {title}
             </Text>
             <IconButton label="Close" icon="close" onPress={onClose} />

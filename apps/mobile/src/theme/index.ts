@@ -5,6 +5,8 @@ import { configureFonts, MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const CORNER_RADIUS = 8;
 export const MIN_TOUCH_SIZE = 48;
+/** The font scale limit of text that is already large, or that takes space from the scrolling content. */
+export const MAX_HEADING_FONT_SCALE = 1.5;
 
 /** The same in both colour schemes, because a signature is printed on a white page. */
 export const signatureColors = { background: '#FFFFFF', stroke: '#151D1C' };
@@ -137,8 +139,6 @@ export function useToneColors(tone: Tone): { color: string; backgroundColor: str
 export const layout = StyleSheet.create({
   fill: { flex: 1, minWidth: 0 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  /** Form fields side by side. Give each `fill`. */
-  fieldRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   paddedStack: { padding: spacing.lg, gap: spacing.lg },
   tabularFigures: { fontVariant: ['tabular-nums'] },

@@ -8,6 +8,7 @@ import { getErrorMessage } from '../../api/error-messages';
 import { useAppNavigation } from '../../navigation/hooks';
 import { useIsOnline } from '../../offline/hooks';
 import { layout } from '../../theme';
+import { ColumnRow } from '../adaptive-rows';
 import { Button } from '../button';
 import { ConfirmationDialog } from '../confirmation-dialog';
 import { Notice } from '../notice';
@@ -87,7 +88,7 @@ export function FormScreen<Input extends FieldValues, Output, Result>({
   }
 
   const disabledReason = isOnline ? blockedReason : 'Saving needs a connection. Your input stays here.';
-  const buttonProps = { isDisabled: disabledReason !== undefined, isLoading: isRunning, style: layout.fill };
+  const buttonProps = { isDisabled: disabledReason !== undefined, isLoading: isRunning };
   const footer = (
     <>
       {disabledReason ? (
@@ -95,7 +96,7 @@ export function FormScreen<Input extends FieldValues, Output, Result>({
       ) : (
         errorMessage && <Notice tone="error" message={errorMessage} />
       )}
-      <View style={layout.row}>
+      <ColumnRow>
         {alternative && (
           <Button
             {...buttonProps}
@@ -105,7 +106,7 @@ export function FormScreen<Input extends FieldValues, Output, Result>({
           />
         )}
         <Button {...buttonProps} label={submitLabel} onPress={() => submitForm(onSubmit)} />
-      </View>
+      </ColumnRow>
     </>
   );
 

@@ -5,6 +5,7 @@ import { useMembership } from '../../api/session-hooks';
 import { formatDate } from '../../formatting/dates';
 import { useFormatters } from '../../formatting/use-formatters';
 import { layout } from '../../theme';
+import { ColumnRow } from '../adaptive-rows';
 import { Button } from '../button';
 import { Chip } from '../chip';
 import { DateInput } from '../form/date-input';
@@ -41,16 +42,10 @@ function CustomPeriodForm({ initialPeriod, onApply }: { initialPeriod: Period; o
   const [to, setTo] = useState(initialPeriod.to ?? today);
   return (
     <View style={layout.paddedStack}>
-      <View style={layout.fieldRow}>
-        <DateInput label="From" value={from} onChange={setFrom} style={layout.fill} />
-        <DateInput
-          label="To"
-          value={to}
-          onChange={setTo}
-          style={layout.fill}
-          error={to < from ? 'Choose a later date' : undefined}
-        />
-      </View>
+      <ColumnRow>
+        <DateInput label="From" value={from} onChange={setFrom} />
+        <DateInput label="To" value={to} onChange={setTo} error={to < from ? 'Choose a later date' : undefined} />
+      </ColumnRow>
       <Button
         label="Use these dates"
         variant="secondary"

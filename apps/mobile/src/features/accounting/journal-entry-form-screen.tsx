@@ -3,6 +3,7 @@ import { MAX_AMOUNT_MINOR, sumMinor } from '@company-manager/domain';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { useRouteMutation } from '../../api/hooks';
+import { ColumnRow } from '../../components/adaptive-rows';
 import { Button, IconButton } from '../../components/button';
 import { DateField, MoneyField, TextField } from '../../components/form/fields';
 import { FormScreen } from '../../components/form/form-screen';
@@ -58,8 +59,8 @@ export function JournalEntryFormScreen() {
       onSaved={({ id }) => navigation.replace('JournalEntryDetail', { id })}
     >
       <TextField control={control} name="memo" label="Memo" />
-      <View style={layout.fieldRow}>
-        <DateField control={control} name="date" label="Date" style={layout.fill} />
+      <ColumnRow>
+        <DateField control={control} name="date" label="Date" />
         <PickerField
           control={control}
           name="branchId"
@@ -67,9 +68,8 @@ export function JournalEntryFormScreen() {
           source={branchSource}
           emptyLabel="Automatic"
           hint="Your branch, or else the company"
-          style={layout.fill}
         />
-      </View>
+      </ColumnRow>
       {fields.map(({ id }, index) => (
         <View key={id} style={{ gap: spacing.sm, marginTop: spacing.sm }}>
           <View style={[layout.row, { alignItems: 'flex-end' }]}>
@@ -84,7 +84,7 @@ export function JournalEntryFormScreen() {
               <IconButton label={`Remove line ${index + 1}`} icon="delete-outline" onPress={() => remove(index)} />
             )}
           </View>
-          <View style={layout.fieldRow}>
+          <ColumnRow>
             {SIDES.map(({ field, label }) => (
               <MoneyField
                 key={field}
@@ -94,10 +94,9 @@ export function JournalEntryFormScreen() {
                 aria-label={`${label} ${index + 1}`}
                 emptyValue={0}
                 error={isValidAmount(lines[index]?.[field]) ? undefined : 'Enter a valid amount'}
-                style={layout.fill}
               />
             ))}
-          </View>
+          </ColumnRow>
         </View>
       ))}
       <Button

@@ -2,6 +2,7 @@ import type { Asset } from '@company-manager/contract';
 import { View } from 'react-native';
 import { useRouteMutation } from '../../api/hooks';
 import { ActionButton } from '../../components/action-button';
+import { ColumnRow } from '../../components/adaptive-rows';
 import { Button } from '../../components/button';
 import { useAppNavigation } from '../../navigation/hooks';
 import { layout, spacing } from '../../theme';
@@ -16,7 +17,7 @@ export function AssetActions({ asset: { id, name, status, allocatedToName } }: {
   const allocationWarning = allocatedToName ? `Its allocation to ${allocatedToName} ends. ` : '';
 
   return (
-    <View style={[layout.paddedStack, { gap: spacing.sm, paddingBottom: 0 }]}>
+    <View style={[layout.paddedStack, { gap: spacing.md, paddingBottom: 0 }]}>
       {status === 'available' ? (
         <Button label="Allocate" onPress={() => navigation.navigate('AssetAllocationForm', params)} />
       ) : (
@@ -25,12 +26,11 @@ export function AssetActions({ asset: { id, name, status, allocatedToName } }: {
           onPress={() => returnAsset.mutateAsync({ params })}
         />
       )}
-      <View style={[layout.row, { gap: spacing.sm }]}>
+      <ColumnRow>
         {status !== 'maintenance' && (
           <ActionButton
             label="Maintenance"
             variant="secondary"
-            style={layout.fill}
             confirmation={{
               title: `Send ${name} to maintenance?`,
               message: `${allocationWarning}It cannot be allocated until the maintenance ends.`,
@@ -43,7 +43,6 @@ export function AssetActions({ asset: { id, name, status, allocatedToName } }: {
         <ActionButton
           label="Retire"
           variant="destructive"
-          style={layout.fill}
           confirmation={{
             title: `Retire ${name}?`,
             message: `${allocationWarning}Its history stays. This cannot be undone.`,
@@ -51,7 +50,7 @@ export function AssetActions({ asset: { id, name, status, allocatedToName } }: {
           }}
           onPress={() => retireAsset.mutateAsync({ params })}
         />
-      </View>
+      </ColumnRow>
     </View>
   );
 }

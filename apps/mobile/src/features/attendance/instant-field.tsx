@@ -1,14 +1,14 @@
 import { convertToInstant, convertToZonedTime, type ZonedTime } from '@company-manager/domain';
 import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import { useMembership } from '../../api/session-hooks';
+import { ColumnRow } from '../../components/adaptive-rows';
 import { DateInput } from '../../components/form/date-input';
 import type { FieldProps } from '../../components/form/fields';
 import { SelectInput } from '../../components/form/select-input';
 import { useFormatters } from '../../formatting/use-formatters';
 import { useServices } from '../../services/context';
-import { layout } from '../../theme';
 
 interface InstantFieldProps<Values extends FieldValues> extends FieldProps<Values> {
   /** While the field is empty, supplies the date or time that the user does not choose. By default it is now. */
@@ -46,21 +46,21 @@ export function InstantField<Values extends FieldValues>({
   }
 
   return (
-    <View style={layout.fieldRow}>
-      <DateInput
-        label={`${label} date`}
-        value={instant ? zonedTime.date : null}
-        onChange={(date) => applyChange({ date })}
-        style={layout.fill}
-      />
-      <SelectInput
-        label={`${label} time`}
-        icon="clock-outline"
-        valueText={instant && formatTime(instant)}
-        error={fieldState.error?.message}
-        onPress={openTimePicker}
-        style={layout.fill}
-      />
+    <>
+      <ColumnRow>
+        <DateInput
+          label={`${label} date`}
+          value={instant ? zonedTime.date : null}
+          onChange={(date) => applyChange({ date })}
+        />
+        <SelectInput
+          label={`${label} time`}
+          icon="clock-outline"
+          valueText={instant && formatTime(instant)}
+          error={fieldState.error?.message}
+          onPress={openTimePicker}
+        />
+      </ColumnRow>
       {isPickingTime && (
         <DateTimePicker
           label={`${label} time`}
@@ -70,6 +70,6 @@ export function InstantField<Values extends FieldValues>({
           onDismiss={() => setIsPickingTime(false)}
         />
       )}
-    </View>
+    </>
   );
 }

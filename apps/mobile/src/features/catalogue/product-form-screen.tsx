@@ -1,13 +1,12 @@
 import { productInputSchema } from '@company-manager/contract';
-import { View } from 'react-native';
 import { useMembership } from '../../api/session-hooks';
+import { ColumnRow } from '../../components/adaptive-rows';
 import { DecimalField, MoneyField, SwitchField, TextField } from '../../components/form/fields';
 import { FormScreen } from '../../components/form/form-screen';
 import { useSaveRecord } from '../../components/form/use-save-record';
 import { useSchemaForm } from '../../components/form/use-schema-form';
 import { useScreenTitle } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
-import { layout } from '../../theme';
 
 export function ProductFormScreen({ route }: ScreenProps<'ProductForm'>) {
   const product = route.params?.product;
@@ -20,24 +19,16 @@ export function ProductFormScreen({ route }: ScreenProps<'ProductForm'>) {
   return (
     <FormScreen form={form} onSubmit={saveProduct}>
       <TextField control={control} name="name" label="Product name" />
-      <View style={layout.fieldRow}>
-        <TextField
-          control={control}
-          name="sku"
-          label="SKU"
-          autoCapitalize="characters"
-          autoCorrect={false}
-          style={layout.fill}
-        />
-        <TextField control={control} name="unit" label="Unit" autoCapitalize="none" style={layout.fill} />
-      </View>
-      <View style={layout.fieldRow}>
+      <ColumnRow>
+        <TextField control={control} name="sku" label="SKU" autoCapitalize="characters" autoCorrect={false} />
+        <TextField control={control} name="unit" label="Unit" autoCapitalize="none" />
+      </ColumnRow>
+      <ColumnRow>
         <MoneyField
           control={control}
           name="basePriceMinor"
           label="Base price"
           hint={pricesIncludeTax ? 'Including tax' : 'Excluding tax'}
-          style={layout.fill}
         />
         <MoneyField
           control={control}
@@ -46,9 +37,8 @@ export function ProductFormScreen({ route }: ScreenProps<'ProductForm'>) {
           hint="Excluding tax"
           emptyValue={0}
           placeholder="0"
-          style={layout.fill}
         />
-      </View>
+      </ColumnRow>
       <DecimalField control={control} name="taxRatePercent" label="Tax rate (%)" emptyValue={0} placeholder="0" />
       <TextField
         control={control}

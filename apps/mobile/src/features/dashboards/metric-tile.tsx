@@ -9,6 +9,7 @@ import { describeChange } from './metric-change';
 import { useValueFormatter } from './use-value-formatter';
 
 const MIN_TILE_WIDTH = 150;
+const FIGURE_CHARACTER_WIDTH = 11;
 
 export function TileGrid({ children }: PropsWithChildren) {
   return <View style={styles.grid}>{children}</View>;
@@ -22,10 +23,11 @@ interface MetricTileProps {
 
 export function MetricTile({ metric, heading, onPress }: MetricTileProps) {
   const { colors } = useAppTheme();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, width: windowWidth } = useWindowDimensions();
   const formatValue = useValueFormatter();
   const figure = formatValue(metric.value, metric.valueType);
   const change = describeChange(metric, formatValue);
+  const requiredWidth = Math.max(MIN_TILE_WIDTH, figure.length * FIGURE_CHARACTER_WIDTH) * fontScale;
   return (
     <Pressable
       role={onPress ? 'button' : 'group'}
@@ -34,7 +36,7 @@ export function MetricTile({ metric, heading, onPress }: MetricTileProps) {
       style={({ pressed }) => [
         styles.tile,
         {
-          minWidth: MIN_TILE_WIDTH * Math.min(fontScale, 2),
+          minWidth: Math.min(requiredWidth, windowWidth),
           borderColor: colors.outlineVariant,
           backgroundColor: pressed && onPress ? colors.surfaceVariant : colors.surface,
         },

@@ -3,6 +3,7 @@ import { use, useMemo } from 'react';
 import { View } from 'react-native';
 import { MembershipContext } from '../../api/session-hooks';
 import { ActionButton } from '../../components/action-button';
+import { ColumnRow } from '../../components/adaptive-rows';
 import { BottomBar } from '../../components/bottom-bar';
 import { Notice } from '../../components/notice';
 import { ListRow } from '../../components/rows';
@@ -31,19 +32,12 @@ function RejectionDetails({ command, message }: { command: StoredCommand; messag
   return (
     <View style={layout.paddedStack}>
       <Notice tone="error" message={message} />
-      <View style={layout.row}>
-        <ActionButton
-          label="Try again"
-          variant="secondary"
-          worksOffline
-          style={layout.fill}
-          onPress={() => retryCommands([command])}
-        />
+      <ColumnRow>
+        <ActionButton label="Try again" variant="secondary" worksOffline onPress={() => retryCommands([command])} />
         <ActionButton
           label="Discard"
           variant="destructive"
           worksOffline
-          style={layout.fill}
           confirmation={{
             title: `Discard “${command.title}”?`,
             message: 'The company will have no record of it.',
@@ -51,7 +45,7 @@ function RejectionDetails({ command, message }: { command: StoredCommand; messag
           }}
           onPress={() => commandQueue.deleteCommand(command.id)}
         />
-      </View>
+      </ColumnRow>
     </View>
   );
 }

@@ -3,15 +3,19 @@ import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useMembership } from '../../api/session-hooks';
+import { SplitRow } from '../../components/adaptive-rows';
 import { IconButton } from '../../components/button';
 import { Icon } from '../../components/icon';
-import { SecondaryText } from '../../components/text';
+import { getMinTitleWidth } from '../../components/rows';
+import { SecondaryText, ValueText } from '../../components/text';
 import { useFormatters } from '../../formatting/use-formatters';
-import { CORNER_RADIUS, layout, MIN_TOUCH_SIZE, spacing, useAppTheme } from '../../theme';
+import { CORNER_RADIUS, MIN_TOUCH_SIZE, spacing, useAppTheme } from '../../theme';
 import { describeLine } from '../stock-docs/line-sections';
 import type { PricedLine } from './cart';
 import { useCart } from './cart-provider';
 import { LineSheet } from './line-sheet';
+
+const MIN_DESCRIPTION_WIDTH = 128;
 
 export function CheckoutLine({ line }: { line: PricedLine }) {
   const { colors } = useAppTheme();
@@ -22,38 +26,37 @@ export function CheckoutLine({ line }: { line: PricedLine }) {
   const { id, name } = line.product;
   const changeQty = (difference: number) => updateLine(id, { qty: sumQty([line.qty, difference]) });
 
+  const stepper = (
+    <View style={[styles.stepper, { backgroundColor: colors.surfaceVariant }]}>
+      <IconButton
+        label={`Remove one ${name}`}
+        icon={line.qty <= 1 ? 'delete-outline' : 'minus'}
+        onPress={() => changeQty(-1)}
+      />
+      <Pressable
+        role="button"
+        aria-label={`Edit ${name}`}
+        onPress={() => setIsEditing(true)}
+        style={({ pressed }) => [styles.qty, { opacity: pressed ? 0.5 : 1 }]}
+      >
+        <Text variant="titleMedium">{formatters.formatQty(line.qty)}</Text>
+        <Icon name="pencil-outline" size={14} />
+      </Pressable>
+      <IconButton label={`Add one ${name}`} icon="plus" onPress={() => changeQty(1)} />
+    </View>
+  );
+
   return (
     <View style={[styles.line, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}>
-      <View style={layout.row}>
-        <Text variant="bodyLarge" style={layout.fill}>
-          {name}
-        </Text>
-        <Text variant="titleMedium" style={layout.tabularFigures}>
-          {formatters.formatMoney(line.totalMinor)}
-        </Text>
-      </View>
-      <View style={layout.row}>
-        <SecondaryText variant="bodySmall" style={layout.fill}>
-          {describeLine(line, company, formatters)}
-        </SecondaryText>
-        <View style={[styles.stepper, { backgroundColor: colors.surfaceVariant }]}>
-          <IconButton
-            label={`Remove one ${name}`}
-            icon={line.qty <= 1 ? 'delete-outline' : 'minus'}
-            onPress={() => changeQty(-1)}
-          />
-          <Pressable
-            role="button"
-            aria-label={`Edit ${name}`}
-            onPress={() => setIsEditing(true)}
-            style={({ pressed }) => [styles.qty, { opacity: pressed ? 0.5 : 1 }]}
-          >
-            <Text variant="titleMedium">{formatters.formatQty(line.qty)}</Text>
-            <Icon name="pencil-outline" size={14} />
-          </Pressable>
-          <IconButton label={`Add one ${name}`} icon="plus" onPress={() => changeQty(1)} />
-        </View>
-      </View>
+      <SplitRow
+        minStartWidth={getMinTitleWidth(name)}
+        end={<ValueText variant="titleMedium">{formatters.formatMoney(line.totalMinor)}</ValueText>}
+      >
+        <Text variant="bodyLarge">{name}</Text>
+      </SplitRow>
+      <SplitRow minStartWidth={MIN_DESCRIPTION_WIDTH} end={stepper}>
+        <SecondaryText variant="bodySmall">{describeLine(line, company, formatters)}</SecondaryText>
+      </SplitRow>
       {isEditing && (
         <LineSheet line={line} onApply={(terms) => updateLine(id, terms)} onClose={() => setIsEditing(false)} />
       )}

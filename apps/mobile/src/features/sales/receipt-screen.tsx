@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { useRouteQuery } from '../../api/hooks';
 import { useMembership, usePermission } from '../../api/session-hooks';
 import { ActionButton } from '../../components/action-button';
+import { ColumnRow } from '../../components/adaptive-rows';
 import { BottomBar } from '../../components/bottom-bar';
 import { Button } from '../../components/button';
 import { DetailHeader, ScrollScreen } from '../../components/detail-screen';
@@ -66,13 +67,12 @@ export function ReceiptScreen({ route }: ScreenProps<'Receipt'>) {
         </Section>
       </ScrollScreen>
       <BottomBar>
-        <View style={layout.row}>
+        <ColumnRow>
           <ActionButton
             label="Share"
             icon="share-variant-outline"
             variant="secondary"
             worksOffline
-            style={layout.fill}
             onPress={() => printer.sharePdf(renderHtml(), title)}
           />
           <ActionButton
@@ -80,10 +80,9 @@ export function ReceiptScreen({ route }: ScreenProps<'Receipt'>) {
             icon="printer-outline"
             variant="secondary"
             worksOffline
-            style={layout.fill}
             onPress={() => printer.printHtml(renderHtml())}
           />
-        </View>
+        </ColumnRow>
         {canSell && <Button label="New sale" onPress={() => navigation.popTo('Tabs', { screen: 'SellTab' })} />}
       </BottomBar>
     </View>

@@ -48,7 +48,7 @@ export function SaleHeader({ pos }: { pos: SellerPos }) {
           hasMenu
           onPress={customerPicker.openPicker}
         />
-        <Chip label={pos.name} icon="storefront-outline" onPress={() => setOpenSheet('pos')} />
+        <Chip label={pos.name} icon="storefront-outline" hasMenu onPress={() => setOpenSheet('pos')} />
       </FilterRow>
       {customerPicker.sheet}
       {openSheet === 'pos' && (

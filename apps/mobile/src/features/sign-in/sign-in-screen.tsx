@@ -2,12 +2,13 @@ import { Image, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import logo from '../../../assets/logo.png';
+import { ColumnRow } from '../../components/adaptive-rows';
 import { Button } from '../../components/button';
 import { TextField } from '../../components/form/fields';
 import { KeyboardScreen } from '../../components/form/keyboard-screen';
 import { EMAIL_INPUT_PROPS } from '../../components/form/text-input';
 import { Notice } from '../../components/notice';
-import { layout, spacing, useAppTheme } from '../../theme';
+import { layout, MAX_HEADING_FONT_SCALE, spacing, useAppTheme } from '../../theme';
 import { UnsentItemsNotice } from '../queue/unsent-items-notice';
 import { useSignIn } from './use-sign-in';
 
@@ -18,7 +19,12 @@ function BrandHeader() {
   return (
     <View style={[styles.brandHeader, { backgroundColor: colors.header }]}>
       <Image source={logo} style={styles.logo} />
-      <Text role="heading" variant="displaySmall" style={{ color: colors.onHeader }}>
+      <Text
+        role="heading"
+        variant="displaySmall"
+        maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
+        style={{ color: colors.onHeader }}
+      >
         Company Manager
       </Text>
       <Text variant="bodyLarge" style={{ color: colors.onHeaderVariant }}>
@@ -67,10 +73,10 @@ function CodeStep({ signIn }: StepProps) {
         autoFocus
         onSubmitEditing={signIn.submitCode}
       />
-      <View style={layout.row}>
-        <Button label="Send a new code" variant="text" style={layout.fill} onPress={signIn.requestCode} />
-        <Button label="Change email" variant="text" style={layout.fill} onPress={signIn.changeEmail} />
-      </View>
+      <ColumnRow>
+        <Button label="Send a new code" variant="text" onPress={signIn.requestCode} />
+        <Button label="Change email" variant="text" onPress={signIn.changeEmail} />
+      </ColumnRow>
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { type Product, type ShortLine, type StockDocUpdate, type StockOperationType } from '@company-manager/contract';
 import { useState } from 'react';
 import { useController, useFieldArray, useFormContext, useFormState } from 'react-hook-form';
-import { View } from 'react-native';
+import { ColumnRow } from '../../components/adaptive-rows';
 import { Button } from '../../components/button';
 import { ChipGroup } from '../../components/chip';
 import { FieldFrame } from '../../components/form/field-frame';
@@ -9,7 +9,6 @@ import { DecimalField, MoneyField, TextField } from '../../components/form/field
 import { DecimalInput } from '../../components/form/number-inputs';
 import { usePicker } from '../../components/picker/use-picker';
 import { useFormatters } from '../../formatting/use-formatters';
-import { layout } from '../../theme';
 import { manufacturedProductSource, productSource } from '../catalogue/picker-sources';
 import { ProductLineFrame } from '../catalogue/product-line-frame';
 import { describeShortage } from './short-lines';
@@ -43,17 +42,16 @@ function QuantityField({ index, shortage }: LineFieldsProps) {
 function PurchaseFields({ index }: LineFieldsProps) {
   const { control } = useFormContext<LineEditorValues>();
   return (
-    <View style={layout.fieldRow}>
-      <DecimalField control={control} name={`lines.${index}.qty`} label="Quantity" style={layout.fill} />
+    <ColumnRow>
+      <DecimalField control={control} name={`lines.${index}.qty`} label="Quantity" />
       <MoneyField
         control={control}
         name={`lines.${index}.unitPriceMinor`}
         label="Unit cost"
         hint="Excluding tax"
         placeholder="Usual cost"
-        style={layout.fill}
       />
-    </View>
+    </ColumnRow>
   );
 }
 
@@ -71,13 +69,12 @@ function AdjustmentFields({ index, shortage }: LineFieldsProps) {
   return (
     <>
       <ChipGroup options={SIGN_OPTIONS} value={sign} onChange={changeSign} />
-      <View style={layout.fieldRow}>
+      <ColumnRow>
         <DecimalInput
           label="Quantity"
           value={field.value * sign}
           onChange={(qty) => field.onChange((qty ?? Number.NaN) * sign)}
           error={fieldState.error?.message ?? shortage}
-          style={layout.fill}
         />
         {sign > 0 && (
           <MoneyField
@@ -85,10 +82,9 @@ function AdjustmentFields({ index, shortage }: LineFieldsProps) {
             name={`lines.${index}.unitPriceMinor`}
             label="Unit cost"
             placeholder="Average"
-            style={layout.fill}
           />
         )}
-      </View>
+      </ColumnRow>
       <TextField control={control} name={`lines.${index}.reason`} label="Reason" />
     </>
   );

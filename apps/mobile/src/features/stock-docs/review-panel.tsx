@@ -2,6 +2,7 @@ import type { StockDocSummary } from '@company-manager/contract';
 import { View } from 'react-native';
 import { useRouteMutation } from '../../api/hooks';
 import { ActionButton } from '../../components/action-button';
+import { ColumnRow } from '../../components/adaptive-rows';
 import { Notice } from '../../components/notice';
 import { layout } from '../../theme';
 import { describeReviewReasons } from './review-reasons';
@@ -15,18 +16,14 @@ export function ReviewPanel({ sale, onPost }: { sale: StockDocSummary; onPost: (
   return (
     <View style={layout.paddedStack}>
       <Notice tone="warning" message={isHeld ? `${reasons} Correct the stock, then post the sale.` : reasons} />
-      <View style={layout.row}>
-        <VoidDocButton doc={sale} style={layout.fill} />
+      <ColumnRow>
+        <VoidDocButton doc={sale} />
         {isHeld ? (
-          <ActionButton label="Post" style={layout.fill} onPress={onPost} />
+          <ActionButton label="Post" onPress={onPost} />
         ) : (
-          <ActionButton
-            label="Accept"
-            style={layout.fill}
-            onPress={() => acceptSale.mutateAsync({ params: { id: sale.id } })}
-          />
+          <ActionButton label="Accept" onPress={() => acceptSale.mutateAsync({ params: { id: sale.id } })} />
         )}
-      </View>
+      </ColumnRow>
     </View>
   );
 }

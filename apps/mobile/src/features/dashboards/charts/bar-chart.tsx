@@ -2,7 +2,9 @@ import type { DashboardChart } from '@company-manager/contract';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 import Svg, { Rect } from 'react-native-svg';
-import { layout, spacing, useAppTheme } from '../../../theme';
+import { SplitRow } from '../../../components/adaptive-rows';
+import { ValueText } from '../../../components/text';
+import { spacing, useAppTheme } from '../../../theme';
 import { Panel } from '../panel';
 import { useValueFormatter } from '../use-value-formatter';
 
@@ -25,14 +27,9 @@ export function BarChart({ chart }: { chart: DashboardChart }) {
           aria-label={`${chart.labels[index]}: ${formatValue(value, chart.valueType)}`}
           style={{ gap: spacing.xs }}
         >
-          <View style={layout.row}>
-            <Text variant="bodyMedium" numberOfLines={2} style={layout.fill}>
-              {chart.labels[index]}
-            </Text>
-            <Text variant="titleSmall" style={layout.tabularFigures}>
-              {formatValue(value, chart.valueType)}
-            </Text>
-          </View>
+          <SplitRow end={<ValueText variant="titleSmall">{formatValue(value, chart.valueType)}</ValueText>}>
+            <Text variant="bodyMedium">{chart.labels[index]}</Text>
+          </SplitRow>
           <Svg width="100%" height={BAR_HEIGHT}>
             <Rect width="100%" height={BAR_HEIGHT} rx={2} fill={colors.surfaceVariant} />
             <Rect
