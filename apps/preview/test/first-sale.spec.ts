@@ -87,7 +87,7 @@ test('a new user goes from sign-in to a first sale with balanced books', async (
     await expect(app.getControl(/^Sale S1-000001.*€50.00/)).toBeVisible();
     await app.captureScreen('pos-history');
     await app.pressControls('Warehouse, Store room');
-    await expect(app.getControl(/^Gift box.*9 piece/)).toBeVisible();
+    await expect(app.getControl(/^Gift box.*, 9$/)).toBeVisible();
     await app.goBack();
     await app.goBack();
 

@@ -57,7 +57,7 @@ test('an Owner makes and moves stock, reviews a sale, takes a return and settles
     await app.fillFields({ Quantity: '0,25' });
     await captureWhenVisible('Remove Espresso beans', 'bom-form');
     await app.pressControls('Save');
-    await captureWhenVisible('Espresso beans, BEANS, 0.25 kg', 'product');
+    await captureWhenVisible('Espresso beans, BEANS · Unit: kg, 0.25', 'product');
     await goBackTimes(2);
   });
 
@@ -75,7 +75,7 @@ test('an Owner makes and moves stock, reviews a sale, takes a return and settles
       /^Gift tin/,
     );
     await app.fillFields({ Quantity: '8' });
-    await captureWhenVisible('Espresso beans, 15 kg in stock, 2 kg', 'manufacture-form');
+    await captureWhenVisible('Espresso beans, 15 in stock · Unit: kg, 2', 'manufacture-form');
     await app.pressControls('Post');
     await captureWhenVisible('Void', 'manufacture');
     await app.goBack();
@@ -101,12 +101,12 @@ test('an Owner makes and moves stock, reviews a sale, takes a return and settles
     await app.pressControls('Post');
     await app.getControl('Void').waitFor();
     await app.pressControls('To, Harbour van');
-    await captureWhenVisible(/^Espresso beans.*worth €36.00, 4 kg/, 'warehouse');
+    await captureWhenVisible(/^Espresso beans.*Worth €36.00, 4$/, 'warehouse');
     await app.pressControls('Rename warehouse');
     await captureWhenVisible('Warehouse name', 'warehouse-form');
     await app.goBack();
     await app.pressControls(/^Espresso/, 'Movements');
-    await captureWhenVisible(/^Manufacture MFG-000001.*-2 kg/, 'movements');
+    await captureWhenVisible(/^Manufacture MFG-000001.*-2$/, 'movements');
     await goBackTimes(4);
 
     await app.pressControls(

@@ -23,6 +23,11 @@ export function formatCount(count: number, singularNoun: string, pluralNoun = `$
   return `${count} ${count === 1 ? singularNoun : pluralNoun}`;
 }
 
+/** Labels a product's unit. It is free text with no known plural, so it never follows a quantity. */
+export function formatUnit(unit: string): string {
+  return `Unit:\u00a0${unit}`;
+}
+
 /** Joins the parts that are present, for a row's subtitle. */
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');

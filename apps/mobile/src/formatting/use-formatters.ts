@@ -9,7 +9,7 @@ function createFormatters(locale: string, currency: string, timeZone: string) {
     ...createInstantFormatters(locale, timeZone),
     formatDate,
     formatMoney: createMoneyFormatter(currency, locale),
-    formatQty: (qty: number, unit?: string) => (unit ? `${qtyFormat.format(qty)} ${unit}` : qtyFormat.format(qty)),
+    formatQty: (qty: number) => qtyFormat.format(qty),
     getToday: () => getBusinessDate(new Date(), timeZone),
   };
 }

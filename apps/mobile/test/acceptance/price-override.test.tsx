@@ -17,5 +17,5 @@ test("4. Price override: a sale line shows the customer's price of 8.00 instead 
 
   await pressControls('Sell tab', 'No customer', 'Luna', /^Bolt,.*€8.00/, /^Charge €8.00/);
 
-  expect(await screen.findByText('1 piece × €8.00 · Customer price')).toBeOnTheScreen();
+  expect(await screen.findByText('1 × €8.00 per piece · Customer price')).toBeOnTheScreen();
 });

@@ -67,7 +67,7 @@ export function UsageSection({ asset }: { asset: Asset }) {
             key={usage.id}
             title={usage.note}
             subtitle={joinDetails(formatDate(usage.date), usage.memberName)}
-            value={usage.hours ? formatQty(usage.hours, 'h') : undefined}
+            value={usage.hours ? `${formatQty(usage.hours)} h` : undefined}
             onPress={() => setSelectedUsage(usage)}
           />
         )}

@@ -8,6 +8,7 @@ import { DetailHeader, DetailScreen } from '../../components/detail-screen';
 import { PagedRows } from '../../components/list/paged-rows';
 import { DetailRow, ListRow } from '../../components/rows';
 import { Section } from '../../components/section';
+import { formatUnit, joinDetails } from '../../formatting/text';
 import { useFormatters } from '../../formatting/use-formatters';
 import { useAppNavigation } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
@@ -30,8 +31,8 @@ function StockSection({ product }: { product: Product }) {
           <ListRow
             key={warehouseId}
             title={warehouseName}
-            subtitle={`Worth ${formatMoney(valueMinor)}`}
-            value={formatQty(qty, product.unit)}
+            subtitle={joinDetails(formatUnit(product.unit), `Worth ${formatMoney(valueMinor)}`)}
+            value={formatQty(qty)}
             onPress={() => navigation.push('StockMovements', { product, warehouseId })}
           />
         )}
@@ -67,8 +68,8 @@ function BomSection({ product }: { product: Product }) {
         <ListRow
           key={id}
           title={name}
-          subtitle={sku}
-          value={formatQty(qty, unit)}
+          subtitle={joinDetails(sku, formatUnit(unit))}
+          value={formatQty(qty)}
           onPress={() => navigation.push('ProductDetail', { id })}
         />
       ))}

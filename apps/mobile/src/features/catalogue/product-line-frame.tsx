@@ -4,7 +4,7 @@ import { Text } from 'react-native-paper';
 import { useRouteQuery } from '../../api/hooks';
 import { IconButton } from '../../components/button';
 import { SecondaryText } from '../../components/text';
-import { joinDetails } from '../../formatting/text';
+import { formatUnit, joinDetails } from '../../formatting/text';
 import { layout, spacing } from '../../theme';
 
 interface ProductLineFrameProps {
@@ -21,7 +21,9 @@ export function ProductLineFrame({ productId, onRemove, children }: ProductLineF
       <View style={layout.row}>
         <View style={layout.fill}>
           <Text variant="titleMedium">{product?.name ?? '…'}</Text>
-          {product && <SecondaryText variant="bodySmall">{joinDetails(product.sku, product.unit)}</SecondaryText>}
+          {product && (
+            <SecondaryText variant="bodySmall">{joinDetails(product.sku, formatUnit(product.unit))}</SecondaryText>
+          )}
         </View>
         <IconButton label={`Remove ${product?.name ?? 'line'}`} icon="delete-outline" onPress={onRemove} />
       </View>

@@ -24,7 +24,7 @@ export function useValueFormatter() {
       case 'hours':
         return value < MAX_HOURS_WITH_MINUTES
           ? formatDuration(Math.round(value * 60))
-          : formatQty(Math.round(value), 'h');
+          : `${formatQty(Math.round(value))} h`;
       case 'kilometres':
         return formatDistance(value * 1000);
       default:

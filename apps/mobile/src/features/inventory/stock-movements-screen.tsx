@@ -1,9 +1,10 @@
 import { useRouteList } from '../../api/hooks';
+import { DetailHeader } from '../../components/detail-screen';
 import { ListScreen } from '../../components/list/list-screen';
 import { ListRow } from '../../components/rows';
-import { joinDetails } from '../../formatting/text';
+import { formatUnit, joinDetails } from '../../formatting/text';
 import { useFormatters } from '../../formatting/use-formatters';
-import { useAppNavigation, useScreenTitle } from '../../navigation/hooks';
+import { useAppNavigation } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { useExportButton } from '../spreadsheets/list-actions';
 import { getDocTitle } from '../stock-docs/stock-doc-row';
@@ -12,7 +13,6 @@ export function StockMovementsScreen({ route }: ScreenProps<'StockMovements'>) {
   const { product, warehouseId } = route.params;
   const navigation = useAppNavigation();
   const { formatDate, formatMoney, formatQty } = useFormatters();
-  useScreenTitle(product.name);
   useExportButton('stock_movements', { productId: product.id, warehouseId });
 
   return (
@@ -21,6 +21,7 @@ export function StockMovementsScreen({ route }: ScreenProps<'StockMovements'>) {
       icon="swap-vertical"
       emptyMessage="Every purchase, sale and stock operation of this product appears here."
       query={useRouteList('listStockMovements', { params: { id: product.id }, query: { warehouseId } })}
+      header={<DetailHeader title={product.name} caption={joinDetails(product.sku, formatUnit(product.unit))} />}
       renderItem={(movement) => (
         <ListRow
           title={`${movement.event === 'void' ? 'Void: ' : ''}${getDocTitle({ type: movement.docType, number: movement.docNumber })}`}
@@ -29,7 +30,7 @@ export function StockMovementsScreen({ route }: ScreenProps<'StockMovements'>) {
             movement.warehouseName,
             `worth ${formatMoney(Math.abs(movement.valueMinor))}`,
           )}
-          value={`${movement.qty > 0 ? '+' : ''}${formatQty(movement.qty, product.unit)}`}
+          value={`${movement.qty > 0 ? '+' : ''}${formatQty(movement.qty)}`}
           onPress={() => navigation.push('StockDocDetail', { id: movement.docId })}
         />
       )}

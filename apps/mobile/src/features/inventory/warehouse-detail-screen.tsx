@@ -9,7 +9,7 @@ import { PagedRows } from '../../components/list/paged-rows';
 import { SearchField } from '../../components/list/search-field';
 import { ListRow } from '../../components/rows';
 import { Section } from '../../components/section';
-import { joinDetails } from '../../formatting/text';
+import { formatUnit, joinDetails } from '../../formatting/text';
 import { useFormatters } from '../../formatting/use-formatters';
 import { useAppNavigation } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
@@ -36,8 +36,8 @@ function StockSection({ warehouseId }: { warehouseId: string }) {
             <ListRow
               key={level.productId}
               title={level.productName}
-              subtitle={joinDetails(level.sku, `worth ${formatMoney(level.valueMinor)}`)}
-              value={formatQty(level.qty, level.unit)}
+              subtitle={joinDetails(level.sku, formatUnit(level.unit), `Worth ${formatMoney(level.valueMinor)}`)}
+              value={formatQty(level.qty)}
               onPress={() => navigation.push('ProductDetail', { id: level.productId })}
             />
           )}

@@ -6,6 +6,7 @@ import { useRouteQuery } from '../../api/hooks';
 import { Notice } from '../../components/notice';
 import { ListRow } from '../../components/rows';
 import { Section } from '../../components/section';
+import { formatUnit, joinDetails } from '../../formatting/text';
 import { useFormatters } from '../../formatting/use-formatters';
 import { useAppNavigation } from '../../navigation/hooks';
 import { layout } from '../../theme';
@@ -28,8 +29,8 @@ export function ComponentSection({ input }: { input: ManufacturePreviewInput }) 
           <ListRow
             key={productId}
             title={name}
-            subtitle={`${formatQty(availableQty, unit)} in stock`}
-            value={formatQty(requiredQty, unit)}
+            subtitle={joinDetails(`${formatQty(availableQty)} in stock`, formatUnit(unit))}
+            value={formatQty(requiredQty)}
             status={shortQty > 0 ? { label: `${formatQty(shortQty)} short`, tone: 'error' } : undefined}
             onPress={() => navigation.push('ProductDetail', { id: productId })}
           />

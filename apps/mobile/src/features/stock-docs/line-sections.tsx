@@ -1,7 +1,7 @@
 import type { StockDocLine } from '@company-manager/contract';
 import type { LineAmounts } from '@company-manager/domain';
 import { DetailRow } from '../../components/rows';
-import { joinDetails, PRICE_SOURCE_LABELS } from '../../formatting/text';
+import { formatUnit, joinDetails, PRICE_SOURCE_LABELS } from '../../formatting/text';
 import { useFormatters, type Formatters } from '../../formatting/use-formatters';
 
 export type DescribedLine = Pick<
@@ -16,15 +16,17 @@ export type DescribedLine = Pick<
   | 'totalMinor'
 >;
 
-/** Returns text such as `2 kg × €8.00 · Customer price · 10% off · plus 7% tax`. */
+/** Returns text such as `2 × €8.00 per kg · Customer price · 10% off · plus 7% tax`. */
 export function describeLine(
   line: DescribedLine,
   { pricesIncludeTax }: { pricesIncludeTax: boolean },
   { formatMoney, formatQty }: Formatters,
 ): string {
-  const qtyText = formatQty(line.qty, line.unit);
+  const qtyText = formatQty(line.qty);
   return joinDetails(
-    line.unitPriceMinor === null ? qtyText : `${qtyText} × ${formatMoney(line.unitPriceMinor)}`,
+    line.unitPriceMinor === null
+      ? joinDetails(`Quantity: ${qtyText}`, formatUnit(line.unit))
+      : `${qtyText} × ${formatMoney(line.unitPriceMinor)} per ${line.unit}`,
     line.priceSource && PRICE_SOURCE_LABELS[line.priceSource],
     line.discountPercent > 0 && `${formatQty(line.discountPercent)}% off`,
     !pricesIncludeTax && line.taxRatePercent > 0 && `plus ${formatQty(line.taxRatePercent)}% tax`,

@@ -10,6 +10,7 @@ import { FormScreen } from '../../components/form/form-screen';
 import { SwitchInput } from '../../components/form/switch-input';
 import { useClientId } from '../../components/form/use-client-id';
 import { useSchemaForm } from '../../components/form/use-schema-form';
+import { formatUnit, joinDetails } from '../../formatting/text';
 import { useFormatters } from '../../formatting/use-formatters';
 import { useAppNavigation, useScreenTitle } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
@@ -87,7 +88,7 @@ export function ReturnFormScreen({ route }: ScreenProps<'ReturnForm'>) {
               control={control}
               name={`lines.${index}.qty`}
               label={line.productName}
-              hint={`Up to ${formatQty(qty, line.unit)}, for ${formatMoney(totalMinor)}`}
+              hint={joinDetails(`Up to ${formatQty(qty)}, for ${formatMoney(totalMinor)}`, formatUnit(line.unit))}
               emptyValue={0}
               placeholder="0"
             />

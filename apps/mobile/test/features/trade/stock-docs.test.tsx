@@ -42,7 +42,7 @@ describe('after a loss of 5 from a stock of 2 is refused', () => {
 
     await fillFields({ Quantity: '0,5' });
     await pressControl('Post');
-    await screen.findByLabelText(/^Bolt, -0.5 piece/);
+    await screen.findByLabelText(/^Bolt, Quantity: -0.5 · Unit: piece/);
 
     expect((await getStockLevel(shop.owner, shop)).qty).toBe(1.5);
   });
