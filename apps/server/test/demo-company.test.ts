@@ -1,4 +1,4 @@
-import { ROLES } from '@company-manager/domain';
+import { getBusinessDate, ROLES } from '@company-manager/domain';
 import { beforeAll, expect, test } from 'vitest';
 import { seedDemoCompany } from '../dev/demo/seed-demo-company.ts';
 import { signInUser } from './factories/companies.ts';
@@ -26,6 +26,16 @@ test('the demo has new and lapsed customers', async () => {
   const { tables } = await accountant.callRoute('getDashboard', { params: { key: 'customers' } });
 
   expect(tables.filter((table) => table.rowCount === 0)).toEqual([]);
+});
+
+test('the history of a past purchase has the date of the purchase', async () => {
+  const owner = await signInUser(server, 'owner@demo.example');
+  const { timeZone } = await owner.callRoute('getCompany');
+  const purchase = (await owner.callRoute('listStockDocs', { query: { type: 'purchase' } })).items.at(-1);
+
+  const { items } = await owner.callRoute('listRecordHistory', { params: { entity: 'stock_docs', id: purchase.id } });
+
+  expect(getBusinessDate(new Date(items[0].at), timeZone)).toBe(purchase.date);
 });
 
 test('seeding again creates no second company', async () => {

@@ -4,6 +4,7 @@ import { addDays, getBusinessDate, MINUTE_MS } from '@company-manager/domain';
 import { createServer } from '../../src/create-server.ts';
 import { ApiClient, createInjectTransport } from '../api-client.ts';
 import { RecordingMailer, signInByEmail } from '../recording-mailer.ts';
+import { buildSeedDatabaseUrl, resetAuditTime, setAuditTime } from './audit-time.ts';
 import { createDocuments } from './create-documents.ts';
 import { createOrganisation, type DemoCompany, type DemoShop } from './create-organisation.ts';
 import { DEMO_OWNER_EMAIL } from './demo-data.ts';
@@ -61,7 +62,9 @@ async function simulateShopDay(company: DemoCompany, shop: DemoShop, day: DemoDa
 /** Creates the demo company through the API, on a clock that runs from three months ago to now. It runs only once. */
 export async function seedDemoCompany(services: Services): Promise<void> {
   await using resources = new AsyncDisposableStack();
-  const databases = resources.adopt(openDatabases(services.config.DATABASE_URL, services.logger), closeDatabases);
+  const databaseUrl = buildSeedDatabaseUrl(services.config.DATABASE_URL);
+  const databases = resources.adopt(openDatabases(databaseUrl, services.logger), closeDatabases);
+  resources.defer(() => resetAuditTime(databases.database));
   const demoOwners = databases.database.selectFrom('members').select('id').where('email', '=', DEMO_OWNER_EMAIL);
   if (await demoOwners.executeTakeFirst()) {
     return;
@@ -87,11 +90,13 @@ export async function seedDemoCompany(services: Services): Promise<void> {
     return client;
   }
 
+  await setAuditTime(databases.database, startTime);
   const company = await createOrganisation(signIn, startDate, timeZone);
   await createPriceRules(company, startDate);
   for (let index = 0; index <= PAST_DAY_COUNT; index++) {
     const day = buildDay(startDate, index, now);
     simulatedTime = new Date(day.closingTimeMs);
+    await setAuditTime(databases.database, simulatedTime);
     await Promise.all(company.shops.map((shop) => simulateShopDay(company, shop, day)));
   }
   await simulateStockCorrections(company);
