@@ -1,5 +1,5 @@
 import type { SqliteConnection, SqlValue } from '@company-manager/mobile/src/device/adapters';
-import initSqlJs from 'sql.js/dist/sql-asm-memory-growth.js';
+import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 
 const CACHE_KEY = '/database.sqlite';
 
