@@ -47,7 +47,7 @@ export function Chip({ label, icon, isSelected = false, hasMenu = false, onPress
 }
 
 /** Shows all options at once, with one selected. */
-export function ChipGroup<Value extends string | number>({
+export function ChipGroup<Value extends string | number | null>({
   options,
   value,
   onChange,

@@ -71,7 +71,7 @@ export function DetailHeader({ title, figure, caption, status }: DetailHeaderPro
       <View style={layout.wrappingRow}>
         {status && <StatusChip {...status} />}
         {caption ? (
-          <Text variant="bodyMedium" style={{ color: colors.onHeaderVariant, flexShrink: 1 }}>
+          <Text variant="bodyMedium" style={{ color: colors.onHeaderVariant, maxWidth: '100%' }}>
             {caption}
           </Text>
         ) : null}

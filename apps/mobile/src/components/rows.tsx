@@ -5,7 +5,7 @@ import { layout, MIN_TOUCH_SIZE, spacing, useAppTheme } from '../theme';
 import { SplitRow } from './adaptive-rows';
 import { Icon, type IconName } from './icon';
 import { StatusChip, type Status } from './status-chip';
-import { SecondaryText, ValueText } from './text';
+import { getMaxFontScale, SecondaryText, ValueText } from './text';
 
 interface RowFrameProps {
   label?: string;
@@ -41,9 +41,9 @@ export function RowFrame({ label, extraStyle, onPress, children }: RowFrameProps
   );
 }
 
-/** Returns the width that `title` needs beside a value, so that a long name does not wrap after every word. */
-export function getMinTitleWidth(title: string): number {
-  return title.length > 32 ? 160 : 112;
+/** Returns the width that the texts need beside a value, so that a long name does not wrap after every word. */
+export function getMinTitleWidth(title: string, subtitle?: string | null): number {
+  return title.length > 32 || (subtitle?.length ?? 0) > 56 ? 160 : 112;
 }
 
 interface ListRowProps {
@@ -74,9 +74,13 @@ export function ListRow({ title, subtitle, icon, value, status, leading, trailin
       {leading}
       {icon && <Icon name={icon} color={colors.primary} />}
       <View style={layout.fill}>
-        <SplitRow end={end} minStartWidth={getMinTitleWidth(title)}>
+        <SplitRow end={end} minStartWidth={getMinTitleWidth(title, subtitle)}>
           <Text variant="bodyLarge">{title}</Text>
-          {subtitle ? <SecondaryText variant="bodySmall">{subtitle}</SecondaryText> : null}
+          {subtitle ? (
+            <SecondaryText variant="bodySmall" maxFontSizeMultiplier={getMaxFontScale(subtitle)}>
+              {subtitle}
+            </SecondaryText>
+          ) : null}
         </SplitRow>
       </View>
       {hasChevron ? <Icon name="chevron-right" size={20} /> : trailing}

@@ -36,6 +36,7 @@ export function Sheet({ title, isFullHeight = false, onClose, children }: SheetP
             <Text
               role="heading"
               variant="titleLarge"
+              numberOfLines={3}
               maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
               style={layout.fill}
             >

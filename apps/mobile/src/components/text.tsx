@@ -10,16 +10,23 @@ export function SecondaryText({ style, ...textProps }: ComponentProps<typeof Tex
   return <Text variant="bodyMedium" {...textProps} style={[{ color: colors.onSurfaceVariant }, style]} />;
 }
 
-/** A row's value. An amount follows the system font only while it fits one line, so it never breaks between digits. */
-export function ValueText({ style, children, ...textProps }: ComponentProps<typeof Text> & { children: string }) {
+/** Returns the largest font scale at which no amount in `text` breaks between its digits. */
+export function getMaxFontScale(text: string): number | undefined {
   // A formatted amount contains only no-break spaces.
-  const number = children.split(' ').find((word) => /\d/.test(word));
-  const maxFontSizeMultiplier = number ? Math.max(1, ROW_DIGIT_COUNT / number.length) : undefined;
+  const numberLengths = text
+    .split(/[ \n]/)
+    .filter((word) => /\d/.test(word))
+    .map((word) => word.length);
+  return numberLengths.length > 0 ? Math.max(1, ROW_DIGIT_COUNT / Math.max(...numberLengths)) : undefined;
+}
+
+/** The right-aligned value of a row. */
+export function ValueText({ style, children, ...textProps }: ComponentProps<typeof Text> & { children: string }) {
   return (
     <Text
       {...textProps}
-      maxFontSizeMultiplier={maxFontSizeMultiplier}
-      style={[layout.tabularFigures, { textAlign: 'right' }, style]}
+      maxFontSizeMultiplier={getMaxFontScale(children)}
+      style={[layout.tabularFigures, { textAlign: 'right', maxWidth: '100%' }, style]}
     >
       {children}
     </Text>

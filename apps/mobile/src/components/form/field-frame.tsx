@@ -28,6 +28,15 @@ export function FieldFrame({ label, hint, error, style, children }: PropsWithChi
   );
 }
 
+/** `valueText` is undefined while it loads. */
+export function ReadOnlyField({ valueText, ...frameProps }: FieldFrameProps & { valueText: string | undefined }) {
+  return (
+    <FieldFrame {...frameProps}>
+      <Text variant="bodyLarge">{valueText ?? '…'}</Text>
+    </FieldFrame>
+  );
+}
+
 export function useInputBoxStyle(error: string | undefined, isFocused = false) {
   const { colors } = useAppTheme();
   const borderColor = isFocused ? colors.primary : colors.outline;

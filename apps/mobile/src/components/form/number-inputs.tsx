@@ -51,6 +51,7 @@ export function MoneyInput(props: NumberInputProps) {
   return (
     <NumberInput
       {...props}
+      suffix={props.isLarge ? currency : undefined}
       parseText={(text) => parseMoney(text, currency)}
       formatValue={(value) => formatMajorUnits(value, currency)}
     />

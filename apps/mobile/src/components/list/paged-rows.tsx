@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import type { PagedQuery } from '../../api/hooks';
-import { spacing } from '../../theme';
+import { layout } from '../../theme';
 import { Button } from '../button';
+import { RowFrame } from '../rows';
 import { QueryView } from '../states';
 import { SecondaryText } from '../text';
 
@@ -28,7 +29,9 @@ export function PagedRows<Item>({ query, emptyMessage, renderItem }: PagedRowsPr
             />
           ) : (
             items.length === 0 && (
-              <SecondaryText style={{ paddingHorizontal: spacing.lg }}>{emptyMessage}</SecondaryText>
+              <RowFrame>
+                <SecondaryText style={layout.fill}>{emptyMessage}</SecondaryText>
+              </RowFrame>
             )
           )}
         </>

@@ -40,7 +40,7 @@ export function PickerSheet<Item extends PickerItem>({
     <Sheet title={`Choose ${source.noun}`} isFullHeight onClose={onClose}>
       <SearchField label="Search" onSearch={setSearch} />
       {onCreate && <ListRow icon="plus" title={`Create new ${source.noun}`} onPress={() => closeAndRun(onCreate)} />}
-      {clearAction && (
+      {clearAction && search === '' && (
         <OptionRow
           title={clearAction.label}
           isSelected={!selectedId}

@@ -5,6 +5,7 @@ import { ListRow } from '../../components/rows';
 import { joinDetails, ROLE_LABELS } from '../../formatting/text';
 import { useFormatters } from '../../formatting/use-formatters';
 import { useAppNavigation } from '../../navigation/hooks';
+import { PersonAvatar } from '../people/person-row';
 import { useExportButton } from '../spreadsheets/list-actions';
 
 export function CompBalanceListScreen() {
@@ -23,6 +24,7 @@ export function CompBalanceListScreen() {
       isFiltered={search !== ''}
       renderItem={({ memberId, memberName, memberRole, hasLeft, balanceMinor }) => (
         <ListRow
+          leading={<PersonAvatar name={memberName} />}
           title={memberName}
           subtitle={joinDetails(ROLE_LABELS[memberRole], hasLeft && 'Left')}
           value={formatMoney(balanceMinor)}

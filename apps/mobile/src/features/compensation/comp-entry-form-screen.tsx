@@ -3,6 +3,7 @@ import { isPaymentKind, type CompEntryKind } from '@company-manager/domain';
 import { useWatch } from 'react-hook-form';
 import { useRouteMutation } from '../../api/hooks';
 import { createOptions } from '../../components/chip';
+import { ReadOnlyField } from '../../components/form/field-frame';
 import { ChoiceField, DateField, MoneyField, TextField } from '../../components/form/fields';
 import { FormScreen } from '../../components/form/form-screen';
 import { PickerField } from '../../components/form/picker-field';
@@ -10,7 +11,6 @@ import { useClientId } from '../../components/form/use-client-id';
 import { useSchemaForm } from '../../components/form/use-schema-form';
 import { PAYMENT_METHOD_LABELS } from '../../formatting/text';
 import { useFormatters } from '../../formatting/use-formatters';
-import { useScreenTitle } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { branchSource } from '../organisation/picker-sources';
 import { useCompensation } from './queries';
@@ -38,10 +38,10 @@ export function CompEntryFormScreen({ route }: ScreenProps<'CompEntryForm'>) {
   const { control } = form;
   const kind = useWatch({ control, name: 'kind' });
   const createEntry = useRouteMutation('createCompEntry');
-  useScreenTitle(member && `New entry for ${member.name}`);
 
   return (
     <FormScreen form={form} onSubmit={(body) => createEntry.mutateAsync({ body })}>
+      <ReadOnlyField label="Person" valueText={member?.name} />
       <ChoiceField
         control={control}
         name="kind"
@@ -53,6 +53,7 @@ export function CompEntryFormScreen({ route }: ScreenProps<'CompEntryForm'>) {
         control={control}
         name="amountMinor"
         label="Amount"
+        isLarge
         hint={query.data && `Current balance: ${formatMoney(query.data.balanceMinor)}`}
       />
       {isPaymentKind(kind) && (

@@ -8,6 +8,7 @@ import { ListRow } from '../../components/rows';
 import { joinDetails } from '../../formatting/text';
 import { useFormatters } from '../../formatting/use-formatters';
 import { useAppNavigation } from '../../navigation/hooks';
+import { PersonAvatar } from '../people/person-row';
 import { useExportButton, useImportAction } from '../spreadsheets/list-actions';
 
 const TYPE_OPTIONS = createOptions({ customer: 'Customers', supplier: 'Suppliers' });
@@ -40,6 +41,7 @@ export function ContactListScreen() {
       onImport={useImportAction(`${type}s`)}
       renderItem={(contact) => (
         <ListRow
+          leading={<PersonAvatar name={contact.name} />}
           title={contact.name}
           subtitle={joinDetails(contact.phone, contact.email)}
           value={formatMoney(contact.balanceMinor)}

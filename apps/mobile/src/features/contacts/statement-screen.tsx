@@ -6,34 +6,29 @@ import { useRouteQuery } from '../../api/hooks';
 import { useMembership } from '../../api/session-hooks';
 import { ActionButton } from '../../components/action-button';
 import { BottomBar } from '../../components/bottom-bar';
+import { DetailHeader } from '../../components/detail-screen';
 import { DateRangeFilter, usePeriodPresets, type Period } from '../../components/list/date-range-filter';
 import { FilterRow, Toolbar } from '../../components/list/filters';
 import { DetailRow, ListRow } from '../../components/rows';
-import { QueryView } from '../../components/states';
+import { getVisibleData, QueryView } from '../../components/states';
 import { joinDetails } from '../../formatting/text';
 import { useFormatters } from '../../formatting/use-formatters';
-import { useAppNavigation, useScreenTitle } from '../../navigation/hooks';
+import { useAppNavigation } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { useServices } from '../../services/context';
 import { layout } from '../../theme';
 import { openTransaction } from './open-transaction';
 import { getStatementRowTitle, renderStatementHtml } from './statement-html';
 
-function StatementRows({ statement }: { statement: ContactStatement }) {
+function StatementRow({ row }: { row: ContactStatement['rows'][number] }) {
   const navigation = useAppNavigation();
   const { formatDate, formatMoney } = useFormatters();
   return (
-    <FlashList
-      data={statement.rows}
-      ListHeaderComponent={<DetailRow label="Brought forward" value={formatMoney(statement.openingMinor)} />}
-      renderItem={({ item: row }) => (
-        <ListRow
-          title={getStatementRowTitle(row)}
-          subtitle={joinDetails(formatDate(row.date), `Balance ${formatMoney(row.balanceMinor)}`)}
-          value={formatMoney(row.amountMinor)}
-          onPress={() => openTransaction(navigation, row)}
-        />
-      )}
+    <ListRow
+      title={getStatementRowTitle(row)}
+      subtitle={joinDetails(formatDate(row.date), `Balance ${formatMoney(row.balanceMinor)}`)}
+      value={formatMoney(row.amountMinor)}
+      onPress={() => openTransaction(navigation, row)}
     />
   );
 }
@@ -49,34 +44,45 @@ export function StatementScreen({ route }: ScreenProps<'ContactStatement'>) {
     query: { from: period.from, to: period.to },
   });
   const title = `Statement for ${contact.name}`;
-  useScreenTitle(contact.name);
 
   const shareStatement = (statement: ContactStatement) =>
     printer.sharePdf(renderStatementHtml(statement, { companyName: company.name, contact, period }, formatters), title);
 
-  return (
-    <View style={layout.fill}>
+  const visibleStatement = getVisibleData(query);
+  const closingText = visibleStatement && formatters.formatMoney(visibleStatement.closingMinor);
+  const header = (
+    <>
+      <DetailHeader title={contact.name} figure={closingText ?? '…'} caption="Balance at the end of the period" />
       <Toolbar>
         <FilterRow>
           <DateRangeFilter value={period} onChange={setPeriod} allowsAllDates />
         </FilterRow>
       </Toolbar>
       <QueryView query={query}>
-        {(statement) => (
-          <>
-            <StatementRows statement={statement} />
-            <DetailRow label="Closing balance" value={formatters.formatMoney(statement.closingMinor)} isTotal />
-            <BottomBar>
-              <ActionButton
-                label="Share as PDF"
-                icon="share-variant-outline"
-                worksOffline
-                onPress={() => shareStatement(statement)}
-              />
-            </BottomBar>
-          </>
-        )}
+        {({ openingMinor }) => <DetailRow label="Brought forward" value={formatters.formatMoney(openingMinor)} />}
       </QueryView>
+    </>
+  );
+
+  return (
+    <View style={layout.fill}>
+      <FlashList
+        data={visibleStatement?.rows}
+        renderItem={({ item }) => <StatementRow row={item} />}
+        ListHeaderComponent={header}
+        ListFooterComponent={<DetailRow label="Closing balance" value={closingText} isTotal />}
+        maintainVisibleContentPosition={{ disabled: true }}
+      />
+      {visibleStatement && (
+        <BottomBar>
+          <ActionButton
+            label="Share as PDF"
+            icon="share-variant-outline"
+            worksOffline
+            onPress={() => shareStatement(visibleStatement)}
+          />
+        </BottomBar>
+      )}
     </View>
   );
 }

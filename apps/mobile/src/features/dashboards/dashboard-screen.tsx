@@ -19,6 +19,9 @@ import { MetricTile, TileGrid } from './metric-tile';
 import { ReportTable } from './report-table';
 import { useValueFormatter } from './use-value-formatter';
 
+// The full title of the location dashboard does not fit the header at 320 points.
+const HEADER_TITLES = { ...DASHBOARD_TITLES, location: 'Location coverage' };
+
 function formatRange({ from, to }: DateRange): string {
   return from === to ? formatDate(to) : `${formatDate(from)} – ${formatDate(to)}`;
 }
@@ -82,7 +85,7 @@ export function DashboardScreen({ route }: ScreenProps<'Dashboard'>) {
   const filters = useReportFilters(selection, { allowsAllDates: false });
   const query = useRouteQuery('getDashboard', { params: { key: dashboardKey }, query: filters.query });
   const visibleDashboard = getVisibleData(query);
-  useScreenTitle(DASHBOARD_TITLES[dashboardKey]);
+  useScreenTitle(HEADER_TITLES[dashboardKey]);
   useExportButton('dashboard', { ...filters.query, dashboardKey });
 
   if (visibleDashboard?.emptyReason) {

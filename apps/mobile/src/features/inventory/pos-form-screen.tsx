@@ -70,7 +70,7 @@ export function PosFormScreen({ route }: ScreenProps<'PosForm'>) {
             name="warehouseId"
             label="Sells from"
             hint="The branch and the warehouse cannot be changed later."
-            source={warehouseSource}
+            source={{ ...warehouseSource, creation: undefined }}
             emptyLabel="A new warehouse of its own"
           />
         </>

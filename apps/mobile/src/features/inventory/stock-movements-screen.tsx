@@ -28,7 +28,7 @@ export function StockMovementsScreen({ route }: ScreenProps<'StockMovements'>) {
           subtitle={joinDetails(
             formatDate(movement.date),
             movement.warehouseName,
-            `worth ${formatMoney(Math.abs(movement.valueMinor))}`,
+            `Worth ${formatMoney(Math.abs(movement.valueMinor))}`,
           )}
           value={`${movement.qty > 0 ? '+' : ''}${formatQty(movement.qty)}`}
           onPress={() => navigation.push('StockDocDetail', { id: movement.docId })}

@@ -11,25 +11,29 @@ export function OrganisationScreen() {
   const navigation = useAppNavigation();
   const canManage = usePermission('company.manage');
   useExportButton('branches');
-  return (
+  const header = (
     <>
       <ListRow icon="account-group-outline" title="People" onPress={() => navigation.navigate('PeopleList')} />
       <ListRow icon="account-plus-outline" title="Invite a person" onPress={() => navigation.navigate('InviteForm')} />
       <Section title="Branches" />
-      <ListScreen
-        noun="branch"
-        pluralNoun="branches"
-        icon="sitemap-outline"
-        emptyMessage={
-          canManage
-            ? 'A branch is a shop, depot or region with its own stock and staff.'
-            : 'Ask the Owner to assign you to a branch.'
-        }
-        query={useBranchTree()}
-        onCreate={canManage ? () => navigation.navigate('BranchForm') : undefined}
-        onImport={useImportAction('branches')}
-        renderItem={(branch) => <BranchRow branch={branch} depth={branch.depth} />}
-      />
     </>
+  );
+
+  return (
+    <ListScreen
+      noun="branch"
+      pluralNoun="branches"
+      icon="sitemap-outline"
+      emptyMessage={
+        canManage
+          ? 'A branch is a shop, depot or region with its own stock and staff.'
+          : 'Ask the Owner to assign you to a branch.'
+      }
+      query={useBranchTree()}
+      onCreate={canManage ? () => navigation.navigate('BranchForm') : undefined}
+      onImport={useImportAction('branches')}
+      header={header}
+      renderItem={(branch) => <BranchRow branch={branch} depth={branch.depth} />}
+    />
   );
 }

@@ -46,7 +46,7 @@ export function BalanceAdjustmentFormScreen({ route }: ScreenProps<'BalanceAdjus
     >
       <ContactField type={contact.type} isFixed />
       <ChoiceField control={control} name="kind" label="Type" hint={KIND_HINTS[kind]} options={KIND_OPTIONS} />
-      <MoneyField control={control} name="amountMinor" label="Amount" />
+      <MoneyField control={control} name="amountMinor" label="Amount" isLarge />
       {kind === 'opening' && (
         <SwitchInput
           label="Paid in advance"

@@ -1,8 +1,7 @@
 import { type Contact, type ContactType, type PaymentInput } from '@company-manager/contract';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { Text } from 'react-native-paper';
 import { useRouteQuery } from '../../api/hooks';
-import { FieldFrame } from '../../components/form/field-frame';
+import { ReadOnlyField } from '../../components/form/field-frame';
 import { ChoiceField, MoneyField } from '../../components/form/fields';
 import { PickerField } from '../../components/form/picker-field';
 import { type PickerSource } from '../../components/picker/picker-source';
@@ -19,11 +18,7 @@ export function ContactField({ type, isFixed = false }: { type: ContactType; isF
   const { data: contact } = useRouteQuery('getContact', { params: { id } }, { enabled: Boolean(id) });
   const frameProps = { label: CONTACT_TYPE_LABELS[type], hint: contact && formatBalance(contact, formatters) };
   if (isFixed) {
-    return (
-      <FieldFrame {...frameProps}>
-        <Text variant="bodyLarge">{contact?.name ?? '…'}</Text>
-      </FieldFrame>
-    );
+    return <ReadOnlyField {...frameProps} valueText={contact?.name} />;
   }
   const source: PickerSource<Contact> = {
     ...(type === 'customer' ? customerSource : supplierSource),
@@ -36,7 +31,7 @@ export function AmountFields() {
   const { control } = useFormContext<PaymentInput>();
   return (
     <>
-      <MoneyField control={control} name="amountMinor" label="Amount" />
+      <MoneyField control={control} name="amountMinor" label="Amount" isLarge />
       <ChoiceField control={control} name="method" label="Method" options={PAYMENT_METHOD_OPTIONS} />
     </>
   );

@@ -5,11 +5,40 @@ import { ChipGroup, createOptions } from '../../components/chip';
 import { MoneyInput } from '../../components/form/number-inputs';
 import { Section } from '../../components/section';
 import { PAYMENT_METHOD_LABELS } from '../../formatting/text';
-import { layout, useAppTheme } from '../../theme';
-import { INITIAL_TENDER, type Tender } from './settlement';
+import { useFormatters } from '../../formatting/use-formatters';
+import { layout, spacing, useAppTheme } from '../../theme';
+import { INITIAL_TENDER, suggestCashAmounts, type Tender } from './settlement';
 
 const METHOD_OPTIONS = createOptions(PAYMENT_METHOD_LABELS);
 const MODE_OPTIONS = createOptions({ ...PAYMENT_METHOD_LABELS, split: 'Split', account: 'On account' });
+
+interface CashInputProps {
+  totalMinor: number;
+  /** Null stands for the exact total. */
+  value: number | null;
+  onChange: (value: number | null) => void;
+}
+
+function CashInput({ totalMinor, value, onChange }: CashInputProps) {
+  const { currency } = useMembership().company;
+  const { formatMoney } = useFormatters();
+  const options = [
+    { value: null, label: 'Exact' },
+    ...suggestCashAmounts(totalMinor).map((amountMinor) => ({ value: amountMinor, label: formatMoney(amountMinor) })),
+  ];
+  return (
+    <View style={{ gap: spacing.xs }}>
+      <MoneyInput
+        label="Cash received"
+        isLarge
+        placeholder={formatMajorUnits(totalMinor, currency)}
+        value={value}
+        onChange={onChange}
+      />
+      <ChipGroup options={options} value={value} onChange={onChange} />
+    </View>
+  );
+}
 
 export function PaymentSection({
   tender,
@@ -21,7 +50,6 @@ export function PaymentSection({
   onChange: (tender: Tender) => void;
 }) {
   const { colors } = useAppTheme();
-  const { currency } = useMembership().company;
   return (
     <Section title="Payment">
       <View style={[layout.paddedStack, { backgroundColor: colors.surface }]}>
@@ -31,12 +59,7 @@ export function PaymentSection({
           onChange={(mode) => onChange({ ...INITIAL_TENDER, mode })}
         />
         {tender.mode === 'cash' && (
-          <MoneyInput
-            label="Cash received"
-            placeholder={formatMajorUnits(totalMinor, currency)}
-            value={tender.cash}
-            onChange={(cash) => onChange({ ...tender, cash })}
-          />
+          <CashInput totalMinor={totalMinor} value={tender.cash} onChange={(cash) => onChange({ ...tender, cash })} />
         )}
         {tender.mode === 'split' &&
           METHOD_OPTIONS.map(({ value: method, label }) => (

@@ -56,3 +56,11 @@ export function settleTender(tender: Tender, totalMinor: number, hasCustomer: bo
     problem: unpaidMinor > 0 && !hasCustomer ? 'Choose a customer to put the rest on account.' : undefined,
   };
 }
+
+/** Returns up to three round amounts above `totalMinor`, in ascending order. The steps scale with it, to suit any currency. */
+export function suggestCashAmounts(totalMinor: number): number[] {
+  const magnitude = Math.max(10, 10 ** Math.floor(Math.log10(totalMinor)));
+  const steps = [magnitude / 2, magnitude, magnitude * 5];
+  const roundAmounts = steps.map((step) => Math.ceil(totalMinor / step) * step);
+  return [...new Set(roundAmounts)].filter((amountMinor) => amountMinor > totalMinor);
+}

@@ -9,7 +9,7 @@ import { OptionFilter, Toolbar } from '../../components/list/filters';
 import { ListScreen } from '../../components/list/list-screen';
 import { useAppNavigation } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
-import { layout, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { useReportFilters } from '../organisation/use-report-filters';
 import { useExportButton, useImportAction } from '../spreadsheets/list-actions';
 import { isOperationType } from './doc-types';
@@ -40,36 +40,36 @@ function DocList({ types, posId }: { types: [StockDocType, ...StockDocType[]]; p
   useExportButton('stock_docs', query);
 
   return (
-    <View style={layout.fill}>
-      <Toolbar>
-        <View style={{ paddingHorizontal: spacing.lg }}>
-          <ChipGroup options={typeOptions} value={type} onChange={setType} />
-        </View>
-      </Toolbar>
-      <ListScreen
-        noun={STOCK_DOC_TYPE_LABELS[type].toLowerCase()}
-        icon="package-variant"
-        emptyMessage={EMPTY_MESSAGES[type]}
-        query={useRouteList('listStockDocs', { query })}
-        onSearch={setSearch}
-        isFiltered={search !== '' || status !== undefined || filters.isFiltered}
-        filters={
-          <>
-            <OptionFilter
-              title="Status"
-              allLabel="Any status"
-              options={STATUS_OPTIONS}
-              value={status}
-              onChange={setStatus}
-            />
-            {filters.chips}
-          </>
-        }
-        onCreate={canManage && isOperationType(type) ? () => navigation.push('StockDocForm', { type }) : undefined}
-        onImport={type === 'adjustment' ? importStock : undefined}
-        renderItem={(doc) => <StockDocRow doc={doc} />}
-      />
-    </View>
+    <ListScreen
+      noun={STOCK_DOC_TYPE_LABELS[type].toLowerCase()}
+      icon="package-variant"
+      emptyMessage={EMPTY_MESSAGES[type]}
+      query={useRouteList('listStockDocs', { query })}
+      onSearch={setSearch}
+      isFiltered={search !== '' || status !== undefined || filters.isFiltered}
+      filters={
+        <>
+          <OptionFilter
+            title="Status"
+            allLabel="Any status"
+            options={STATUS_OPTIONS}
+            value={status}
+            onChange={setStatus}
+          />
+          {filters.chips}
+        </>
+      }
+      onCreate={canManage && isOperationType(type) ? () => navigation.push('StockDocForm', { type }) : undefined}
+      onImport={type === 'adjustment' ? importStock : undefined}
+      header={
+        <Toolbar>
+          <View style={{ paddingHorizontal: spacing.lg }}>
+            <ChipGroup options={typeOptions} value={type} onChange={setType} />
+          </View>
+        </Toolbar>
+      }
+      renderItem={(doc) => <StockDocRow doc={doc} />}
+    />
   );
 }
 

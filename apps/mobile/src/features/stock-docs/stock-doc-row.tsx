@@ -21,9 +21,11 @@ export function getDocTitle({ type, number }: Pick<StockDocSummary, 'type' | 'nu
   return number ? `${STOCK_DOC_TYPE_LABELS[type]} ${number}` : STOCK_DOC_TYPE_LABELS[type];
 }
 
+/** Omits the usual status, Posted, so that the exceptions stand out. */
 export function StockDocRow({ doc, detail }: { doc: StockDocSummary; detail?: string }) {
   const navigation = useAppNavigation();
   const { formatDate, formatMoney } = useFormatters();
+  const status = getDocStatus(doc);
   const hasAmounts = doc.type in CONTACT_TYPE_BY_DOC_TYPE;
   const warehouseNames = [...new Set([doc.fromWarehouseName, doc.toWarehouseName])].filter(Boolean).join(' → ');
   return (
@@ -31,7 +33,7 @@ export function StockDocRow({ doc, detail }: { doc: StockDocSummary; detail?: st
       title={getDocTitle(doc)}
       subtitle={joinDetails(formatDate(doc.date), hasAmounts ? doc.contactName : warehouseNames, detail)}
       value={hasAmounts ? formatMoney(doc.totalMinor) : undefined}
-      status={getDocStatus(doc)}
+      status={status === STATUSES.posted ? undefined : status}
       onPress={() => navigation.push('StockDocDetail', { id: doc.id })}
     />
   );

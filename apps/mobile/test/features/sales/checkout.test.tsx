@@ -26,6 +26,14 @@ test('shows the change for the cash received', async () => {
   expect(await screen.findByText('Change due: €7.50')).toBeOnTheScreen();
 });
 
+test('shows the change for a suggested cash amount', async () => {
+  await openCheckout({ basePriceMinor: 1250 });
+
+  await pressControl('€20.00');
+
+  expect(await screen.findByText('Change due: €7.50')).toBeOnTheScreen();
+});
+
 test('records a split payment without the change', async () => {
   const { owner } = await openCheckout({ basePriceMinor: 1000 });
   await pressControl('Split');
