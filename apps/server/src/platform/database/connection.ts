@@ -11,6 +11,10 @@ export type Transaction = KyselyTransaction<DB>;
 
 const POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 5000;
+// A new connection has no cached plans, which makes its first sale several times slower.
+const IDLE_TIMEOUT_MS = 10 * 60_000;
+// Shorter than the time after which a firewall forgets an idle connection.
+const KEEP_ALIVE_DELAY_MS = 60_000;
 const LOCK_TIMEOUT_MS = 5000;
 const STATEMENT_TIMEOUT_MS = 15_000;
 
@@ -39,11 +43,13 @@ function createPool(databaseUrl: string, logger: Logger, Client: typeof pg.Clien
     connectionString: databaseUrl,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
     lock_timeout: LOCK_TIMEOUT_MS,
     statement_timeout: STATEMENT_TIMEOUT_MS,
     // JIT compilation takes longer than the report queries that trigger it.
     options: '-c jit=off -c TimeZone=UTC -c DateStyle=ISO',
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     types: createTypeParsers(),
   });
   // An error event without a listener ends the process. The pool listens to idle clients only.
