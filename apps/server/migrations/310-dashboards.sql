@@ -106,16 +106,29 @@ CREATE TABLE trade_running_totals (
   company_id uuid NOT NULL DEFAULT get_current_company_id(),
   branch_id uuid,
   series text COLLATE "C" NOT NULL,
-  record_id uuid,
+  record_id uuid NOT NULL,
   category text,
+  last_date date NOT NULL GENERATED ALWAYS AS (dates[cardinality(dates)]) STORED,
   dates date[] NOT NULL,
-  item_count bigint[] NOT NULL,
-  qty numeric[] NOT NULL,
   amount_minor bigint[] NOT NULL,
+  item_count integer[] NOT NULL,
+  qty numeric[] NOT NULL,
   cost_minor bigint[] NOT NULL,
   UNIQUE NULLS NOT DISTINCT (company_id, series, branch_id, record_id, category)
--- A row stays uncompressed for as long as it fits in a page.
-) WITH (toast_tuple_target = 8160);
+) PARTITION BY LIST (branch_id);
+CREATE INDEX ON trade_running_totals (company_id, series, branch_id, last_date);
+-- A ranking reads these arrays in every row, so they stay in the row for as long as they fit in a page.
+ALTER TABLE trade_running_totals
+  ALTER dates SET STORAGE MAIN, ALTER amount_minor SET STORAGE MAIN, ALTER item_count SET STORAGE MAIN,
+  ALTER qty SET STORAGE EXTERNAL, ALTER cost_minor SET STORAGE EXTERNAL;
+-- The partitions keep the rows of one company-wide ranking on adjacent pages.
+CREATE TABLE branch_running_totals PARTITION OF trade_running_totals DEFAULT WITH (toast_tuple_target = 8160);
+CREATE TABLE company_running_totals PARTITION OF trade_running_totals FOR VALUES IN (NULL) PARTITION BY LIST (series);
+CREATE TABLE sold_product_running_totals PARTITION OF company_running_totals FOR VALUES IN ('sold_product')
+WITH (toast_tuple_target = 8160);
+CREATE TABLE stocked_product_running_totals PARTITION OF company_running_totals FOR VALUES IN ('stocked_product')
+WITH (toast_tuple_target = 8160);
+CREATE TABLE other_running_totals PARTITION OF company_running_totals DEFAULT WITH (toast_tuple_target = 8160);
 CALL enable_tenancy('trade_running_totals');
 COMMENT ON TABLE trade_running_totals IS 'Not audited: derived from trade_facts.';
 
@@ -149,7 +162,7 @@ LANGUAGE sql AS $$
     SELECT branch_id, series, record_id, category, date, sum(item_count) OVER through_date AS item_count,
       sum(qty) OVER through_date AS qty, sum(amount_minor) OVER through_date AS amount_minor,
       sum(cost_minor) OVER through_date AS cost_minor
-    FROM deltas
+    FROM deltas WHERE record_id IS NOT NULL
     WINDOW through_date AS (PARTITION BY record_id, series, branch_id, category ORDER BY date)
   )
   INSERT INTO trade_running_totals AS total (branch_id, series, record_id, category, dates, item_count, qty, amount_minor, cost_minor)

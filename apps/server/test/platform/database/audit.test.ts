@@ -7,8 +7,8 @@ const server = setUpTestServer();
 test('every table is audited, or has a comment with the reason for its exemption', async () => {
   const { rows } = await server.pool.query(`
     select relname from pg_class
-    where relkind = 'r' and relnamespace = 'public'::regnamespace and relname not like 'kysely%'
-      and not exists (select from pg_trigger where tgrelid = pg_class.oid and tgname = 'audit')
+    where relkind in ('r', 'p') and not relispartition and relnamespace = 'public'::regnamespace
+      and relname not like 'kysely%' and not exists (select from pg_trigger where tgrelid = pg_class.oid and tgname = 'audit')
       and coalesce(obj_description(oid, 'pg_class'), '') not like 'Not audited: %'`);
 
   expect(rows).toEqual([]);

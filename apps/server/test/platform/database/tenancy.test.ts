@@ -8,7 +8,15 @@ const server = setUpTestServer();
 test('every table with a company_id has row-level security', async () => {
   const { rows } = await server.pool.query(`
     select relname from pg_class join pg_attribute on attrelid = pg_class.oid
-    where attname = 'company_id' and relkind = 'r' and not relrowsecurity`);
+    where attname = 'company_id' and relkind in ('r', 'p') and not relispartition and not relrowsecurity`);
+
+  expect(rows).toEqual([]);
+});
+
+test("a company transaction cannot read a partition without its parent's policy", async () => {
+  const { rows } = await server.pool.query(`
+    select relname from pg_class
+    where relkind in ('r', 'p') and relispartition and has_table_privilege('pg_database_owner', oid, 'select')`);
 
   expect(rows).toEqual([]);
 });

@@ -1,5 +1,6 @@
 import { resolveBranchFilter } from '#modules/core/organisation';
 import type { RequestContext } from '#platform/context.ts';
+import { matchIds } from '#platform/database/conditions.ts';
 import { createFieldError, type Dashboard, type DashboardMetric, type ReportQuery } from '@company-manager/contract';
 import { addDays, type DateRange, type Role } from '@company-manager/domain';
 import { sql } from 'kysely';
@@ -16,6 +17,8 @@ export interface DashboardContext extends RequestContext {
   bothPeriods: DateRange;
   /** Null includes every branch. */
   branchIds: string[] | null;
+  /** True also if `branchIds` lists every branch, as it does for the root of the only tree. */
+  includesEveryBranch: boolean;
   /** Set for an employee or agent, whose dashboards cover only their own records. */
   ownMemberId: string | undefined;
   /** False limits each table to its first rows. */
@@ -41,6 +44,11 @@ function resolvePeriod(query: ReportQuery, today: string): DateRange {
   return { from, to };
 }
 
+async function hasOtherBranch({ transaction }: RequestContext, branchIds: string[]): Promise<boolean> {
+  const { rows } = await sql`select from branches where not ${matchIds('id', branchIds)} limit 1`.execute(transaction);
+  return rows.length > 0;
+}
+
 export async function createDashboardContext(
   context: RequestContext,
   query: ReportQuery,
@@ -52,10 +60,20 @@ export async function createDashboardContext(
   const ownMemberId = actor.role === 'employee' || actor.role === 'agent' ? actor.memberId : undefined;
   // A member reads their own records in every branch.
   const branchIds = ownMemberId && !query.branch ? null : await resolveBranchFilter(context, query.branch);
+  const includesEveryBranch = branchIds === null || !(await hasOtherBranch(context, branchIds));
   // With the default of 4 MB, grouping by 50,000 products spills to disk.
   await sql`set local work_mem = '64MB'`.execute(transaction);
   // On large tables, the planner would start parallel workers for each document in the unused branches of trade_facts.
   await sql`set local max_parallel_workers_per_gather = 0`.execute(transaction);
   const bothPeriods = { from: previousPeriod.from, to: period.to };
-  return { ...context, period, previousPeriod, bothPeriods, branchIds, ownMemberId, includesAllRows };
+  return {
+    ...context,
+    period,
+    previousPeriod,
+    bothPeriods,
+    branchIds,
+    includesEveryBranch,
+    ownMemberId,
+    includesAllRows,
+  };
 }

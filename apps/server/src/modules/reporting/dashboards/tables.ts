@@ -3,7 +3,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { DashboardContext } from './dashboard-context.ts';
 import { defineField } from './fields.ts';
 
-const TOP_ROW_COUNT = 10;
+export const TOP_ROW_COUNT = 10;
 
 export interface TableDefinition extends Pick<DashboardTable, 'key' | 'title' | 'entity'> {
   /** Label of the first column, which holds the record's name. */

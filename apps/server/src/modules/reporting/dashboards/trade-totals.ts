@@ -5,7 +5,7 @@ import { addDays, type DateRange } from '@company-manager/domain';
 import { sql, type RawBuilder } from 'kysely';
 import type { DashboardContext } from './dashboard-context.ts';
 
-type TradeSeries =
+export type TradeSeries =
   | 'pos'
   | 'agent'
   | 'customer'
@@ -18,9 +18,11 @@ type TradeSeries =
   | 'stocked_product'
   | 'warehouse';
 
+const TYPE_BY_COLUMN = { itemCount: 'integer', qty: 'numeric', amountMinor: 'bigint', costMinor: 'bigint' };
+
 /** The sum of one column of `trade_facts` over a range of dates. An absent end leaves the range open. */
 interface RangeSum extends Partial<DateRange> {
-  column: 'itemCount' | 'qty' | 'amountMinor' | 'costMinor';
+  column: keyof typeof TYPE_BY_COLUMN;
 }
 
 /** Builds a FROM item with the facts that the dashboard's rollup rows lack. The rollups have no rows for a member. */
@@ -34,11 +36,11 @@ function selectUnrolledFacts({ branchIds, ownMemberId }: DashboardContext, serie
     lateral (${facts} and doc_id = pending.doc_id and event = pending.event offset 0) as facts`;
 }
 
-function matchRollupRows({ branchIds, ownMemberId }: DashboardContext, series: TradeSeries) {
+function matchRollupRows({ branchIds, includesEveryBranch, ownMemberId }: DashboardContext, series: TradeSeries) {
   if (ownMemberId) {
     return sql`false`;
   }
-  return sql`series = ${series} and ${branchIds ? matchIds('branchId', branchIds) : sql`branch_id is null`}`;
+  return sql`series = ${series} and ${includesEveryBranch ? sql`branch_id is null` : matchBranches('branchId', branchIds)}`;
 }
 
 /** Builds a FROM item with date, category, item_count, amount_minor and cost_minor. A date can have several rows. */
@@ -49,35 +51,68 @@ export function selectDailyTotals(context: DashboardContext, series: TradeSeries
     union all select ${columns} from ${selectUnrolledFacts(context, series)}) as totals`;
 }
 
-function subtractRunningTotals({ column, from, to = 'infinity' }: RangeSum) {
-  const getTotalThrough = (date: string) => sql`get_running_total(dates, ${sql.ref(column)}, ${date})`;
-  return from ? sql`${getTotalThrough(to)} - ${getTotalThrough(addDays(from, -1))}` : getTotalThrough(to);
-}
-
 function selectValueInRange(sum: RangeSum) {
   return sql`case when ${matchDateRange('date', sum)} then ${sql.ref(sum.column)} else 0 end`;
 }
 
-/** Builds a FROM item with one row per record and category: id, category and a column for each of `sumByName`. */
+/** Selects record_id, category and each of `sums` from the rows of `trade_running_totals` that match `condition`. */
+function selectRunningSums(sums: RangeSum[], condition: RawBuilder<unknown>) {
+  const bounds = sums.map(({ column, from, to = 'infinity' }) => ({
+    totals: sql.ref(column),
+    previousDate: from ? addDays(from, -1) : '-infinity',
+    endDate: to,
+  }));
+  const boundDates = [...new Set(bounds.flatMap(({ previousDate, endDate }) => [previousDate, endDate]))].sort();
+  const getIndexColumn = (date: string) => sql.ref(`index${boundDates.indexOf(date)}`);
+  const indexes = boundDates.map((date) => sql`width_bucket(${date}::date, dates) as ${getIndexColumn(date)}`);
+  const differences = bounds.map(
+    ({ totals, previousDate, endDate }) =>
+      sql`coalesce(${totals}[${getIndexColumn(endDate)}], 0) - coalesce(${totals}[${getIndexColumn(previousDate)}], 0)`,
+  );
+  // OFFSET 0 makes PostgreSQL search for each date once per row, however many sums use it.
+  return sql`select record_id, category, ${sql.join(differences)} from (
+    select *, ${sql.join(indexes)} from trade_running_totals where last_date > ${boundDates[0]} and ${condition} offset 0
+  ) as running_totals`;
+}
+
+/**
+ * Builds a FROM item with id, category and a column for each of `sumByName`. It has at most one row per record and
+ * category, and can omit one whose sums are all zero.
+ */
 export function selectRecordTotals(
   context: DashboardContext,
   series: TradeSeries,
   sumByName: Record<string, RangeSum>,
+  recordIds?: string[],
 ): RawBuilder<unknown> {
   const sums = Object.values(sumByName);
-  const names = Object.keys(sumByName).map((name) => sql.ref(name));
+  const columnNames = sql`id, category, ${sql.join(Object.keys(sumByName).map((name) => sql.ref(name)))}`;
+  const isRequested = recordIds ? matchIds('recordId', recordIds) : sql`true`;
   const isInAnyRange = sql.join(
     sums.map((sum) => matchDateRange('date', sum)),
     sql` or `,
   );
+  const isRollupRow = sql`${matchRollupRows(context, series)} and ${isRequested}`;
+  const mergedSums = Object.entries(sumByName).map(
+    ([name, { column }]) => sql`sum(${sql.ref(name)})::${sql.raw(TYPE_BY_COLUMN[column])}`,
+  );
+  // Grouping costs as much as reading, so only the records that can have several rows are grouped.
+  const hasSeveralRows =
+    context.includesEveryBranch || context.branchIds?.length === 1
+      ? sql`record_id in (select record_id from unrolled_rows)`
+      : sql`true`;
+
   return sql`(
-    select id, category, ${sql.join(names.map((name) => sql`sum(${name}) as ${name}`))}
-    from (
-      select record_id, category, ${sql.join(sums.map(subtractRunningTotals))}
-      from trade_running_totals where ${matchRollupRows(context, series)}
-      union all
+    with unrolled_rows as (
       select record_id, category, ${sql.join(sums.map(selectValueInRange))} from ${selectUnrolledFacts(context, series)}
-      where ${isInAnyRange}
-    ) as parts (id, category, ${sql.join(names)})
-    group by id, category) as totals`;
+      where (${isInAnyRange}) and ${isRequested}
+    )
+    ${selectRunningSums(sums, sql`${isRollupRow} and not ${hasSeveralRows}`)}
+    union all
+    select id, category, ${sql.join(mergedSums)}
+    from (
+      ${selectRunningSums(sums, sql`${isRollupRow} and ${hasSeveralRows}`)} union all select * from unrolled_rows
+    ) as parts (${columnNames})
+    group by id, category
+  ) as totals (${columnNames})`;
 }

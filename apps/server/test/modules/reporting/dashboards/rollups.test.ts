@@ -57,7 +57,7 @@ test('the running totals equal the cumulative sums of their source rows', async 
     await selectRows(`select distinct company_id, scope_id, series, record_id, category, date,
         sum(item_count) over through_date, sum(qty) over through_date,
         sum(amount_minor) over through_date, sum(cost_minor) over through_date
-      from ${FACTS_BY_SCOPE}
+      from ${FACTS_BY_SCOPE} where record_id is not null
       window through_date as (partition by company_id, scope_id, series, record_id, category order by date)`),
   );
 });

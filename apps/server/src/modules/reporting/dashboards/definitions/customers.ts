@@ -36,7 +36,7 @@ const LAPSED_CUSTOMERS = defineCustomerTable(
     from history where recent_count <= 0 and earlier_count + sale_count > 0`,
 );
 
-/** Returns the rows of all three tables, so that the totals are grouped by customer only once. */
+/** Returns the rows of all three tables, so that each customer's totals are calculated only once. */
 async function fetchCustomerRows(context: DashboardContext): Promise<TableRow[]> {
   const { period, previousPeriod } = context;
   const history = selectRecordTotals(context, 'customer', {

@@ -1,9 +1,10 @@
+import { matchDateRange } from '#platform/database/conditions.ts';
 import { sql } from 'kysely';
 import { buildCategoryChart, buildTrendChart, fillCategories, type ChartPoint } from '../charts.ts';
 import type { DashboardContext, DashboardDefinition } from '../dashboard-context.ts';
 import { defineField } from '../fields.ts';
 import { fetchTable } from '../tables.ts';
-import { selectRecordTotals } from '../trade-totals.ts';
+import { selectDailyTotals, selectRecordTotals } from '../trade-totals.ts';
 import { buildTrendMetric } from '../trends.ts';
 import { AVERAGE_SALE, fetchSalesTrend, NET_SALES, SALE_COUNT } from './sales.ts';
 
@@ -13,10 +14,10 @@ const TOTAL = defineField('totalMinor', 'Total with tax', 'money');
 const METHOD_LABELS = { cash: 'Cash', card: 'Card', bank: 'Bank', account: 'On account' };
 
 async function sumByCategory(context: DashboardContext, series: 'hour' | 'payment_method') {
-  const totals = selectRecordTotals(context, series, { value: { column: 'amountMinor', ...context.period } });
-  const { rows } = await sql<{ category: string; value: number }>`select category, value from ${totals}`.execute(
-    context.transaction,
-  );
+  const { rows } = await sql<{ category: string; value: number }>`
+    select category, sum(amount_minor) as value from ${selectDailyTotals(context, series)}
+    where ${matchDateRange('date', context.period)} group by category
+  `.execute(context.transaction);
   return rows;
 }
 

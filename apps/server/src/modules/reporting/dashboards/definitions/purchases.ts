@@ -2,14 +2,16 @@ import { sql } from 'kysely';
 import { buildRankingChart, buildTrendChart } from '../charts.ts';
 import type { DashboardContext, DashboardDefinition } from '../dashboard-context.ts';
 import { defineField } from '../fields.ts';
-import { fetchTable } from '../tables.ts';
-import { selectDailyTotals, selectRecordTotals } from '../trade-totals.ts';
+import { fetchRankingTable } from '../rankings.ts';
+import { selectDailyTotals } from '../trade-totals.ts';
 import { buildTrendMetric, fetchTrend } from '../trends.ts';
 
 export const SPEND = defineField('spendMinor', 'Spend', 'money');
 const PURCHASE_COUNT = defineField('purchaseCount', 'Purchases', 'number');
 const RETURNS = defineField('returnsMinor', 'Returned', 'money');
 const QTY = defineField('qty', 'Quantity', 'number');
+
+const RANKING_COLUMNS = sql`amount_minor as spend_minor, item_count as purchase_count, qty`;
 
 export function fetchPurchaseTrend(context: DashboardContext) {
   return fetchTrend(context, selectDailyTotals(context, 'purchase'), {
@@ -19,25 +21,15 @@ export function fetchPurchaseTrend(context: DashboardContext) {
   });
 }
 
-function selectSpendByRecord(context: DashboardContext, series: 'supplier' | 'purchased_product') {
-  const { period } = context;
-  const totals = selectRecordTotals(context, series, {
-    spendMinor: { column: 'amountMinor', ...period },
-    purchaseCount: { column: 'itemCount', ...period },
-    qty: { column: 'qty', ...period },
-  });
-  return sql`select * from ${totals} where purchase_count <> 0 or spend_minor <> 0`;
-}
-
 export function fetchSupplierTable(context: DashboardContext) {
-  return fetchTable(context, {
+  return fetchRankingTable(context, {
     key: 'suppliers',
     title: 'Spend by supplier',
     entity: 'contacts',
     nameLabel: 'Supplier',
     fields: [SPEND, PURCHASE_COUNT],
-    query: selectSpendByRecord(context, 'supplier'),
-    orderBy: sql`spend_minor desc`,
+    series: 'supplier',
+    columns: RANKING_COLUMNS,
   });
 }
 
@@ -51,14 +43,14 @@ export const purchasesDashboard: DashboardDefinition = {
   async getContent(context) {
     const trend = await fetchPurchaseTrend(context);
     const suppliers = await fetchSupplierTable(context);
-    const products = await fetchTable(context, {
+    const products = await fetchRankingTable(context, {
       key: 'products',
       title: 'Spend by product',
       entity: 'products',
       nameLabel: 'Product',
       fields: [SPEND, QTY],
-      query: selectSpendByRecord(context, 'purchased_product'),
-      orderBy: sql`spend_minor desc`,
+      series: 'purchased_product',
+      columns: RANKING_COLUMNS,
     });
     return {
       metrics: [SPEND, PURCHASE_COUNT, RETURNS].map((field) => buildTrendMetric(trend, field)),

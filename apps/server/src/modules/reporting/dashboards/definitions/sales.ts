@@ -3,8 +3,8 @@ import { sql } from 'kysely';
 import { buildRankingChart, buildTrendChart } from '../charts.ts';
 import type { DashboardContext, DashboardDefinition } from '../dashboard-context.ts';
 import { calculatePercent, defineField } from '../fields.ts';
-import { fetchTable } from '../tables.ts';
-import { selectDailyTotals, selectRecordTotals } from '../trade-totals.ts';
+import { fetchRankingTable } from '../rankings.ts';
+import { selectDailyTotals } from '../trade-totals.ts';
 import { buildTrendMetric, fetchTrend, mapTrend } from '../trends.ts';
 
 export const NET_SALES = defineField('netSalesMinor', 'Net sales', 'money');
@@ -13,6 +13,9 @@ export const AVERAGE_SALE = defineField('averageSaleMinor', 'Average sale', 'mon
 const MARGIN = defineField('marginMinor', 'Margin', 'money');
 const MARGIN_RATE = defineField('marginPercent', 'Margin rate', 'percent');
 const QTY = defineField('qty', 'Quantity', 'number');
+
+const RANKING_COLUMNS = sql`amount_minor as net_sales_minor, item_count as sale_count, qty,
+  amount_minor - cost_minor as margin_minor`;
 
 export async function fetchSalesTrend(context: DashboardContext) {
   const trend = await fetchTrend(context, selectDailyTotals(context, 'pos'), {
@@ -29,19 +32,6 @@ export async function fetchSalesTrend(context: DashboardContext) {
   }));
 }
 
-/** Selects the sales of the period for each record of `series`. */
-function selectSalesByRecord(context: DashboardContext, series: 'sold_product' | 'agent') {
-  const { period } = context;
-  const totals = selectRecordTotals(context, series, {
-    netSalesMinor: { column: 'amountMinor', ...period },
-    costMinor: { column: 'costMinor', ...period },
-    saleCount: { column: 'itemCount', ...period },
-    qty: { column: 'qty', ...period },
-  });
-  return sql`select *, net_sales_minor - cost_minor as margin_minor from ${totals}
-    where sale_count <> 0 or net_sales_minor <> 0`;
-}
-
 export const salesDashboard: DashboardDefinition = {
   roles: ROLES,
 
@@ -52,14 +42,14 @@ export const salesDashboard: DashboardDefinition = {
   async getContent(context) {
     const canReadCost = hasPermission(context.actor, 'stock.read');
     const trend = await fetchSalesTrend(context);
-    const products = await fetchTable(context, {
+    const products = await fetchRankingTable(context, {
       key: 'products',
       title: 'Sales by product',
       entity: 'products',
       nameLabel: 'Product',
       fields: canReadCost ? [NET_SALES, QTY, MARGIN] : [NET_SALES, QTY],
-      query: selectSalesByRecord(context, 'sold_product'),
-      orderBy: sql`net_sales_minor desc`,
+      series: 'sold_product',
+      columns: RANKING_COLUMNS,
     });
     const metrics = [NET_SALES, SALE_COUNT, AVERAGE_SALE].map((field) => buildTrendMetric(trend, field));
     const charts = [
@@ -70,14 +60,14 @@ export const salesDashboard: DashboardDefinition = {
       return { metrics, charts, tables: [products] };
     }
 
-    const agents = await fetchTable(context, {
+    const agents = await fetchRankingTable(context, {
       key: 'agents',
       title: 'Sales by agent',
       entity: 'members',
       nameLabel: 'Agent',
       fields: [NET_SALES, SALE_COUNT, MARGIN],
-      query: selectSalesByRecord(context, 'agent'),
-      orderBy: sql`net_sales_minor desc`,
+      series: 'agent',
+      columns: RANKING_COLUMNS,
     });
     const marginMetrics = [MARGIN, MARGIN_RATE].map((field) => buildTrendMetric(trend, field));
     return { metrics: [...metrics, ...marginMetrics], charts, tables: [products, agents] };
