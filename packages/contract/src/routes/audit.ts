@@ -62,7 +62,7 @@ const auditEventSchema = v.object({
   isActorReadable: v.pipe(v.boolean(), v.description("Whether the caller may read the actor's profile")),
   entity: auditEntitySchema,
   entityId: v.string(),
-  recordName: v.pipe(v.nullable(v.string()), v.description('Set in the audit log, for a record that has a name')),
+  recordName: v.pipe(v.nullable(v.string()), v.description('Null for a record that has no name')),
   childLabel: v.pipe(v.nullable(v.string()), v.description('Set if a child row changed, such as a document line')),
   changes: v.array(fieldChangeSchema),
 });

@@ -14,9 +14,9 @@ import {
   type Page,
 } from '@company-manager/contract';
 import { addDays, hasPermission } from '@company-manager/domain';
-import { sql, type InferResult, type SqlBool } from 'kysely';
+import { sql, type Expression, type InferResult, type SqlBool } from 'kysely';
 import { ENTITY_REGISTRY, listEntityTables } from './entity-registry.ts';
-import { buildFieldChanges, listReferencedIds, type ColumnValues } from './field-changes.ts';
+import { buildFieldChanges, listReferences, type ColumnValues } from './field-changes.ts';
 import { attachJournalLines } from './journal-line-changes.ts';
 import { fetchRecordNames } from './record-names.ts';
 
@@ -46,19 +46,36 @@ function getTableEntity(table: string): AuditEntity {
 }
 
 async function buildEvents(context: RequestContext, rows: EventRows): Promise<AuditEvent[]> {
-  const ids = rows.flatMap((row) => [row.entityId, ...listReferencedIds(row.before), ...listReferencedIds(row.after)]);
-  const nameById = await fetchRecordNames(context, ids);
-  const events = rows.map((row) => {
-    const entity = getTableEntity(row.table);
-    return {
-      ...row,
-      entity,
-      recordName: nameById.get(row.entityId) ?? null,
-      childLabel: ENTITY_REGISTRY[entity].childLabels?.[row.table] ?? null,
-      changes: buildFieldChanges(row, nameById),
-    };
-  });
+  const entityRows = rows.map((row) => ({ ...row, entity: getTableEntity(row.table) }));
+  const findName = await fetchRecordNames(
+    context,
+    entityRows.flatMap(({ entity, entityId, before, after }) => [
+      { entity, id: entityId },
+      ...listReferences(before),
+      ...listReferences(after),
+    ]),
+  );
+  const events = entityRows.map((row) => ({
+    ...row,
+    recordName: findName({ entity: row.entity, id: row.entityId }),
+    childLabel: ENTITY_REGISTRY[row.entity].childLabels?.[row.table] ?? null,
+    changes: buildFieldChanges(row, findName),
+  }));
   return attachJournalLines(context, events);
+}
+
+async function listReadableTables(context: RequestContext, entity: AuditEntity, id: string): Promise<string[]> {
+  const { canReadChildRows } = ENTITY_REGISTRY[entity];
+  const isAllowed = canReadChildRows
+    ? await canReadChildRows(context, id)
+    : hasPermission(context.actor, AUDIT_ENTITIES[entity].permission);
+  return isAllowed ? listEntityTables(entity) : [entity];
+}
+
+/** SQL condition: the event is not from an earlier record with the same `id`, such as a discarded draft. */
+function matchSinceCreation(entity: AuditEntity, id: string): Expression<SqlBool> {
+  return sql`audit_events.id >= (
+    select coalesce(max(id), 0) from audit_events where entity_id = ${id} and entity = ${entity} and action = 'create')`;
 }
 
 export async function listRecordHistory(
@@ -71,14 +88,13 @@ export async function listRecordHistory(
     throw createNotFoundError();
   }
   const readableFields = Object.entries(record).flatMap(([field, value]) => (value === undefined ? [] : field));
-  const canReadChildRows = hasPermission(context.actor, AUDIT_ENTITIES[entity].permission);
-  const rows = selectEvents(context, canReadChildRows ? listEntityTables(entity) : [entity]).where('entityId', '=', id);
+  const rows = selectEvents(context, await listReadableTables(context, entity, id))
+    .where('entityId', '=', id)
+    .where(matchSinceCreation(entity, id));
   const page = await fetchPage(rows, query, { columns: ['auditEvents.id'], direction: 'desc' });
 
   const events = (await buildEvents(context, page.items)).map((event) => ({
     ...event,
-    // The caller chose `id` for some tables, so a name that was found by id alone could be another record's.
-    recordName: null,
     changes: event.changes.filter(
       ({ field, before, after }) => event.childLabel !== null || (readableFields.includes(field) && before !== after),
     ),

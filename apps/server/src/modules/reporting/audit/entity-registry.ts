@@ -7,7 +7,7 @@ import { getDocument } from '#modules/trade/documents';
 import { getPosUnit, getWarehouse } from '#modules/trade/inventory';
 import { getBalanceAdjustment, getPayment } from '#modules/trade/payments';
 import { getStockDoc } from '#modules/trade/stock-docs';
-import { getAsset } from '#modules/workforce/assets';
+import { getAsset, isAssetInScope } from '#modules/workforce/assets';
 import { getShift } from '#modules/workforce/attendance';
 import { getCompEntry } from '#modules/workforce/compensation';
 import { getPerformanceReview } from '#modules/workforce/performance-reviews';
@@ -25,6 +25,8 @@ interface EntityDefinition {
   nameColumn?: string;
   /** The noun for a row of each table whose events carry this record's id. */
   childLabels?: Record<string, string>;
+  /** Whether the viewer reads the events of those tables. By default the entity's permission decides. */
+  canReadChildRows?: (context: RequestContext, id: string) => Promise<boolean>;
 }
 
 function getAuditedCompany({ actor, company }: RequestContext, companyId: string): Company {
@@ -46,7 +48,12 @@ export const ENTITY_REGISTRY: Record<AuditEntity, EntityDefinition> = {
   comp_entries: { getRecord: getCompEntry },
   contacts: { getRecord: getContact, nameColumn: 'name' },
   contact_notes: {},
-  assets: { getRecord: getAsset, nameColumn: 'name', childLabels: { asset_usages: 'Usage' } },
+  assets: {
+    getRecord: getAsset,
+    nameColumn: 'name',
+    childLabels: { asset_usages: 'Usage' },
+    canReadChildRows: async (context, id) => isAssetInScope(context.actor, await getAsset(context, id)),
+  },
   documents: { getRecord: getDocument, nameColumn: 'title', childLabels: { signatures: 'Signer' } },
   products: { getRecord: getProduct, nameColumn: 'name', childLabels: { bom_lines: 'Component' } },
   price_rules: { getRecord: getPriceRule },

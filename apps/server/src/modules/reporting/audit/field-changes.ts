@@ -1,9 +1,40 @@
 // Converts stored column values to readable changes, by the naming conventions of the columns.
-import { idSchema, type FieldChange } from '@company-manager/contract';
-import * as v from 'valibot';
+import type { AuditEntity, FieldChange } from '@company-manager/contract';
 
 export type ColumnValues = Record<string, unknown>;
-export type NameById = Map<string, string>;
+
+export interface RecordReference {
+  entity: AuditEntity;
+  id: string;
+}
+
+export type FindRecordName = (reference: RecordReference) => string | null;
+
+// A client chooses ids, so records of two tables can have the same one.
+const ENTITIES_BY_REFERENCE_FIELD: Record<string, AuditEntity[]> = {
+  agentId: ['members'],
+  allocatedToId: ['members', 'branches'],
+  branchId: ['branches'],
+  branchIds: ['branches'],
+  componentId: ['products'],
+  contactId: ['contacts'],
+  createdBy: ['members'],
+  departmentId: ['departments'],
+  docId: ['stock_docs'],
+  fromWarehouseId: ['warehouses'],
+  memberId: ['members'],
+  originalDocId: ['stock_docs'],
+  parentId: ['branches'],
+  posId: ['pos_units'],
+  productId: ['products'],
+  reviewerId: ['members'],
+  scopeId: ['members', 'contacts'],
+  sentBy: ['members'],
+  signerMemberId: ['members'],
+  toBranchId: ['branches'],
+  toWarehouseId: ['warehouses'],
+  warehouseId: ['warehouses'],
+};
 
 const REFERENCE_FIELD = /^(?!taxId$).+(Id|Ids|By)$/;
 const ENUM_FIELD =
@@ -55,11 +86,16 @@ function getType(field: string, value: string | number): FieldChange['type'] {
   return type ?? (typeof value === 'number' ? 'number' : 'text');
 }
 
-function convertValue(field: string, value: unknown, nameById: NameById): FieldChange['after'] {
+function listFieldReferences(field: string, value: unknown): RecordReference[] {
+  const ids = [value].flat().filter((item) => typeof item === 'string');
+  return (ENTITIES_BY_REFERENCE_FIELD[field] ?? []).flatMap((entity) => ids.map((id) => ({ entity, id })));
+}
+
+function convertValue(field: string, value: unknown, findName: FindRecordName): FieldChange['after'] {
   if (Array.isArray(value)) {
     return (
       value
-        .map((item) => convertValue(field, item, nameById))
+        .map((item) => convertValue(field, item, findName))
         .filter((item) => item !== null && item !== UNRESOLVED_NAME)
         .join(', ') || null
     );
@@ -71,7 +107,8 @@ function convertValue(field: string, value: unknown, nameById: NameById): FieldC
     return typeof value === 'number' ? value : null;
   }
   if (REFERENCE_FIELD.test(field)) {
-    return nameById.get(value) ?? UNRESOLVED_NAME;
+    const names = listFieldReferences(field, value).map(findName);
+    return names.find((name) => name !== null) ?? UNRESOLVED_NAME;
   }
   if (getType(field, value) === 'instant') {
     return new Date(value).toISOString();
@@ -79,22 +116,19 @@ function convertValue(field: string, value: unknown, nameById: NameById): FieldC
   return ENUM_FIELD.test(field) ? formatIdentifier(value) : value;
 }
 
-export function listReferencedIds(values: ColumnValues | null): string[] {
-  return Object.entries(values ?? {})
-    .filter(([field]) => REFERENCE_FIELD.test(field))
-    .flatMap(([, value]) => value)
-    .filter((value) => v.is(idSchema, value));
+export function listReferences(values: ColumnValues | null): RecordReference[] {
+  return Object.entries(values ?? {}).flatMap(([field, value]) => listFieldReferences(field, value));
 }
 
 /** Omits internal columns, JSON columns and references that have no readable name. */
 export function buildFieldChanges(
   event: { before: ColumnValues | null; after: ColumnValues | null },
-  nameById: NameById,
+  findName: FindRecordName,
 ): FieldChange[] {
   const fields = Object.keys({ ...event.before, ...event.after }).filter((field) => !INTERNAL_FIELD.test(field));
   return fields.flatMap((field) => {
-    const before = convertValue(field, event.before?.[field], nameById);
-    const after = convertValue(field, event.after?.[field], nameById);
+    const before = convertValue(field, event.before?.[field], findName);
+    const after = convertValue(field, event.after?.[field], findName);
     const readableValue = [after, before].find((value) => value !== null && value !== UNRESOLVED_NAME) ?? null;
     return readableValue === null
       ? []

@@ -1,37 +1,50 @@
 import { matchMemberScope } from '#modules/core/organisation';
 import { matchBranches } from '#platform/access.ts';
 import type { Actor, RequestContext } from '#platform/context.ts';
-import { AUDIT_ENTITY_NAMES, type AuditEntity } from '@company-manager/contract';
+import { matchIds } from '#platform/database/conditions.ts';
+import type { AuditEntity } from '@company-manager/contract';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { ENTITY_REGISTRY } from './entity-registry.ts';
-import type { NameById } from './field-changes.ts';
+import type { FindRecordName, RecordReference } from './field-changes.ts';
 
 function matchNameScope(actor: Actor, entity: AuditEntity): Expression<SqlBool> {
-  if (entity === 'members' && actor.scopeBranchIds !== null) {
-    return matchMemberScope(actor);
+  if (actor.scopeBranchIds === null) {
+    return sql`true`;
   }
-  return matchBranches('id', entity === 'branches' ? actor.scopeBranchIds : null);
+  switch (entity) {
+    case 'members':
+      return matchMemberScope(actor);
+    case 'branches':
+      return matchBranches('id', actor.scopeBranchIds);
+    case 'departments':
+      return matchBranches('branchId', actor.scopeBranchIds);
+    default:
+      return sql`true`;
+  }
 }
 
-/**
- * Looks `ids` up in every table that has a name column, so a reference needs no declared target. Branches and people
- * outside the viewer's scope are omitted.
- */
-export async function fetchRecordNames({ transaction, actor }: RequestContext, ids: string[]): Promise<NameById> {
-  const tableQueries = AUDIT_ENTITY_NAMES.flatMap((entity, index) => {
-    const nameColumn = ENTITY_REGISTRY[entity].nameColumn;
+/** Reads the names of `references` in one statement. Branches, departments and people outside the scope have none. */
+export async function fetchRecordNames(
+  { transaction, actor }: RequestContext,
+  references: RecordReference[],
+): Promise<FindRecordName> {
+  const tableQueries = [...Map.groupBy(references, ({ entity }) => entity)].flatMap(([entity, tableReferences]) => {
+    const { nameColumn } = ENTITY_REGISTRY[entity];
     if (!nameColumn) {
       return [];
     }
+    const ids = tableReferences.map(({ id }) => id);
     return sql`
-      select id, ${sql.ref(nameColumn)}::text collate "C" as name, ${sql.lit(index)} as table_index from ${sql.table(entity)}
-      where id = any((select ids from input)::uuid[]) and ${matchNameScope(actor, entity)}`;
+      select ${sql.lit(entity)} as entity, id, ${sql.ref(nameColumn)}::text collate "C" as name from ${sql.table(entity)}
+      where ${matchIds('id', ids)} and ${matchNameScope(actor, entity)}`;
   });
-  // A client-chosen id can repeat an id of another table. The earlier table, whose ids the server generates, then wins.
-  const { rows } = await sql<{ id: string; name: string }>`
-    with input as (select ${[...new Set(ids)]}::uuid[] as ids)
-    select id, name from (${sql.join(tableQueries, sql` union all `)}) as records
-    where name is not null order by table_index desc
-  `.execute(transaction);
-  return new Map(rows.map(({ id, name }) => [id, name]));
+  if (tableQueries.length === 0) {
+    return () => null;
+  }
+
+  const { rows } = await sql<
+    RecordReference & { name: string | null }
+  >`${sql.join(tableQueries, sql` union all `)}`.execute(transaction);
+  const nameByKey = new Map(rows.map(({ entity, id, name }) => [`${entity}:${id}`, name]));
+  return ({ entity, id }) => nameByKey.get(`${entity}:${id}`) ?? null;
 }

@@ -1,2 +1,2 @@
-export { createAsset, getAsset, listAssets, matchReadableAssets, updateAsset } from './assets.ts';
+export { createAsset, getAsset, isAssetInScope, listAssets, matchReadableAssets, updateAsset } from './assets.ts';
 export { assetsModule } from './routes.ts';

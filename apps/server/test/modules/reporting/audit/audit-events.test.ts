@@ -2,6 +2,7 @@ import { AUDIT_ENTITY_NAMES } from '@company-manager/contract';
 import { addDays, getBusinessDate } from '@company-manager/domain';
 import { describe, expect, test } from 'vitest';
 import { listEntityTables } from '../../../../src/modules/reporting/audit/entity-registry.ts';
+import { createAllocatedAsset } from '../../../factories/assets.ts';
 import { createBranch, createTestCompany, inviteMember } from '../../../factories/companies.ts';
 import { buildCashSale, createSeller, createTestShop } from '../../../factories/trade.ts';
 import { createTestTeam } from '../../../factories/workforce.ts';
@@ -51,6 +52,50 @@ describe("a record's history", () => {
     expect(new Set(events.map((event) => event.entity))).toEqual(new Set(['stock_docs']));
   });
 
+  test('omits the events of a discarded draft with the same id', async () => {
+    const { owner, pos, product, purchase } = await createTestShop(server);
+    const lines = [{ productId: product.id, qty: 1 }];
+    const draft = await owner.callRoute('createStockDoc', {
+      body: { type: 'purchase', toWarehouseId: pos.warehouseId, contactId: purchase.contactId, lines },
+    });
+    await owner.callRoute('discardStockDoc', { params: draft });
+
+    const sale = await owner.callRoute('createSale', buildCashSale({ pos, product, id: draft.id }));
+
+    expect(await listHistory(owner, 'stock_docs', sale)).toMatchObject([{ action: 'create' }]);
+  });
+
+  test("names a reference from its own table when another table's record has the same id", async () => {
+    const { owner, pos, product } = await createTestShop(server);
+    const sale = await owner.callRoute('createSale', buildCashSale({ pos, product, id: product.id }));
+
+    const [{ changes }] = await listHistory(owner, 'payments', sale.payments[0]);
+
+    expect(changes).toContainEqual(expect.objectContaining({ label: 'Document', after: sale.number }));
+  });
+
+  test("does not name a department outside the viewer's scope", async () => {
+    const { owner, branch, addMember } = await createTestTeam(server);
+    const manager = await addMember({ role: 'manager' });
+    const south = await createBranch(owner, { name: 'South' });
+    const department = await owner.callRoute('createDepartment', { body: { branchId: south.id, name: 'Legal' } });
+
+    const member = await inviteMember(owner, { branchIds: [branch.id, south.id], departmentId: department.id });
+
+    expect(listFields(await listHistory(manager.client, 'members', member))).not.toContain('departmentId');
+  });
+
+  test("omits other people's usage from a manager who only holds the asset", async () => {
+    const { owner, addMember } = await createTestTeam(server);
+    const manager = await addMember({ role: 'manager' });
+    const asset = await createAllocatedAsset(owner, manager.member, { branchId: null });
+
+    await owner.callRoute('createAssetUsage', { params: asset, body: { note: 'Inspection' } });
+
+    expect(listFields(await listHistory(owner, 'assets', asset))).toContain('note');
+    expect(listFields(await listHistory(manager.client, 'assets', asset))).not.toContain('note');
+  });
+
   test('names the child row that changed', async () => {
     const { owner, company, pos } = await createTestShop(server);
     await createSeller(server, company, pos);
@@ -84,6 +129,14 @@ describe('the audit log', () => {
     );
 
     expect(AUDIT_ENTITY_NAMES.flatMap(listEntityTables).sort()).toEqual(rows.map(({ name }) => name).sort());
+  });
+
+  test('names a record from its own table when another record has the same id', async () => {
+    const { owner, pos, product } = await createTestShop(server);
+
+    const sale = await owner.callRoute('createSale', buildCashSale({ pos, product, id: product.id }));
+
+    expect((await listAuditLog(owner, { entity: 'stock_docs' }))[0].recordName).toBe(sale.number);
   });
 
   test('filters by branch, including descendants', async () => {

@@ -1,10 +1,9 @@
 import { expect, test } from 'vitest';
 import { buildFieldChanges } from '../../../../src/modules/reporting/audit/field-changes.ts';
 
-const nameById = new Map([
-  ['north-id', 'North'],
-  ['sam-id', 'Sam'],
-]);
+function findName({ entity, id }) {
+  return { branches: { 'north-id': 'North' }, members: { 'sam-id': 'Sam' } }[entity]?.[id] ?? null;
+}
 
 test.each([
   ['creditLimitMinor', 5000, 'Credit limit', 'money', 5000],
@@ -21,11 +20,11 @@ test.each([
   ['taxId', 'DE_123', 'Tax ID', 'text', 'DE_123'],
   ['note', '2026-03-01', 'Note', 'text', '2026-03-01'],
 ])('converts %s', (field, value, label, type, after) => {
-  expect(buildFieldChanges({ before: null, after: { [field]: value } }, nameById)).toEqual([
+  expect(buildFieldChanges({ before: null, after: { [field]: value } }, findName)).toEqual([
     { field, label, type, before: null, after },
   ]);
 });
 
 test.each([{ sourceId: 'unknown-id' }, { fileKey: 'a/b' }, { rowErrors: [{ rowNumber: 3 }] }])('omits %j', (after) => {
-  expect(buildFieldChanges({ before: null, after }, nameById)).toEqual([]);
+  expect(buildFieldChanges({ before: null, after }, findName)).toEqual([]);
 });
