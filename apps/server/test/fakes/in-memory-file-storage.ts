@@ -1,4 +1,4 @@
-import { FileExistsError } from '#platform/storage/file-storage.ts';
+import { FileExistsError, FileNotFoundError } from '#platform/storage/file-storage.ts';
 import { Readable } from 'node:stream';
 import { buffer as readBuffer } from 'node:stream/consumers';
 
@@ -14,6 +14,9 @@ export class InMemoryFileStorage {
   }
 
   async openFile(key) {
+    if (!this.bytesByKey.has(key)) {
+      throw new FileNotFoundError(`key ${key} has no content`);
+    }
     return Readable.from(this.bytesByKey.get(key));
   }
 

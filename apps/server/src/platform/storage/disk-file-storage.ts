@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { access, constants, link, mkdir, open, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { StartupError } from '../startup-error.ts';
-import { FileExistsError, type FileStorage } from './file-storage.ts';
+import { FileExistsError, FileNotFoundError, type FileStorage } from './file-storage.ts';
 
 const CONTENT_FILE_NAME = 'content';
 const DIRECTORY_OPTIONS = { recursive: true, mode: 0o700 };
@@ -32,7 +32,11 @@ export async function openDiskFileStorage(rootDirectory: string): Promise<FileSt
     },
 
     async openFile(key) {
-      const fileHandle = await open(path.join(rootDirectory, key, CONTENT_FILE_NAME));
+      const fileHandle = await open(path.join(rootDirectory, key, CONTENT_FILE_NAME)).catch(
+        (error: NodeJS.ErrnoException) => {
+          throw error.code === 'ENOENT' ? new FileNotFoundError(`key ${key} has no content`) : error;
+        },
+      );
       return fileHandle.createReadStream();
     },
 

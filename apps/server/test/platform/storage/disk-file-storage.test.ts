@@ -1,5 +1,5 @@
 import { openDiskFileStorage } from '#platform/storage/disk-file-storage.ts';
-import { FileExistsError } from '#platform/storage/file-storage.ts';
+import { FileExistsError, FileNotFoundError } from '#platform/storage/file-storage.ts';
 import { mkdtemp, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -31,6 +31,10 @@ test('leaves no partial file after an interrupted write', async () => {
 
   await expect(storage.writeFile('key', generateChunks())).rejects.toThrow('aborted');
   expect(await readdir(path.join(rootDirectory, 'key'))).toEqual([]);
+});
+
+test('reports a key without content', async () => {
+  await expect(storage.openFile('key')).rejects.toThrow(FileNotFoundError);
 });
 
 test('deletes a key with its directory', async () => {

@@ -1,6 +1,8 @@
+import { createNotFoundError } from '#platform/access.ts';
 import type { Services } from '#platform/context.ts';
 import { buildFileName, formatAttachmentHeader } from '#platform/http/content-disposition.ts';
 import { createSignedUrl, verifySignedQuery } from '#platform/signed-tokens.ts';
+import { FileNotFoundError } from '#platform/storage/file-storage.ts';
 import type { FileDownload } from '@company-manager/contract';
 import { MINUTE_MS } from '@company-manager/domain';
 import type { FastifyReply } from 'fastify';
@@ -29,7 +31,14 @@ export function createDownload({ services }: { services: Services }, file: Store
 
 export async function sendDownload(services: Services, query: unknown, reply: FastifyReply): Promise<FastifyReply> {
   const { storageKey, fileName, mimeType, sizeBytes } = verifySignedQuery(services, DOWNLOAD_TOKEN, query);
-  const stream = await services.fileStorage.openFile(storageKey);
+  const stream = await services.fileStorage.openFile(storageKey).catch((error: unknown) => {
+    // A URL can outlive its file. Many of these warnings mean that STORAGE_DIRECTORY has lost files.
+    if (error instanceof FileNotFoundError) {
+      services.logger.warn({ storageKey }, 'downloaded file is not in storage');
+      throw createNotFoundError();
+    }
+    throw error;
+  });
   return reply
     .type(mimeType)
     .headers({ 'Content-Length': sizeBytes, 'Content-Disposition': formatAttachmentHeader(fileName) })

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { beforeAll, expect, test } from 'vitest';
 import { createTestCompany } from '../../../factories/companies.ts';
+import { createDocument } from '../../../factories/documents.ts';
 import { PDF_BYTES, requestSignedUrl, uploadFile } from '../../../factories/files.ts';
 import { setUpTestServer } from '../../../support/test-server.ts';
 
@@ -106,4 +107,15 @@ test('deletes only the unconfirmed files that are over a day old', async () => {
   await server.runScheduledJob('delete_unconfirmed_files');
 
   expect([oldFileKey, newFileKey].map(getStoredBytes)).toEqual([undefined, PDF_BYTES]);
+});
+
+test('responds 404 to the download URL of a file that has since been deleted', async () => {
+  const document = await createDocument(server, owner);
+  server.clock.setTime('2026-03-16T12:00:01Z');
+  const { downloadUrl } = await owner.callRoute('getDocumentFile', { params: document });
+  await owner.callRoute('deleteDocument', { params: document });
+
+  await server.runScheduledJob('delete_unconfirmed_files');
+
+  expect((await requestSignedUrl(server, downloadUrl)).status).toBe(404);
 });
