@@ -84,16 +84,15 @@ export async function recordClockOut(context: RequestContext, shiftId: string, e
   if (shift.memberId !== memberId) {
     throw new ApiError('forbidden');
   }
-  // A clock-in with endedAt may have closed the shift at this event's time, without the event's position.
-  const isPositionMissing =
-    shift.outLat === null && Date.parse(event.occurredAt ?? '') === Date.parse(shift.clockOut ?? '');
-  if (shift.clockOut && !isPositionMissing) {
-    return shift;
-  }
 
   const member = await getMemberInScope(context, memberId);
   const canStoreLocation = member.locationConsent && !shift.isLocationExpired;
   const { instant, lat, lng, flagReasons } = resolveClockEvent(context, event, canStoreLocation);
+  // A clock-in with endedAt may have closed the shift at this event's time, without the event's position.
+  const addsPosition = instant === shift.clockOut && shift.outLat === null && lat !== null;
+  if (shift.clockOut && !addsPosition) {
+    return shift;
+  }
   if (instant < shift.clockIn) {
     flagReasons.push('wrong_clock');
   }

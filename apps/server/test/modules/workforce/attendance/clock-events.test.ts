@@ -124,6 +124,15 @@ describe('clock-out', () => {
     expect(await endShift(employee, shift)).toEqual(shift);
   });
 
+  test('adds no flag when it is repeated late', async () => {
+    const { employee } = await createTestTeam(server);
+    const event = { occurredAt: INITIAL_TIME, isOffline: false };
+    const shift = await endShift(employee, await startShift(employee), event);
+    server.clock.setTime('2026-03-15T13:00:00Z');
+
+    expect((await endShift(employee, shift, event)).flagReasons).toEqual([]);
+  });
+
   test("is refused for another member's shift", async () => {
     const { owner, employee } = await createTestTeam(server);
     const { id } = await startShift(employee);
