@@ -27,7 +27,9 @@ export interface Job {
 /** Enqueues `job` for one record. The job exists only if the transaction commits. */
 export async function enqueueJob(context: CompanyContext, job: Pick<Job, 'name'>, recordId: string): Promise<void> {
   const payload = { companyId: context.company.id, recordId };
-  await sql`select enqueue_job(${job.name}, ${payload}, ${`${job.name}:${recordId}`})`.execute(context.transaction);
+  // A job replaces a pending one with the same key, and two companies can choose the same `recordId`.
+  const jobKey = `${job.name}:${context.company.id}:${recordId}`;
+  await sql`select enqueue_job(${job.name}, ${payload}, ${jobKey})`.execute(context.transaction);
 }
 
 /** Enqueues a scheduled job for every company, behind the jobs that users wait for, such as imports and emails. */
