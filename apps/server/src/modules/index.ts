@@ -22,6 +22,7 @@ import { locationModule } from '#modules/workforce/location';
 import { offboardingModule } from '#modules/workforce/offboarding';
 import { performanceReviewsModule } from '#modules/workforce/performance-reviews';
 import type { ServerModule } from '#platform/module.ts';
+import { deleteExpiredResponsesJob } from '#platform/stored-responses.ts';
 
 export const serverModules: ServerModule[] = [
   authModule,
@@ -49,4 +50,7 @@ export const serverModules: ServerModule[] = [
   exportsModule,
 ];
 
-export const serverJobs = serverModules.flatMap((serverModule) => serverModule.jobs ?? []);
+export const serverJobs = [
+  deleteExpiredResponsesJob,
+  ...serverModules.flatMap((serverModule) => serverModule.jobs ?? []),
+];

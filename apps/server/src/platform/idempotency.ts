@@ -1,8 +1,7 @@
 import { ApiError } from '@company-manager/contract';
 import { sql, type RawBuilder } from 'kysely';
 import { createHash } from 'node:crypto';
-import pg from 'pg';
-import type { Actor, RequestContext, SystemContext, UserContext } from './context.ts';
+import type { Actor, SystemContext, UserContext } from './context.ts';
 import type { DB } from './database/schema.ts';
 import { convertToSnakeCase } from './database/statements.ts';
 
@@ -42,46 +41,4 @@ export async function isRepeatedRequest(
     .selectNoFrom(buildClientIdLock(table, id, requestHash).as('hasSameHash'))
     .executeTakeFirstOrThrow();
   return checkStoredHash(hasSameHash);
-}
-
-function isDuplicateIdError(error: unknown): boolean {
-  return (
-    error instanceof pg.DatabaseError &&
-    [`${error.table}_pkey`, `${error.table}_id_key`].includes(error.constraint ?? '')
-  );
-}
-
-/**
- * Runs `createRecord` once per `clientId`, and stores its result as JSON. A repeat of `request` returns that result.
- * Without a `clientId`, every call creates a record.
- */
-export async function createOnce<Result>(
-  context: RequestContext | UserContext,
-  clientId: string | undefined,
-  request: object,
-  createRecord: () => Promise<Result>,
-): Promise<Result> {
-  if (!clientId) {
-    return createRecord();
-  }
-  const { transaction } = context;
-  const requestHash = hashRequest('actor' in context ? context.actor : context.user, request);
-  if (await isRepeatedRequest(context, 'storedResponses', clientId, requestHash)) {
-    const { response } = await transaction
-      .selectFrom('storedResponses')
-      .select('response')
-      .where('id', '=', clientId)
-      .where('requestHash', '=', requestHash)
-      .executeTakeFirstOrThrow();
-    return response as Result;
-  }
-
-  const result = await createRecord().catch((error: unknown) => {
-    throw isDuplicateIdError(error) ? new ApiError('idempotency_conflict') : error;
-  });
-  await transaction
-    .insertInto('storedResponses')
-    .values({ id: clientId, requestHash, response: JSON.stringify(result) })
-    .execute();
-  return result;
 }

@@ -2,7 +2,7 @@ import { createNotFoundError, requirePermission } from '#platform/access.ts';
 import type { RequestContext } from '#platform/context.ts';
 import { matchSearch } from '#platform/database/conditions.ts';
 import { fetchPage, sortByName } from '#platform/database/pagination.ts';
-import { createOnce } from '#platform/idempotency.ts';
+import { createOnce } from '#platform/stored-responses.ts';
 import type { ApiKey, ApiKeyInput, CreatedApiKey, ListQuery, Page } from '@company-manager/contract';
 import { createHash, randomBytes } from 'node:crypto';
 import { requireBranches } from './branches.ts';

@@ -1,7 +1,9 @@
 import { requirePermission } from '#platform/access.ts';
-import type { RequestContext, UserContext } from '#platform/context.ts';
+import type { RequestContext, SystemContext, UserContext } from '#platform/context.ts';
+import { buildCompanyEntry } from '#platform/database/transactions.ts';
 import {
   ApiError,
+  createFieldError,
   type Company,
   type CompanyInput,
   type CompanyUpdate,
@@ -10,9 +12,27 @@ import {
 } from '@company-manager/contract';
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
+import pg from 'pg';
+
+const INVALID_PARAMETER_VALUE = '22023';
 
 export function canCreateCompany({ services, user }: UserContext): boolean {
   return services.config.COMPANY_CREATOR_EMAILS.some((email) => email === '*' || email === user.email);
+}
+
+/** The schema checks `timeZone` against Node's time zone data, which can have names that PostgreSQL's lacks. */
+async function requireDatabaseTimeZone({ transaction }: SystemContext, timeZone: string): Promise<void> {
+  try {
+    await sql`select now() at time zone ${timeZone}`.execute(transaction);
+  } catch (error) {
+    if (error instanceof pg.DatabaseError && error.code === INVALID_PARAMETER_VALUE) {
+      throw createFieldError(
+        'timeZone',
+        'This server does not know that name. Choose another city in the same time zone',
+      );
+    }
+    throw error;
+  }
 }
 
 export async function createCompany(
@@ -23,9 +43,11 @@ export async function createCompany(
   if (!canCreateCompany(context)) {
     throw new ApiError('forbidden');
   }
+  await requireDatabaseTimeZone(context, settings.timeZone);
 
   const ownerId = randomUUID();
-  await sql`select set_config('app.actor_id', ${ownerId}, true)`.execute(transaction);
+  // Entering the company first makes its Owner the actor of the events that create it.
+  await sql`select ${buildCompanyEntry(sql.val(id), sql.val(ownerId))}`.execute(transaction);
   const company = await transaction
     .insertInto('companies')
     .values({ ...settings, id, createdAt: now.toISOString() })
@@ -35,7 +57,6 @@ export async function createCompany(
     .insertInto('members')
     .values({
       id: ownerId,
-      companyId: company.id,
       authSubject: user.id,
       name: ownerName,
       email: user.email,
@@ -46,8 +67,12 @@ export async function createCompany(
   return company;
 }
 
-export function updateCompany({ transaction, actor, company }: RequestContext, input: CompanyUpdate): Promise<Company> {
+export async function updateCompany(context: RequestContext, input: CompanyUpdate): Promise<Company> {
+  const { transaction, actor, company } = context;
   requirePermission(actor, 'company.manage');
+  if (input.timeZone) {
+    await requireDatabaseTimeZone(context, input.timeZone);
+  }
   return transaction
     .updateTable('companies')
     .set({ name: company.name, ...input })

@@ -107,6 +107,8 @@ export async function deleteStaffGroup(context: RequestContext, table: StaffGrou
     throw new ApiError('staff_group_in_use', { memberCount });
   }
   await transaction.updateTable(table).set({ deletedAt: now.toISOString() }).where('id', '=', id).execute();
-  // A former member who is invited again must not return to a deleted department.
-  await transaction.updateTable('members').set({ departmentId: null }).where('departmentId', '=', id).execute();
+  if (table === 'departments') {
+    // A former member who is invited again must not return to a deleted department.
+    await transaction.updateTable('members').set({ departmentId: null }).where('departmentId', '=', id).execute();
+  }
 }

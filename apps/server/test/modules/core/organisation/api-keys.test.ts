@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, test } from 'vitest';
 import { createBranch, createTestCompany, generateEmail } from '../../../factories/companies.ts';
 import { setUpTestServer } from '../../../support/test-server.ts';
@@ -23,11 +24,12 @@ test('a key has the scope of its role and branches', async () => {
 });
 
 test('the secret is not stored', async () => {
-  const { apiKey } = await createApiKey();
+  const { apiKey } = await createApiKey({ id: randomUUID() });
 
-  const { rows } = await server.pool.query(
-    'select members::text from members union all select audit_events::text from audit_events',
-  );
+  const { rows } = await server.pool.query(`
+    select members::text from members
+    union all select audit_events::text from audit_events
+    union all select stored_responses::text from stored_responses`);
 
   expect(JSON.stringify(rows)).not.toContain(apiKey.secret.slice(4));
 });
@@ -44,6 +46,24 @@ test('a revoked key is refused on its next request', async () => {
   await owner.callRoute('revokeApiKey', { params: apiKey });
 
   expect((await client.sendRequest('getCompany')).status).toBe(401);
+});
+
+test('a repeated creation replaces the secret', async () => {
+  const id = randomUUID();
+  const first = await createApiKey({ id });
+
+  const second = await createApiKey({ id });
+
+  const responses = await Promise.all([first, second].map(({ client }) => client.sendRequest('getCompany')));
+  expect(responses).toMatchObject([{ status: 401 }, { status: 200 }]);
+});
+
+test('a repeated creation does not restore a revoked key', async () => {
+  const id = randomUUID();
+  const { apiKey } = await createApiKey({ id });
+  await owner.callRoute('revokeApiKey', { params: apiKey });
+
+  await expect(createApiKey({ id })).rejects.toThrow('not_found');
 });
 
 test('a key cannot select another company', async () => {

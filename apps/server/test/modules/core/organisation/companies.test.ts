@@ -30,6 +30,18 @@ test.each([
   expect(response).toMatchObject({ status: 400, body: { error: 'invalid_request', fields: [{ path }] } });
 });
 
+// Node's time zone data has this obsolete name, and PostgreSQL's does not.
+test.each(['createCompany', 'updateCompany'])(
+  '%s rejects a time zone that the database does not know',
+  async (routeName) => {
+    const { owner } = await createTestCompany(server);
+
+    const response = await owner.sendRequest(routeName, { body: buildCompanyInput({ timeZone: 'US/Pacific-New' }) });
+
+    expect(response).toMatchObject({ status: 400, body: { fields: [{ path: 'timeZone' }] } });
+  },
+);
+
 test('X-Company-Id selects one of several companies', async () => {
   const { owner } = await createTestCompany(server);
   const secondCompany = await owner.callRoute('createCompany', { body: buildCompanyInput({ name: 'Second' }) });

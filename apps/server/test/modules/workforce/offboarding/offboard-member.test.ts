@@ -44,7 +44,10 @@ test.each([
   const manager = await addMember({ role: 'manager' });
   await owner.callRoute('offboardMember', { params: member });
 
-  const response = await manager.client.sendRequest(routeName, { params: { memberId: member.id }, body: member });
+  const response = await manager.client.sendRequest(routeName, {
+    params: { memberId: member.id },
+    body: { name: member.name, email: member.email, role: member.role },
+  });
 
   expect(response.body.error).toBe(expectedError);
 });
