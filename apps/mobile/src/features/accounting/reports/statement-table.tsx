@@ -8,15 +8,23 @@ import { layout, MIN_TOUCH_SIZE, spacing, useAppTheme } from '../../../theme';
 import type { ReportAmount } from './amount-row';
 import { alignColumns, type StatementGroup } from './statement-groups';
 
+// At a larger scale, a label and an amount no longer fit side by side at 320 points.
+const MAX_FONT_SCALE = 1.3;
+const LABEL_WIDTH_PERCENT = 38;
+
 export interface StatementColumn {
   title: string;
   groups: StatementGroup[];
   onPressRow: (row: ReportAmount) => void;
 }
 
+function useTableFontScale(): number {
+  return Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE);
+}
+
 /** Every cell has the same height, so that the fixed labels line up with the columns that scroll. */
 function Cell({ isHeading = false, ...frameProps }: ComponentProps<typeof RowFrame> & { isHeading?: boolean }) {
-  const height = MIN_TOUCH_SIZE * Math.max(useWindowDimensions().fontScale, 1);
+  const height = MIN_TOUCH_SIZE * useTableFontScale();
   return <RowFrame {...frameProps} extraStyle={[styles.cell, { height }, isHeading && styles.headingCell]} />;
 }
 
@@ -28,13 +36,13 @@ function LabelColumn({ groups }: { groups: StatementGroup[] }) {
   return groups.map(({ title, accountRows, summaryRows }) => (
     <View key={title}>
       <Cell isHeading>
-        <SecondaryText role="heading" variant="titleSmall">
+        <SecondaryText maxFontSizeMultiplier={MAX_FONT_SCALE} role="heading" variant="titleSmall">
           {title}
         </SecondaryText>
       </Cell>
       {[...accountRows, ...summaryRows].map((row, index) => (
         <Cell key={index}>
-          <Text variant={getTextVariant(row)} numberOfLines={2}>
+          <Text maxFontSizeMultiplier={MAX_FONT_SCALE} variant={getTextVariant(row)} numberOfLines={2}>
             {row.label}
           </Text>
         </Cell>
@@ -48,7 +56,12 @@ function AmountColumn({ column }: { column: StatementColumn }) {
   return column.groups.map(({ title, accountRows, summaryRows }) => (
     <View key={title}>
       <Cell isHeading>
-        <SecondaryText variant="titleSmall" numberOfLines={2} style={[styles.amount, styles.columnTitle]}>
+        <SecondaryText
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          variant="titleSmall"
+          numberOfLines={2}
+          style={[styles.amount, styles.columnTitle]}
+        >
           {column.title}
         </SecondaryText>
       </Cell>
@@ -58,7 +71,11 @@ function AmountColumn({ column }: { column: StatementColumn }) {
           label={`${row.label}, ${column.title}, ${formatMoney(row.amountMinor)}`}
           onPress={() => column.onPressRow(row)}
         >
-          <Text variant={getTextVariant(row)} style={[layout.tabularFigures, styles.amount]}>
+          <Text
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            variant={getTextVariant(row)}
+            style={[layout.tabularFigures, styles.amount]}
+          >
             {row.amountMinor === 0 ? '–' : formatMoney(row.amountMinor)}
           </Text>
         </Cell>
@@ -70,10 +87,11 @@ function AmountColumn({ column }: { column: StatementColumn }) {
 /** A statement with several columns of amounts, which scroll sideways beside the row labels. */
 export function StatementTable({ columns }: { columns: StatementColumn[] }) {
   const { colors } = useAppTheme();
+  const labelWidthPercent = LABEL_WIDTH_PERCENT * useTableFontScale();
   const alignedColumns = alignColumns(columns);
   return (
     <View style={styles.table}>
-      <View style={[styles.labelColumn, { borderColor: colors.outlineVariant }]}>
+      <View style={[styles.labelColumn, { width: `${labelWidthPercent}%`, borderColor: colors.outlineVariant }]}>
         <LabelColumn groups={alignedColumns[0]?.groups ?? []} />
       </View>
       <ScrollView horizontal persistentScrollbar style={layout.fill} contentContainerStyle={styles.growing}>
@@ -89,7 +107,7 @@ export function StatementTable({ columns }: { columns: StatementColumn[] }) {
 
 const styles = StyleSheet.create({
   table: { flexDirection: 'row' },
-  labelColumn: { width: '38%', borderRightWidth: StyleSheet.hairlineWidth },
+  labelColumn: { borderRightWidth: StyleSheet.hairlineWidth },
   growing: { flexGrow: 1 },
   cell: {
     flexDirection: 'column',
