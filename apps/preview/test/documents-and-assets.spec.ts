@@ -13,7 +13,7 @@ async function openPopup(app, label) {
 }
 
 async function signOnScreen(app) {
-  await app.getControl('Signature area').waitFor();
+  await app.getControl('Decline to sign').waitFor();
   await (await openPopup(app, 'Open document')).close();
   await drawSignature(app.page);
   await app.captureScreen('document-sign');

@@ -9,8 +9,8 @@ NativeModules.RNSVGSvgViewModule.toDataURL = (_tag, _options, callback) =>
 
 /** On the signing screen: opens the file, draws a diagonal of `strokeLength` points and confirms. */
 export async function signOnScreen({ strokeLength = 100 } = {}) {
-  const signatureArea = await screen.findByLabelText('Signature area');
   await pressControls('Open document');
+  const signatureArea = await screen.findByLabelText('Signature area');
   await fireEvent(signatureArea, 'responderGrant', { nativeEvent: { pageX: 0, pageY: 0, locationX: 0, locationY: 0 } });
   await fireEvent(signatureArea, 'responderMove', { nativeEvent: { pageX: strokeLength, pageY: strokeLength } });
   await pressControls('Confirm signature');

@@ -16,6 +16,9 @@ import { layout, spacing } from '../../theme';
 import { openDocumentFile } from './queries';
 import { SignaturePad, type SignaturePadHandle } from './signature-pad';
 
+// The signature pad cannot scroll, so larger text around it would cover the rest of a small screen.
+const MAX_PAD_FONT_SCALE = 1.2;
+
 export function SignDocumentScreen({ route }: ScreenProps<'SignDocument'>) {
   const { document, signature } = route.params;
   const services = useServices();
@@ -59,6 +62,7 @@ export function SignDocumentScreen({ route }: ScreenProps<'SignDocument'>) {
         <DetailHeader title={document.title} />
         <View style={[layout.paddedStack, { gap: spacing.sm }]}>
           <Text variant="titleMedium">1. Read the document</Text>
+          {viewedSha256 === '' && <SecondaryText>You can sign once you have opened it.</SecondaryText>}
           <ActionButton
             label="Open document"
             icon={viewedSha256 ? 'check' : 'file-eye-outline'}
@@ -78,21 +82,21 @@ export function SignDocumentScreen({ route }: ScreenProps<'SignDocument'>) {
           />
         </View>
       </ScrollView>
-      <BottomBar>
-        <View style={layout.row}>
-          <Text variant="titleMedium" style={layout.fill}>
-            2. Draw your signature
-          </Text>
-          <Button label="Clear" variant="text" onPress={() => padRef.current?.clearStrokes()} />
-        </View>
-        <SignaturePad ref={padRef} />
-        <SecondaryText variant="bodySmall">
-          {viewedSha256
-            ? `You sign electronically as ${signature.signerName}.`
-            : 'Open the document before you confirm.'}
-        </SecondaryText>
-        <ActionButton label="Confirm signature" isDisabled={!viewedSha256} onPress={confirmSignature} />
-      </BottomBar>
+      {viewedSha256 !== '' && (
+        <BottomBar>
+          <View style={layout.row}>
+            <Text variant="titleMedium" maxFontSizeMultiplier={MAX_PAD_FONT_SCALE} style={layout.fill}>
+              2. Draw your signature
+            </Text>
+            <Button label="Clear" variant="text" onPress={() => padRef.current?.clearStrokes()} />
+          </View>
+          <SignaturePad ref={padRef} />
+          <SecondaryText variant="bodySmall" maxFontSizeMultiplier={MAX_PAD_FONT_SCALE}>
+            You sign electronically as {signature.signerName}.
+          </SecondaryText>
+          <ActionButton label="Confirm signature" onPress={confirmSignature} />
+        </BottomBar>
+      )}
     </View>
   );
 }
