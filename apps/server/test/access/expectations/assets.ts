@@ -1,6 +1,6 @@
 import { buildAllocationInput, buildAssetInput, createAllocatedAsset, createAsset } from '../../factories/assets.ts';
 import { inviteMember } from '../../factories/companies.ts';
-import { buildManagerCase } from '../cases.ts';
+import { ALLOWED, buildManagerCase, FOR_ANY_ROLE, FOR_MANAGERS } from '../cases.ts';
 import { PRIVATE_MARKER } from '../scenario.ts';
 
 export async function createFixtures({ owner, branch, otherBranch, members }) {
@@ -16,17 +16,16 @@ export async function createFixtures({ owner, branch, otherBranch, members }) {
   };
 }
 
-const anyMember = { otherOwner: 200, otherManager: 200, employee: 200 };
 const buildInput = ({ asset }) => ({ params: asset });
-const readable = { otherOwner: 404, otherManager: 404, employee: 404, accountant: 200, buildInput };
-const managed = { otherOwner: 404, otherManager: 404, employee: 403, accountant: 403, buildInput };
+const readable = { ...FOR_ANY_ROLE, buildInput };
+const managed = { ...FOR_MANAGERS, buildInput };
 
 export const expectations = {
   listAssets: {
-    ...anyMember,
+    ...ALLOWED,
     extraCases: [buildManagerCase('branch out of scope', 404, ({ branch }) => ({ query: { branch: branch.id } }))],
   },
-  listAssetCategories: anyMember,
+  listAssetCategories: ALLOWED,
   getAsset: readable,
   listAssetAllocations: readable,
   listAssetUsages: readable,

@@ -1,5 +1,6 @@
 import { buildCompanyInput, generateEmail, signInUser } from '../../factories/companies.ts';
 import { buildAuthenticationInput, buildRegistrationInput, registerPasskey } from '../../factories/passkeys.ts';
+import { ALLOWED, NOT_FOUND } from '../cases.ts';
 
 export async function createFixtures({ server, owner }) {
   await signInUser(server, (await owner.callRoute('getCurrentUser')).email);
@@ -13,30 +14,27 @@ async function buildSessionInput({ server, anonymous }) {
   return { body: { email, code: server.mailer.getSignInCode(email) } };
 }
 
-const anyUser = { otherOwner: 200, otherManager: 200, employee: 200 };
-const sameUser = { otherOwner: 404, otherManager: 404, employee: 404 };
-
 export const expectations = {
-  requestEmailCode: { ...anyUser, buildInput: () => ({ body: { email: generateEmail() } }) },
-  createSession: { ...anyUser, buildInput: buildSessionInput },
-  renewSession: anyUser,
-  listSessions: anyUser,
-  revokeSession: { ...sameUser, buildInput: ({ session }) => ({ params: session }) },
-  startPasskeyRegistration: anyUser,
+  requestEmailCode: { ...ALLOWED, buildInput: () => ({ body: { email: generateEmail() } }) },
+  createSession: { ...ALLOWED, buildInput: buildSessionInput },
+  renewSession: ALLOWED,
+  listSessions: ALLOWED,
+  revokeSession: { ...NOT_FOUND, buildInput: ({ session }) => ({ params: session }) },
+  startPasskeyRegistration: ALLOWED,
   registerPasskey: {
     otherOwner: 409,
     otherManager: 409,
     employee: 409,
     buildInput: ({ owner }) => buildRegistrationInput(owner),
   },
-  listPasskeys: anyUser,
-  startPasskeySignIn: anyUser,
+  listPasskeys: ALLOWED,
+  startPasskeySignIn: ALLOWED,
   createPasskeySession: {
-    ...anyUser,
+    ...ALLOWED,
     buildInput: ({ anonymous, authenticator }) => buildAuthenticationInput(anonymous, authenticator),
   },
-  deletePasskey: { ...sameUser, buildInput: ({ passkey }) => ({ params: passkey }) },
-  getCurrentUser: anyUser,
-  createCompany: { ...anyUser, buildInput: () => ({ body: buildCompanyInput() }) },
-  signOut: anyUser,
+  deletePasskey: { ...NOT_FOUND, buildInput: ({ passkey }) => ({ params: passkey }) },
+  getCurrentUser: ALLOWED,
+  createCompany: { ...ALLOWED, buildInput: () => ({ body: buildCompanyInput() }) },
+  signOut: ALLOWED,
 };

@@ -1,10 +1,10 @@
 import {
+  ALLOWED,
   bindRecord,
   buildManagerCase,
   FOR_ANY_ROLE,
   FOR_MANAGERS,
   FOR_MANAGERS_AND_ACCOUNTANTS,
-  SCOPED_LIST,
 } from '../cases.ts';
 
 export { createTradeFixtures as createFixtures } from '../trade-fixtures.ts';
@@ -17,7 +17,7 @@ function buildRuleInput(product, scope, { id: scopeId }) {
 }
 
 export const expectations = {
-  listContacts: SCOPED_LIST,
+  listContacts: ALLOWED,
   getContact: { ...FOR_ANY_ROLE, buildInput: bindRecord('customer') },
   createContact: {
     ...FOR_MANAGERS,
@@ -30,10 +30,10 @@ export const expectations = {
   listContactActivity: { ...FOR_MANAGERS_AND_ACCOUNTANTS, buildInput: bindRecord('customer') },
   createContactNote: { ...FOR_MANAGERS, buildInput: bindRecord('customer', { note: 'Called' }) },
   deleteContactNote: { ...FOR_MANAGERS, buildInput: bindRecord('note') },
-  listProducts: { ...SCOPED_LIST, employee: 403 },
+  listProducts: { ...ALLOWED, employee: 403 },
   getProduct: { ...PRODUCT_READ, buildInput: bindRecord('product') },
   createProduct: {
-    ...SCOPED_LIST,
+    ...ALLOWED,
     employee: 403,
     accountant: 403,
     buildInput: () => ({ body: { sku: crypto.randomUUID(), name: 'Nut', unit: 'piece', basePriceMinor: 1 } }),
@@ -47,7 +47,7 @@ export const expectations = {
       body: { lines: [{ componentId: product.id, qty: 2 }] },
     }),
   },
-  listPriceRules: { ...SCOPED_LIST, employee: 403 },
+  listPriceRules: { ...ALLOWED, employee: 403 },
   getPriceRule: { ...FOR_MANAGERS_AND_ACCOUNTANTS, buildInput: bindRecord('agentRule') },
   createPriceRule: {
     ...FOR_MANAGERS,

@@ -3,9 +3,9 @@ import { createAsset } from '../../factories/assets.ts';
 import { createMember } from '../../factories/companies.ts';
 import { buildCashSale, createContact, createPos, createProduct, postPurchase } from '../../factories/trade.ts';
 import { createCompEntry, startShift } from '../../factories/workforce.ts';
+import { ALLOWED } from '../cases.ts';
 import { PRIVATE_MARKER } from '../scenario.ts';
 
-const ALLOWED_STATUSES = { otherOwner: 200, otherManager: 200, employee: 200, accountant: 200 };
 const FORBIDDEN_KEYS_BY_CALLER = {
   otherOwner: [],
   otherManager: ['finance'],
@@ -50,9 +50,9 @@ const dashboardCases = Object.entries(FORBIDDEN_KEYS_BY_CALLER).flatMap(([caller
 );
 
 export const expectations = {
-  listDashboards: { ...ALLOWED_STATUSES, extraCases: buildBranchCases({}) },
+  listDashboards: { ...ALLOWED, extraCases: buildBranchCases({}) },
   getDashboard: {
-    ...ALLOWED_STATUSES,
+    ...ALLOWED,
     buildInput: () => ({ params: { key: 'sales' } }),
     extraCases: [...buildBranchCases({ key: 'sales' }), ...dashboardCases],
   },

@@ -1,5 +1,6 @@
 import { inviteMember } from '../../factories/companies.ts';
 import { buildSignInput, createDocument, createSentDocument } from '../../factories/documents.ts';
+import { ALLOWED, buildManagerCase, FOR_MANAGERS, NOT_FOUND } from '../cases.ts';
 import { PRIVATE_MARKER } from '../scenario.ts';
 
 export async function createFixtures({ server, owner, branch, otherBranch, members }) {
@@ -31,8 +32,8 @@ export async function createFixtures({ server, owner, branch, otherBranch, membe
 }
 
 const buildInput = ({ document }) => ({ params: document });
-const hidden = { otherOwner: 404, otherManager: 404, employee: 404, accountant: 404, buildInput };
-const managed = { ...hidden, employee: 403, accountant: 403 };
+const hidden = { ...NOT_FOUND, accountant: 404, buildInput };
+const managed = { ...FOR_MANAGERS, buildInput };
 
 function buildSignerCases(name, status, buildBody) {
   return ['employee', 'otherManager'].map((caller) => ({
@@ -44,18 +45,16 @@ function buildSignerCases(name, status, buildBody) {
 }
 
 function buildOutOfScopeCase(field, buildBody) {
-  return {
-    name: `${field} out of scope`,
-    caller: 'otherManager',
-    status: 404,
-    buildInput: (fixtures) => ({ params: fixtures.otherDraft, body: buildBody(fixtures) }),
-  };
+  return buildManagerCase(`${field} out of scope`, 404, (fixtures) => ({
+    params: fixtures.otherDraft,
+    body: buildBody(fixtures),
+  }));
 }
 
 const readableBySigners = { ...hidden, extraCases: buildSignerCases('as a signer', 200) };
 
 export const expectations = {
-  listDocuments: { otherOwner: 200, otherManager: 200, employee: 200 },
+  listDocuments: ALLOWED,
   getDocument: readableBySigners,
   getDocumentFile: readableBySigners,
   getSignatureImages: readableBySigners,

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { ALLOWED_FOR_LEDGER_ROLES } from '../cases.ts';
 import { PRIVATE_MARKER } from '../scenario.ts';
-
-const LEDGER_STATUSES = { otherManager: 403, employee: 403, accountant: 200 };
 
 export async function createFixtures({ owner }) {
   const {
@@ -16,24 +15,31 @@ export async function createFixtures({ owner }) {
 }
 
 export const expectations = {
-  listAccounts: { ...LEDGER_STATUSES, otherOwner: 200 },
-  getAccount: { ...LEDGER_STATUSES, otherOwner: 404, buildInput: ({ cash }) => ({ params: { id: cash.id } }) },
+  listAccounts: ALLOWED_FOR_LEDGER_ROLES,
+  getAccount: { ...ALLOWED_FOR_LEDGER_ROLES, otherOwner: 404, buildInput: ({ cash }) => ({ params: { id: cash.id } }) },
   createAccount: {
-    ...LEDGER_STATUSES,
-    otherOwner: 200,
+    ...ALLOWED_FOR_LEDGER_ROLES,
     buildInput: () => ({ body: { code: randomUUID(), name: 'Fuel', type: 'expense' } }),
   },
   updateAccount: {
-    ...LEDGER_STATUSES,
+    ...ALLOWED_FOR_LEDGER_ROLES,
     otherOwner: 404,
     buildInput: ({ cash }) => ({ params: { id: cash.id }, body: { name: 'Till', code: '1000', archived: false } }),
   },
-  getAccountLedger: { ...LEDGER_STATUSES, otherOwner: 404, buildInput: ({ cash }) => ({ params: { id: cash.id } }) },
-  listJournalEntries: { ...LEDGER_STATUSES, otherOwner: 200 },
-  getJournalEntry: { ...LEDGER_STATUSES, otherOwner: 404, buildInput: ({ entry }) => ({ params: { id: entry.id } }) },
-  createJournalEntry: { ...LEDGER_STATUSES, otherOwner: 404, buildInput: ({ entryInput }) => entryInput },
+  getAccountLedger: {
+    ...ALLOWED_FOR_LEDGER_ROLES,
+    otherOwner: 404,
+    buildInput: ({ cash }) => ({ params: { id: cash.id } }),
+  },
+  listJournalEntries: ALLOWED_FOR_LEDGER_ROLES,
+  getJournalEntry: {
+    ...ALLOWED_FOR_LEDGER_ROLES,
+    otherOwner: 404,
+    buildInput: ({ entry }) => ({ params: { id: entry.id } }),
+  },
+  createJournalEntry: { ...ALLOWED_FOR_LEDGER_ROLES, otherOwner: 404, buildInput: ({ entryInput }) => entryInput },
   reverseJournalEntry: {
-    ...LEDGER_STATUSES,
+    ...ALLOWED_FOR_LEDGER_ROLES,
     otherOwner: 404,
     async buildInput({ owner, entryInput }) {
       const { id } = await owner.callRoute('createJournalEntry', entryInput);

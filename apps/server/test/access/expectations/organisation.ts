@@ -1,4 +1,5 @@
 import { createBranch } from '../../factories/companies.ts';
+import { ALLOWED, ALLOWED_FOR_OWNERS, FOR_MANAGERS, FOR_MANAGERS_AND_ACCOUNTANTS } from '../cases.ts';
 import { PRIVATE_MARKER } from '../scenario.ts';
 
 export async function createFixtures({ owner, branch }) {
@@ -11,43 +12,39 @@ export async function createFixtures({ owner, branch }) {
   };
 }
 
-const anyMember = { otherOwner: 200, otherManager: 200, employee: 200 };
-const anyOwner = { otherOwner: 200, otherManager: 403, employee: 403, accountant: 403 };
-const onlyOwner = { ...anyOwner, otherOwner: 404 };
-const listGroups = { otherOwner: 200, otherManager: 200, employee: 403, accountant: 200 };
-const readGroup = { otherOwner: 404, otherManager: 404, employee: 403, accountant: 200 };
-const writeGroup = { ...readGroup, accountant: 403 };
+const FOR_OWNERS = { ...ALLOWED_FOR_OWNERS, otherOwner: 404 };
+const GROUP_LIST = { ...ALLOWED, employee: 403 };
 
 const buildGroupInput = ({ branch }) => ({ body: { branchId: branch.id, name: 'New' } });
 const buildRenameInput = ({ id }) => ({ params: { id }, body: { name: 'Renamed' } });
 
 export const expectations = {
-  getCompany: anyMember,
-  updateCompany: { ...anyOwner, buildInput: () => ({ body: { name: 'Renamed' } }) },
-  getSetupProgress: anyOwner,
+  getCompany: ALLOWED,
+  updateCompany: { ...ALLOWED_FOR_OWNERS, buildInput: () => ({ body: { name: 'Renamed' } }) },
+  getSetupProgress: ALLOWED_FOR_OWNERS,
 
-  listBranches: anyMember,
+  listBranches: ALLOWED,
   getBranch: { otherOwner: 404, otherManager: 404, employee: 200, buildInput: ({ branch }) => ({ params: branch }) },
-  createBranch: { ...onlyOwner, buildInput: ({ branch }) => ({ body: { name: 'Kiosk', parentId: branch.id } }) },
-  updateBranch: { ...onlyOwner, buildInput: ({ branch }) => buildRenameInput(branch) },
-  deleteBranch: { ...onlyOwner, buildInput: ({ emptyBranch }) => ({ params: emptyBranch }) },
+  createBranch: { ...FOR_OWNERS, buildInput: ({ branch }) => ({ body: { name: 'Kiosk', parentId: branch.id } }) },
+  updateBranch: { ...FOR_OWNERS, buildInput: ({ branch }) => buildRenameInput(branch) },
+  deleteBranch: { ...FOR_OWNERS, buildInput: ({ emptyBranch }) => ({ params: emptyBranch }) },
 
-  listDepartments: listGroups,
-  getDepartment: { ...readGroup, buildInput: ({ department }) => ({ params: department }) },
-  createDepartment: { ...writeGroup, buildInput: buildGroupInput },
-  updateDepartment: { ...writeGroup, buildInput: ({ department }) => buildRenameInput(department) },
-  deleteDepartment: { ...writeGroup, buildInput: ({ department }) => ({ params: department }) },
+  listDepartments: GROUP_LIST,
+  getDepartment: { ...FOR_MANAGERS_AND_ACCOUNTANTS, buildInput: ({ department }) => ({ params: department }) },
+  createDepartment: { ...FOR_MANAGERS, buildInput: buildGroupInput },
+  updateDepartment: { ...FOR_MANAGERS, buildInput: ({ department }) => buildRenameInput(department) },
+  deleteDepartment: { ...FOR_MANAGERS, buildInput: ({ department }) => ({ params: department }) },
 
-  listPositions: listGroups,
-  getPosition: { ...readGroup, buildInput: ({ position }) => ({ params: position }) },
-  createPosition: { ...writeGroup, buildInput: buildGroupInput },
-  updatePosition: { ...writeGroup, buildInput: ({ position }) => buildRenameInput(position) },
-  deletePosition: { ...writeGroup, buildInput: ({ position }) => ({ params: position }) },
+  listPositions: GROUP_LIST,
+  getPosition: { ...FOR_MANAGERS_AND_ACCOUNTANTS, buildInput: ({ position }) => ({ params: position }) },
+  createPosition: { ...FOR_MANAGERS, buildInput: buildGroupInput },
+  updatePosition: { ...FOR_MANAGERS, buildInput: ({ position }) => buildRenameInput(position) },
+  deletePosition: { ...FOR_MANAGERS, buildInput: ({ position }) => ({ params: position }) },
 
-  listApiKeys: anyOwner,
+  listApiKeys: ALLOWED_FOR_OWNERS,
   createApiKey: {
-    ...onlyOwner,
+    ...FOR_OWNERS,
     buildInput: ({ branch }) => ({ body: { name: 'Shop', role: 'manager', branchIds: [branch.id] } }),
   },
-  revokeApiKey: { ...onlyOwner, buildInput: ({ apiKey }) => ({ params: apiKey }) },
+  revokeApiKey: { ...FOR_OWNERS, buildInput: ({ apiKey }) => ({ params: apiKey }) },
 };

@@ -1,4 +1,4 @@
-import { bindRecord, buildManagerCase, FOR_ANY_ROLE, FOR_MANAGERS_AND_ACCOUNTANTS, SCOPED_LIST } from '../cases.ts';
+import { ALLOWED, bindRecord, buildManagerCase, FOR_ANY_ROLE, FOR_MANAGERS_AND_ACCOUNTANTS } from '../cases.ts';
 
 export { createTradeFixtures as createFixtures } from '../trade-fixtures.ts';
 
@@ -11,7 +11,7 @@ function buildAdjustmentInput(contact, branch) {
 }
 
 export const expectations = {
-  listPayments: SCOPED_LIST,
+  listPayments: ALLOWED,
   getPayment: { ...FOR_ANY_ROLE, buildInput: bindRecord('payment') },
   createPayment: {
     ...FOR_ANY_ROLE,

@@ -1,5 +1,12 @@
 import { createMember, generateEmail, inviteMember } from '../../factories/companies.ts';
-import { buildManagerCase } from '../cases.ts';
+import {
+  ALLOWED,
+  ALLOWED_FOR_LEDGER_ROLES,
+  buildManagerCase,
+  FOR_ANY_ROLE,
+  FOR_MANAGERS,
+  NOT_FOUND,
+} from '../cases.ts';
 import { PRIVATE_MARKER } from '../scenario.ts';
 
 export async function createFixtures({ server, company, owner, branch, otherBranch }) {
@@ -14,9 +21,7 @@ export async function createFixtures({ server, company, owner, branch, otherBran
   };
 }
 
-const anyMember = { otherOwner: 200, otherManager: 200, employee: 200 };
-const hidden = { otherOwner: 404, otherManager: 404, employee: 404 };
-const managed = { ...hidden, accountant: 403 };
+const FOR_PEOPLE_MANAGERS = { ...NOT_FOUND, accountant: 403 };
 
 const buildMemberInput = ({ member }) => ({ params: member });
 const buildReviewInput = ({ review }) => ({ params: review });
@@ -24,18 +29,17 @@ const buildInvitationInput = ({ invitee }) => ({ params: { memberId: invitee.id 
 const buildInviteInput = (fields) => ({ body: { name: 'Kim', email: generateEmail(), role: 'agent', ...fields } });
 
 export const expectations = {
-  listMemberNames: anyMember,
-  getMemberName: { ...hidden, accountant: 200, buildInput: buildMemberInput },
+  listMemberNames: ALLOWED,
+  getMemberName: { ...FOR_ANY_ROLE, buildInput: buildMemberInput },
   listMembers: {
-    ...anyMember,
+    ...ALLOWED,
     extraCases: [
       buildManagerCase('branch filter out of scope', 404, ({ branch }) => ({ query: { branch: branch.id } })),
     ],
   },
-  getMember: { ...hidden, accountant: 200, buildInput: buildMemberInput },
+  getMember: { ...FOR_ANY_ROLE, buildInput: buildMemberInput },
   inviteMember: {
-    ...managed,
-    employee: 403,
+    ...FOR_MANAGERS,
     buildInput: ({ branch }) => buildInviteInput({ branchIds: [branch.id] }),
     extraCases: [
       buildManagerCase('departmentId out of scope', 404, ({ department }) =>
@@ -44,7 +48,7 @@ export const expectations = {
     ],
   },
   updateMember: {
-    ...managed,
+    ...FOR_PEOPLE_MANAGERS,
     buildInput: ({ member }) => ({ params: member, body: { position: 'Driver' } }),
     extraCases: [
       buildManagerCase('branchIds out of scope', 404, ({ sharedMember, branch }) => ({
@@ -57,22 +61,25 @@ export const expectations = {
       })),
     ],
   },
-  acceptInvitation: { ...hidden, owner: 404, buildInput: buildInvitationInput },
-  declineInvitation: { ...hidden, owner: 404, buildInput: buildInvitationInput },
-  resendInvitation: { ...managed, buildInput: buildInvitationInput },
-  revokeInvitation: { ...managed, buildInput: buildInvitationInput },
+  acceptInvitation: { ...NOT_FOUND, owner: 404, buildInput: buildInvitationInput },
+  declineInvitation: { ...NOT_FOUND, owner: 404, buildInput: buildInvitationInput },
+  resendInvitation: { ...FOR_PEOPLE_MANAGERS, buildInput: buildInvitationInput },
+  revokeInvitation: { ...FOR_PEOPLE_MANAGERS, buildInput: buildInvitationInput },
 
-  listPerformanceReviews: { ...managed, buildInput: buildMemberInput },
-  getPerformanceReview: { ...managed, buildInput: buildReviewInput },
-  createPerformanceReview: { ...managed, buildInput: ({ member }) => ({ body: { memberId: member.id, score: 3 } }) },
-  updatePerformanceReview: { ...managed, buildInput: buildReviewInput },
-  deletePerformanceReview: { ...managed, buildInput: buildReviewInput },
+  listPerformanceReviews: { ...FOR_PEOPLE_MANAGERS, buildInput: buildMemberInput },
+  getPerformanceReview: { ...FOR_PEOPLE_MANAGERS, buildInput: buildReviewInput },
+  createPerformanceReview: {
+    ...FOR_PEOPLE_MANAGERS,
+    buildInput: ({ member }) => ({ body: { memberId: member.id, score: 3 } }),
+  },
+  updatePerformanceReview: { ...FOR_PEOPLE_MANAGERS, buildInput: buildReviewInput },
+  deletePerformanceReview: { ...FOR_PEOPLE_MANAGERS, buildInput: buildReviewInput },
 
-  offboardMember: { ...managed, buildInput: buildMemberInput },
+  offboardMember: { ...FOR_PEOPLE_MANAGERS, buildInput: buildMemberInput },
 
-  listAuditEvents: { otherOwner: 200, otherManager: 403, employee: 403, accountant: 200 },
+  listAuditEvents: ALLOWED_FOR_LEDGER_ROLES,
   listRecordHistory: {
-    ...hidden,
+    ...NOT_FOUND,
     buildInput: ({ member }) => ({ params: { entity: 'members', id: member.id } }),
     extraCases: [
       buildManagerCase('member of both branches', 200, ({ sharedMember }) => ({

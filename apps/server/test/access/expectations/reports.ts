@@ -1,11 +1,10 @@
 import { runBackfill } from '../../factories/ledger.ts';
 import { createContact, createPos, createProduct, postPurchase } from '../../factories/trade.ts';
+import { ALLOWED_FOR_LEDGER_ROLES, ALLOWED_FOR_OWNERS } from '../cases.ts';
 import { PRIVATE_MARKER } from '../scenario.ts';
 
-const LEDGER_STATUSES = { otherOwner: 200, otherManager: 403, employee: 403, accountant: 200 };
-const OWNER_STATUSES = { ...LEDGER_STATUSES, accountant: 403 };
 const REPORT_EXPECTATION = {
-  ...LEDGER_STATUSES,
+  ...ALLOWED_FOR_LEDGER_ROLES,
   extraCases: [
     {
       name: 'branch of another company',
@@ -37,12 +36,16 @@ export const expectations = {
   getCashFlow: REPORT_EXPECTATION,
   getTaxSummary: REPORT_EXPECTATION,
   getAgeingReport: { ...REPORT_EXPECTATION, buildInput: () => ({ query: { contactType: 'supplier' } }) },
-  listFigureLines: { ...LEDGER_STATUSES, buildInput: () => ({ query: { figure: 'assets' } }) },
-  getReconciliation: LEDGER_STATUSES,
-  getLedgerStatus: LEDGER_STATUSES,
-  previewOpeningEntries: OWNER_STATUSES,
-  setLockDate: { ...LEDGER_STATUSES, buildInput: () => ({ body: { lockDate: '2026-01-31' } }) },
-  getBackfill: { ...LEDGER_STATUSES, otherOwner: 404, buildInput: ({ backfill }) => ({ params: { id: backfill.id } }) },
-  createBackfill: { ...OWNER_STATUSES, buildInput: () => ({ body: { startDate: '2026-03-01' } }) },
-  setFinancialMode: { ...OWNER_STATUSES, buildInput: () => ({ body: { financialMode: true } }) },
+  listFigureLines: { ...ALLOWED_FOR_LEDGER_ROLES, buildInput: () => ({ query: { figure: 'assets' } }) },
+  getReconciliation: ALLOWED_FOR_LEDGER_ROLES,
+  getLedgerStatus: ALLOWED_FOR_LEDGER_ROLES,
+  previewOpeningEntries: ALLOWED_FOR_OWNERS,
+  setLockDate: { ...ALLOWED_FOR_LEDGER_ROLES, buildInput: () => ({ body: { lockDate: '2026-01-31' } }) },
+  getBackfill: {
+    ...ALLOWED_FOR_LEDGER_ROLES,
+    otherOwner: 404,
+    buildInput: ({ backfill }) => ({ params: { id: backfill.id } }),
+  },
+  createBackfill: { ...ALLOWED_FOR_OWNERS, buildInput: () => ({ body: { startDate: '2026-03-01' } }) },
+  setFinancialMode: { ...ALLOWED_FOR_OWNERS, buildInput: () => ({ body: { financialMode: true } }) },
 };

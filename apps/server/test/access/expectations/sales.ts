@@ -1,6 +1,6 @@
 import { inviteMember } from '../../factories/companies.ts';
 import { buildCashSale, createContact, createPos, createProduct, postPurchase } from '../../factories/trade.ts';
-import { buildManagerCase } from '../cases.ts';
+import { ALLOWED, buildManagerCase } from '../cases.ts';
 import { PRIVATE_MARKER } from '../scenario.ts';
 
 export async function createFixtures({ owner, branch, otherBranch }) {
@@ -41,5 +41,5 @@ export const expectations = {
       buildManagerSaleCase("id of another branch's sale", 409, ({ sale }) => ({ id: sale.id })),
     ],
   },
-  getSaleDataChanges: { otherOwner: 200, otherManager: 200, employee: 200 },
+  getSaleDataChanges: { ...ALLOWED, accountant: 403 },
 };

@@ -1,21 +1,21 @@
 import { buildReturn } from '../../factories/trade.ts';
 import {
+  ALLOWED,
   bindRecord,
   buildManagerCase,
   FOR_ANY_ROLE,
   FOR_MANAGERS,
   FOR_MANAGERS_AND_ACCOUNTANTS,
-  SCOPED_LIST,
 } from '../cases.ts';
 
 export { createTradeFixtures as createFixtures } from '../trade-fixtures.ts';
 
 export const expectations = {
-  listWarehouses: { ...SCOPED_LIST, employee: 403 },
+  listWarehouses: { ...ALLOWED, employee: 403 },
   getWarehouse: { ...FOR_MANAGERS_AND_ACCOUNTANTS, buildInput: bindRecord('warehouse') },
   createWarehouse: { ...FOR_MANAGERS, buildInput: ({ branch }) => ({ body: { branchId: branch.id, name: 'Store' } }) },
   updateWarehouse: { ...FOR_MANAGERS, buildInput: bindRecord('warehouse', {}) },
-  listPosUnits: SCOPED_LIST,
+  listPosUnits: ALLOWED,
   getPosUnit: { ...FOR_ANY_ROLE, buildInput: bindRecord('pos') },
   createPosUnit: {
     ...FOR_MANAGERS,
@@ -36,9 +36,9 @@ export const expectations = {
       })),
     ],
   },
-  listStockLevels: { ...SCOPED_LIST, employee: 403 },
+  listStockLevels: { ...ALLOWED, employee: 403 },
   listStockMovements: { ...FOR_MANAGERS_AND_ACCOUNTANTS, otherManager: 200, buildInput: bindRecord('product') },
-  listStockDocs: SCOPED_LIST,
+  listStockDocs: ALLOWED,
   getStockDoc: { ...FOR_ANY_ROLE, buildInput: bindRecord('sale') },
   getStockDocRemainder: { ...FOR_ANY_ROLE, buildInput: bindRecord('sale') },
   previewManufacture: {

@@ -7,7 +7,14 @@ import {
   startShift,
   uploadPoints,
 } from '../../factories/workforce.ts';
-import { buildManagerCase } from '../cases.ts';
+import {
+  ALLOWED,
+  buildManagerCase,
+  FOR_ANY_ROLE,
+  FOR_MANAGERS,
+  FOR_MANAGERS_AND_ACCOUNTANTS,
+  NOT_FOUND,
+} from '../cases.ts';
 import { PRIVATE_MARKER } from '../scenario.ts';
 
 export async function createFixtures({ server, company, owner, branch, otherBranch }) {
@@ -27,10 +34,6 @@ export async function createFixtures({ server, company, owner, branch, otherBran
   };
 }
 
-const anyMember = { otherOwner: 200, otherManager: 200, employee: 200, accountant: 200 };
-const hidden = { otherOwner: 404, otherManager: 404, employee: 404 };
-const managed = { ...hidden, employee: 403 };
-
 function buildBranchCases(buildInput) {
   return [buildManagerCase('branch out of scope', 404, buildInput)];
 }
@@ -44,48 +47,46 @@ function buildShiftInput(member, overrides = {}) {
 
 export const expectations = {
   clockIn: {
-    ...anyMember,
+    ...ALLOWED,
     buildInput: () => ({ body: { id: randomUUID() } }),
     extraCases: buildBranchCases(({ branch }) => ({ body: { id: randomUUID(), branchId: branch.id } })),
   },
-  clockOut: { ...hidden, accountant: 404, owner: 403, buildInput: ({ shift }) => ({ params: shift }) },
-  listShifts: { ...anyMember, extraCases: branchFilterCases },
-  getShiftTotals: { ...anyMember, extraCases: branchFilterCases },
-  getShift: { ...hidden, accountant: 404, buildInput: ({ shift }) => ({ params: shift }) },
+  clockOut: { ...NOT_FOUND, accountant: 404, owner: 403, buildInput: ({ shift }) => ({ params: shift }) },
+  listShifts: { ...ALLOWED, extraCases: branchFilterCases },
+  getShiftTotals: { ...ALLOWED, extraCases: branchFilterCases },
+  getShift: { ...NOT_FOUND, accountant: 404, buildInput: ({ shift }) => ({ params: shift }) },
   createShift: {
-    ...managed,
-    accountant: 403,
+    ...FOR_MANAGERS,
     buildInput: ({ member }) => buildShiftInput(member),
     extraCases: buildBranchCases(({ sharedMember, branch }) => buildShiftInput(sharedMember, { branchId: branch.id })),
   },
   correctShift: {
-    ...managed,
-    accountant: 403,
+    ...FOR_MANAGERS,
     buildInput: ({ shift }) => ({ params: shift, body: { reason: 'Checked' } }),
   },
 
-  setLocationConsent: { ...anyMember, buildInput: () => ({ body: { locationConsent: true } }) },
-  uploadLocationBatch: { ...anyMember, buildInput: () => ({ body: { points: [] } }) },
-  getLiveLocations: { ...anyMember, employee: 403, accountant: 403, extraCases: branchFilterCases },
+  setLocationConsent: { ...ALLOWED, buildInput: () => ({ body: { locationConsent: true } }) },
+  uploadLocationBatch: { ...ALLOWED, buildInput: () => ({ body: { points: [] } }) },
+  getLiveLocations: { ...ALLOWED, employee: 403, accountant: 403, extraCases: branchFilterCases },
   getTrail: {
-    ...hidden,
+    ...NOT_FOUND,
     accountant: 403,
     buildInput: ({ member, shift }) => ({ params: member, query: { date: shift.date } }),
   },
 
   createCompEntry: {
-    ...managed,
-    accountant: 200,
+    ...FOR_MANAGERS_AND_ACCOUNTANTS,
     buildInput: ({ member }) => ({ body: buildCompEntryInput(member) }),
     extraCases: buildBranchCases(({ sharedMember, branch }) => ({
       body: buildCompEntryInput(sharedMember, { branchId: branch.id }),
     })),
   },
-  getCompEntry: { ...hidden, accountant: 200, buildInput: ({ compEntry }) => ({ params: compEntry }) },
+  getCompEntry: { ...FOR_ANY_ROLE, buildInput: ({ compEntry }) => ({ params: compEntry }) },
   voidCompEntry: {
-    ...managed,
+    ...NOT_FOUND,
+    employee: 403,
     buildInput: ({ compEntry }) => ({ params: compEntry, body: { reason: 'Entered in error' } }),
   },
-  getCompensation: { ...hidden, accountant: 200, buildInput: ({ member }) => ({ params: member }) },
-  listCompBalances: { ...anyMember, employee: 403 },
+  getCompensation: { ...FOR_ANY_ROLE, buildInput: ({ member }) => ({ params: member }) },
+  listCompBalances: { ...ALLOWED, employee: 403 },
 };
