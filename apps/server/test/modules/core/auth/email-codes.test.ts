@@ -63,6 +63,13 @@ test.each([
   },
 );
 
+test('refuses a code after a newer one was requested', async () => {
+  const { email, code } = await createCode();
+  await requestCode(email);
+
+  expect((await submitCode(email, code)).status).toBe(401);
+});
+
 test('does not store the code', async () => {
   const { email, code } = await createCode();
 

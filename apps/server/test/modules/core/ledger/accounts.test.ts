@@ -86,17 +86,19 @@ describe("an account's ledger", () => {
     });
   });
 
-  test('filters by subtree, by exact branch and by no branch', async () => {
+  test.each([
+    ['a branch with its descendants', (parent) => ({ branch: parent.id }), 110],
+    ['exactly one branch', (parent) => ({ exactBranch: parent.id }), 10],
+    ['no branch', () => ({ exactBranch: 'none' }), 1],
+  ])('filters by %s', async (_description, buildQuery, expectedMinor) => {
     await postManualEntry(owner, { amountMinor: 1 });
     const parent = await createBranch(owner);
     const child = await createBranch(owner, { parentId: parent.id });
     await postManualEntry(owner, { branchId: parent.id, amountMinor: 10 });
     await postManualEntry(owner, { branchId: child.id, amountMinor: 100 });
 
-    const ledgers = await Promise.all(
-      [{ branch: parent.id }, { exactBranch: parent.id }, { exactBranch: 'none' }].map(getRentLedger),
-    );
+    const { items } = await getRentLedger(buildQuery(parent));
 
-    expect(ledgers.map(({ items }) => items[0].runningBalanceMinor)).toEqual([110, 10, 1]);
+    expect(items[0].runningBalanceMinor).toBe(expectedMinor);
   });
 });

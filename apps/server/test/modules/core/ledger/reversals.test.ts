@@ -26,10 +26,16 @@ test('a reversal posts the opposite lines', async () => {
   ]);
 });
 
-test('a reversal is dated today and refers to its original', async () => {
+test('a reversal is dated today by default', async () => {
   const { owner, entry } = await createEntry({ date: '2026-03-01' });
 
-  expect(await reverseEntry(owner, entry)).toMatchObject({ date: '2026-03-15', counterpartId: entry.id });
+  expect((await reverseEntry(owner, entry)).date).toBe('2026-03-15');
+});
+
+test('a reversal refers to its original', async () => {
+  const { owner, entry } = await createEntry();
+
+  expect((await reverseEntry(owner, entry)).counterpartId).toBe(entry.id);
 });
 
 test('one of two concurrent reversals is refused', async () => {

@@ -4,15 +4,21 @@ import { setUpTestServer } from '../../../support/test-server.ts';
 
 const server = setUpTestServer();
 
-test('the creator of a company becomes its Owner, in operational mode', async () => {
+test('the creator of a company becomes its Owner', async () => {
   const client = await signInUser(server);
 
   await client.callRoute('createCompany', { body: buildCompanyInput({ name: 'Acme', ownerName: 'Olivia' }) });
 
   const { memberships } = await client.callRoute('getCurrentUser');
-  expect(memberships).toMatchObject([
-    { name: 'Olivia', role: 'owner', company: { name: 'Acme', financialMode: false } },
-  ]);
+  expect(memberships).toMatchObject([{ name: 'Olivia', role: 'owner', company: { name: 'Acme' } }]);
+});
+
+test('a new company is in operational mode', async () => {
+  const client = await signInUser(server);
+
+  const company = await client.callRoute('createCompany', { body: buildCompanyInput() });
+
+  expect(company.financialMode).toBe(false);
 });
 
 test.each([

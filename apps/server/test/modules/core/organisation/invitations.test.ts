@@ -47,14 +47,19 @@ test('a pending invitation grants no access', async () => {
   expect((await invitee.sendRequest('getCompany')).status).toBe(403);
 });
 
-test('accepting replaces the invitation with a membership, also when repeated', async () => {
-  await invitee.callRoute('acceptInvitation', invitationInput);
+test('accepting replaces the invitation with a membership', async () => {
   await invitee.callRoute('acceptInvitation', invitationInput);
 
   expect(await invitee.callRoute('getCurrentUser')).toMatchObject({
     invitations: [],
     memberships: [{ companyId: company.id, role: 'agent' }],
   });
+});
+
+test('accepting again returns the same membership', async () => {
+  const membership = await invitee.callRoute('acceptInvitation', invitationInput);
+
+  expect(await invitee.callRoute('acceptInvitation', invitationInput)).toEqual(membership);
 });
 
 test('declining shows the Owner that the person did not join', async () => {

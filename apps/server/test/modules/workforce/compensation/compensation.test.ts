@@ -67,7 +67,7 @@ test('a future date is refused', async () => {
   await expect(createCompEntry(owner, member, { date: '2026-03-16' })).rejects.toThrow('date_in_future');
 });
 
-test('a voided entry stays listed and leaves the balance', async () => {
+test('a voided entry stays listed but is excluded from the balance', async () => {
   const { owner, member } = await createTestTeam(server);
 
   await voidEntry(owner, await createCompEntry(owner, member));
@@ -106,14 +106,14 @@ test('activation of financial mode opens with the staff balance and the cash pai
   expect(await getClosingBalances(owner)).toEqual({ cash: -300, staff_payable: -700, opening_equity: 1000 });
 });
 
-test.each(['manager', 'accountant'])('a %s cannot record their own compensation', async (role) => {
+test.each(['manager', 'accountant'])('the %s cannot record their own compensation', async (role) => {
   const { addMember } = await createTestTeam(server);
   const { client, member } = await addMember({ role });
 
   expect((await client.sendRequest('createCompEntry', { body: buildCompEntryInput(member) })).status).toBe(403);
 });
 
-test.each(['manager', 'accountant'])('a %s cannot void their own deduction', async (role) => {
+test.each(['manager', 'accountant'])('the %s cannot void their own deduction', async (role) => {
   const { owner, addMember } = await createTestTeam(server);
   const { client, member } = await addMember({ role });
   const entry = await createCompEntry(owner, member, { kind: 'deduction' });

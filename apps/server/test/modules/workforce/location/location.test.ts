@@ -112,7 +112,7 @@ describe('coverage and distance', () => {
 });
 
 describe('the retention job', () => {
-  async function runJobAt(time) {
+  async function runRetentionJob(time) {
     const { employee, member, shift } = await createTeamOnShift();
     await uploadPoints(employee, shift, POINTS);
     server.clock.setTime(time);
@@ -123,20 +123,20 @@ describe('the retention job', () => {
   test.each([
     ['2026-06-13T07:00:00Z', 3],
     ['2026-06-13T09:00:00Z', 0],
-  ])('at %s leaves %i points of 15 March', async (time, pointCount) => {
-    const { employee, shift } = await runJobAt(time);
+  ])('at %s keeps %i points of 15 March', async (time, pointCount) => {
+    const { employee, shift } = await runRetentionJob(time);
 
     expect(await listTrailPoints(employee, shift)).toHaveLength(pointCount);
   });
 
   test("removes the shift's coordinates", async () => {
-    const { employee, shift } = await runJobAt('2026-06-14T00:00:00Z');
+    const { employee, shift } = await runRetentionJob('2026-06-14T00:00:00Z');
 
     expect(await reloadShift(employee, shift)).toMatchObject({ inLat: null, inLng: null });
   });
 
-  test('leaves coverage and distance, also through a later change of the shift', async () => {
-    const { employee, shift } = await runJobAt('2026-06-14T00:00:00Z');
+  test('keeps coverage and distance, also after a later change of the shift', async () => {
+    const { employee, shift } = await runRetentionJob('2026-06-14T00:00:00Z');
 
     expect(await endShift(employee, shift)).toMatchObject({ coveredIntervalCount: 2, distanceM: 2224 });
   });
