@@ -3,6 +3,7 @@ export * from './errors.ts';
 export * from './fields.ts';
 export * from './route-table.ts';
 export * from './route.ts';
+export * from './routes/accounts.ts';
 export * from './routes/api-keys.ts';
 export * from './routes/assets.ts';
 export * from './routes/attendance.ts';

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from './dates.ts';
+import { DAY_MS, MINUTE_MS } from './dates.ts';
 
 /** A longer shift is flagged, and its location is no longer recorded. */
 export const MAX_SHIFT_DURATION_MS = 16 * 60 * MINUTE_MS;
@@ -22,6 +22,11 @@ export interface TrailPoint extends Coordinates {
 interface ShiftPeriod {
   clockIn: string;
   clockOut?: string | null;
+}
+
+/** Returns the instant before which no coordinates are kept. */
+export function getRetentionCutoff(now: Date): string {
+  return new Date(now.getTime() - LOCATION_RETENTION_DAYS * DAY_MS).toISOString();
 }
 
 /** Returns the great-circle distance, by the haversine formula. */

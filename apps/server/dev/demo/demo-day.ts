@@ -1,5 +1,3 @@
-import { hash } from 'node:crypto';
-
 export interface DemoDay {
   /** 0 on the company's first day. */
   index: number;
@@ -8,10 +6,4 @@ export interface DemoDay {
   openingTimeMs: number;
   /** For today, this is not after the current time. */
   closingTimeMs: number;
-}
-
-/** Returns a function that gives a repeatable sequence of integers from 0 to `limit` − 1. */
-export function createIntegerGenerator(seed: string): (limit: number) => number {
-  let callCount = 0;
-  return (limit) => hash('sha256', `${seed}:${callCount++}`, 'buffer').readUInt32BE() % limit;
 }

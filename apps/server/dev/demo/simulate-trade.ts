@@ -2,8 +2,9 @@ import type { StockDocInput } from '@company-manager/contract';
 import { sumMinor } from '@company-manager/domain';
 import { randomUUID } from 'node:crypto';
 import type { ApiClient } from '../api-client.ts';
+import { createIntegerGenerator } from '../integer-generator.ts';
 import type { DemoCompany, DemoShop } from './create-organisation.ts';
-import { createIntegerGenerator, type DemoDay } from './demo-day.ts';
+import type { DemoDay } from './demo-day.ts';
 
 const TARGET_STOCK_QTY = 90;
 const WHOLESALE_DISCOUNT_MINOR = 300;

@@ -1,8 +1,9 @@
 import { MINUTE_MS, POINT_INTERVAL_MS } from '@company-manager/domain';
 import { randomUUID } from 'node:crypto';
 import type { ApiClient } from '../api-client.ts';
+import { createIntegerGenerator } from '../integer-generator.ts';
 import type { DemoShop } from './create-organisation.ts';
-import { createIntegerGenerator, type DemoDay } from './demo-day.ts';
+import type { DemoDay } from './demo-day.ts';
 
 const POINTS_PER_ROUTE = 100;
 

@@ -1,18 +1,16 @@
-import { createHash } from 'node:crypto';
+import { createIntegerGenerator } from '../../dev/integer-generator.ts';
 
 /** A pseudorandom generator whose sequence depends only on its seed. */
 export class SeededRandom {
-  #seed;
-  #drawCount = 0;
+  #generateIntegerBelow;
 
   constructor(seed) {
-    this.#seed = seed;
+    this.#generateIntegerBelow = createIntegerGenerator(String(seed));
   }
 
   /** Both bounds are inclusive. */
   generateInteger(min, max) {
-    const digest = createHash('sha256').update(`${this.#seed}:${this.#drawCount++}`).digest();
-    return min + (digest.readUInt32BE() % (max - min + 1));
+    return min + this.#generateIntegerBelow(max - min + 1);
   }
 
   generateBoolean(truePercent = 50) {

@@ -13,8 +13,6 @@ import {
 import type { RouteTable } from '../route.ts';
 import { accountRoutes, sourceTypeSchema } from './accounts.ts';
 
-export * from './accounts.ts';
-
 export interface LedgerErrors {
   financial_mode_off: object;
   unbalanced_entry: { debitMinor: number; creditMinor: number };

@@ -1,7 +1,7 @@
 import type { CompanyContext } from '#platform/context.ts';
 import type { Shifts } from '#platform/database/schema.ts';
 import { acquireAdvisoryLock } from '#platform/database/transactions.ts';
-import { type ShiftFlagReason } from '@company-manager/contract';
+import type { ShiftFlagReason } from '@company-manager/contract';
 import { calculateShiftCoverage, getBusinessDate, MAX_SHIFT_DURATION_MS } from '@company-manager/domain';
 import { sql, type Insertable, type Selectable, type SqlBool } from 'kysely';
 

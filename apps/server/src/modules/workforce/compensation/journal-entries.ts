@@ -1,29 +1,33 @@
-import { CASH_ACCOUNT_BY_METHOD, creditAccount, debitAccount, type JournalEntryDraft } from '#modules/core/ledger';
+import {
+  buildReversalEntry,
+  CASH_ACCOUNT_BY_METHOD,
+  creditAccount,
+  debitAccount,
+  type JournalEntryDraft,
+} from '#modules/core/ledger';
 import type { CompEntries } from '#platform/database/schema.ts';
 import { COMP_ENTRY_KIND_LABELS } from '@company-manager/contract';
 import type { Selectable } from 'kysely';
 
 type CompEntryRecord = Selectable<CompEntries>;
 
-function buildEventEntry(record: CompEntryRecord, event: JournalEntryDraft['event'], date: string): JournalEntryDraft {
-  const label = COMP_ENTRY_KIND_LABELS[record.kind];
-  const owedMinor = event === 'post' ? record.signedAmountMinor : -record.signedAmountMinor;
+function buildPostEntry({ id, date, branchId, kind, method, signedAmountMinor }: CompEntryRecord): JournalEntryDraft {
   return {
     date,
-    branchId: record.branchId,
+    branchId,
     sourceType: 'compensation',
-    sourceId: record.id,
-    event,
-    memo: event === 'post' ? label : `Void: ${label}`,
+    sourceId: id,
+    event: 'post',
+    memo: COMP_ENTRY_KIND_LABELS[kind],
     lines: [
-      debitAccount(record.method ? CASH_ACCOUNT_BY_METHOD[record.method] : 'wages', owedMinor),
-      creditAccount('staff_payable', owedMinor),
+      debitAccount(method ? CASH_ACCOUNT_BY_METHOD[method] : 'wages', signedAmountMinor),
+      creditAccount('staff_payable', signedAmountMinor),
     ],
   };
 }
 
 /** Builds the journal entry of each event of a stored row: its posting and, if it is voided, its void. */
 export function buildCompensationEntries(record: CompEntryRecord): JournalEntryDraft[] {
-  const postEntry = buildEventEntry(record, 'post', record.date);
-  return record.voidDate ? [postEntry, buildEventEntry(record, 'void', record.voidDate)] : [postEntry];
+  const postEntry = buildPostEntry(record);
+  return record.voidDate ? [postEntry, buildReversalEntry(postEntry, record.voidDate)] : [postEntry];
 }

@@ -1,15 +1,11 @@
 import { expireShiftLocations } from '#modules/workforce/attendance';
 import type { CompanyContext } from '#platform/context.ts';
 import type { Job } from '#platform/jobs/job.ts';
-import { DAY_MS, LOCATION_RETENTION_DAYS } from '@company-manager/domain';
+import { getRetentionCutoff } from '@company-manager/domain';
 import { sql } from 'kysely';
 
 // Keeps each statement within the statement timeout, whatever the backlog.
 const BATCH_ROW_COUNT = 10_000;
-
-export function getRetentionCutoff(now: Date): string {
-  return new Date(now.getTime() - LOCATION_RETENTION_DAYS * DAY_MS).toISOString();
-}
 
 /** Processes one batch, and returns the number of affected rows. */
 async function deleteExpiredLocations(context: CompanyContext): Promise<number> {

@@ -3,8 +3,7 @@ import { lockMemberShifts, updateShift, type ShiftRecord } from '#modules/workfo
 import type { RequestContext } from '#platform/context.ts';
 import { matchIds } from '#platform/database/conditions.ts';
 import type { LocationPointInput, ShiftFlagReason } from '@company-manager/contract';
-import { isInTrackingPeriod } from '@company-manager/domain';
-import { getRetentionCutoff } from './jobs.ts';
+import { getRetentionCutoff, isInTrackingPeriod } from '@company-manager/domain';
 
 // A phone uploads a point at once, and its clock is often a few seconds ahead of the server's.
 const CLOCK_SKEW_TOLERANCE_MS = 30_000;
