@@ -49,17 +49,21 @@ const fetchWithStandardErrors: typeof fetch = async (input, init) => {
   }
 };
 
-/** Returns null for a `body` that is not the server's, such as the error page of a proxy or a captive portal. */
-export function parseApiError(body: unknown): ApiError | null {
+/**
+ * Returns null for a response that is not the server's, such as the error page of a proxy or a captive portal. A proxy
+ * can send JSON of the same shape, so `status` must also be the one that the server uses for the code.
+ */
+export function parseApiError(status: number, body: unknown): ApiError | null {
   if (!v.is(errorBodySchema, body)) {
     return null;
   }
   const { error: code, ...data } = body;
-  return new ApiError(code as ErrorCode, data);
+  const apiError = new ApiError(code as ErrorCode, data);
+  return apiError.status === status ? apiError : null;
 }
 
 function convertError(error: unknown, routeName: RouteName): Error {
-  const apiError = isHTTPError(error) ? parseApiError(error.data) : null;
+  const apiError = isHTTPError(error) ? parseApiError(error.response.status, error.data) : null;
   return apiError ?? new ConnectionError(`route ${routeName} got no usable response`, { cause: error });
 }
 

@@ -1,6 +1,15 @@
-import { isApiError, type InputOf, type ResponseOf, type RouteName, type StockDoc } from '@company-manager/contract';
+import {
+  isApiError,
+  type InputOf,
+  type ResponseOf,
+  type RouteName,
+  type StockDoc,
+  type UntypedInput,
+} from '@company-manager/contract';
+import * as v from 'valibot';
 import { createStore } from 'zustand';
 import type { ApiClient } from '../api/client';
+import { ConnectionError } from '../api/connection-error';
 import { getErrorMessage } from '../api/error-messages';
 import type { Session } from '../api/session';
 import type { SqlValue } from '../device/adapters';
@@ -14,6 +23,7 @@ const INTERACTIVE_TIMEOUT_MS = 6000;
 // A command that causes this many 500 responses is marked as rejected, so that it cannot block the queue.
 const MAX_SERVER_ERROR_COUNT = 5;
 const REJECTION_STATUSES = [400, 403, 404, 409, 413];
+const recordSchema = v.object({ id: v.string() });
 
 /** A request to an idempotent route that must reach the server even if the phone is offline or restarts. */
 export interface Command<Name extends RouteName = RouteName> {
@@ -42,6 +52,14 @@ export type StoredCommand = Command & CommandMetadata;
 
 function isRejection(error: unknown): boolean {
   return isApiError(error) && REJECTION_STATUSES.includes(error.status);
+}
+
+/** A proxy's maintenance response can be JSON with status 200. Only the server returns the requested record. */
+function requireMatchingRecord({ body, params }: UntypedInput, response: unknown): void {
+  const record = [body, params].find((value) => v.is(recordSchema, value));
+  if (record && !(v.is(recordSchema, response) && response.id === record.id)) {
+    throw new ConnectionError(`response must have id ${record.id}`);
+  }
 }
 
 /** The durable queue. A command belongs to the user and company that created it, and survives sign-out. */
@@ -147,7 +165,7 @@ export class CommandQueue {
         timeoutMs: INTERACTIVE_TIMEOUT_MS,
         retryLimit: 0,
       });
-      await this.acknowledgeCommand(command.id, command.routeName, response);
+      await this.acknowledgeCommand(command, response);
       return response;
     } catch (error) {
       if (!isRejection(error)) {
@@ -158,10 +176,11 @@ export class CommandQueue {
     }
   }
 
-  private async sendStoredCommand({ id, routeName, input, companyId, serverErrorCount }: StoredCommand): Promise<void> {
+  private async sendStoredCommand(command: StoredCommand): Promise<void> {
+    const { id, routeName, input, companyId, serverErrorCount } = command;
     try {
       const response = await this.api.callRoute(routeName, input, { companyId, retryLimit: 0 });
-      await this.acknowledgeCommand(id, routeName, response);
+      await this.acknowledgeCommand(command, response);
     } catch (error) {
       const isServerError = isApiError(error, 'internal_error');
       if (isRejection(error) || (isServerError && serverErrorCount + 1 >= MAX_SERVER_ERROR_COUNT)) {
@@ -176,14 +195,15 @@ export class CommandQueue {
     }
   }
 
-  private async acknowledgeCommand(commandId: string, routeName: RouteName, response: unknown): Promise<void> {
-    const sale = routeName === 'createSale' ? (response as StockDoc) : null;
+  private async acknowledgeCommand(command: Command, response: unknown): Promise<void> {
+    requireMatchingRecord(command.input, response);
+    const sale = command.routeName === 'createSale' ? (response as StockDoc) : null;
     // A sale that the server holds as a draft, or that was voided since, has not lowered its stock.
     if (sale?.status === 'posted') {
-      await this.saleDataCache.applyPostedSale(commandId, sale);
+      await this.saleDataCache.applyPostedSale(command.id, sale);
       this.signalChange();
     } else {
-      await this.deleteCommand(commandId);
+      await this.deleteCommand(command.id);
     }
     this.store.setState(({ deliveredCount }) => ({ deliveredCount: deliveredCount + 1 }));
   }

@@ -22,7 +22,7 @@ export async function uploadFile(
     throw new ConnectionError(`upload of fileKey ${fileKey} got no response`, { cause });
   });
   if (status !== 200) {
-    const apiError = parseApiError(v.parse(responseBodySchema, body));
+    const apiError = parseApiError(status, v.parse(responseBodySchema, body));
     throw apiError ?? new ConnectionError(`upload of fileKey ${fileKey} got status ${status}`);
   }
   return fileKey;

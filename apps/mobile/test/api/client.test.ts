@@ -28,3 +28,10 @@ test.each([200, 401, 403])("a captive portal's page with status %i is a connecti
 
   await expect(api.callRoute('createSale', {})).rejects.toBeInstanceOf(ConnectionError);
 });
+
+test('a response body that never ends is a connection error after the timeout', async () => {
+  const { api } = await startServices(createFakeDevice());
+  jest.spyOn(globalThis, 'fetch').mockResolvedValue(new Response(new ReadableStream()));
+
+  await expect(api.callRoute('createSale', {}, { timeoutMs: 50 })).rejects.toBeInstanceOf(ConnectionError);
+});

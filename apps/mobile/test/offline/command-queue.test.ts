@@ -76,6 +76,31 @@ test.each([
   },
 );
 
+describe.each([
+  { status: 504, body: { error: 'gateway_timeout' } },
+  { status: 502, body: { error: 'not_found' } },
+  { status: 200, body: { status: 'maintenance' } },
+])("after a proxy's response with status $status and the body $body", ({ status, body }) => {
+  beforeEach(() => networkMock.use(http.post('*/sales', () => HttpResponse.json(body, { status }))));
+
+  test('a command that the user waits for stays pending', async () => {
+    const { commandQueue, buildSaleCommand } = await createQueue();
+
+    await Promise.allSettled([commandQueue.submitCommand(buildSaleCommand())]);
+
+    expect(await commandQueue.listCommands()).toMatchObject([{ rejectionMessage: null }]);
+  });
+
+  test('a flushed command stays pending', async () => {
+    const { commandQueue, buildSaleCommand } = await createQueue();
+    await commandQueue.enqueueCommand(buildSaleCommand());
+
+    await Promise.allSettled([commandQueue.flushCommands()]);
+
+    expect(await commandQueue.listCommands()).toMatchObject([{ rejectionMessage: null }]);
+  });
+});
+
 test("another user of the phone does not see a signed-out user's command", async () => {
   const { commandQueue, session, adapters, buildSaleCommand } = await createQueue();
   await commandQueue.enqueueCommand(buildSaleCommand());
