@@ -26,7 +26,7 @@ export function renderCertificate({ company, document, imageUriById }: Certifica
       <table>
         <tr>
           <th>Signer</th>
-          <th>Time (${company.timeZone})</th>
+          <th>Time (${formatters.timeZone})</th>
           <th>Signature</th>
         </tr>
         ${signerRows}
