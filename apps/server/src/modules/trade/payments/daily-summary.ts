@@ -44,12 +44,16 @@ export async function getDailySummary(
   const { transaction, actor } = context;
   const pos = await getPosUnit(context, posId);
   const methodTotals = await listMethodTotals(context, pos, date);
+  // A held sale can post on a later date than its payments, so they are matched by document.
+  const paidMinor = sql`(select coalesce(sum(amount_minor), 0) from payments
+    where doc_id = stock_docs.id and request_hash is null)`;
   const saleTotals = await transaction
     .selectFrom('stockDocs')
     .select(({ fn }) => [
       'createdBy as memberId',
       fn.countAll<number>().as('saleCount'),
       fn.sum<number>('totalMinor').as('salesTotalMinor'),
+      sql<number>`sum(total_minor - ${paidMinor})`.as('onAccountMinor'),
       sql<number>`coalesce(sum(total_minor) filter (where void_date = date), 0)`.as('voidedSalesMinor'),
     ])
     .where(matchValues({ posId, date, type: 'sale' }))
@@ -69,10 +73,10 @@ export async function getDailySummary(
     const {
       saleCount = 0,
       salesTotalMinor = 0,
+      onAccountMinor = 0,
       voidedSalesMinor = 0,
     } = saleTotals.find((row) => row.memberId === id) ?? {};
     const methods = methodTotals.filter((row) => row.memberId === id);
-    const onAccountMinor = salesTotalMinor - sumMinor(methods.map((row) => row.salesMinor));
     return { memberId: id, name, saleCount, salesTotalMinor, onAccountMinor, voidedSalesMinor, methods };
   });
   const netMinor = sumMinor(sellers.flatMap((seller) => seller.methods).map((row) => row.netMinor));

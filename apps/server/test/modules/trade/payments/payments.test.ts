@@ -10,6 +10,7 @@ import {
   createSeller,
   createTestShop,
   getContactBalance,
+  postPurchase,
   voidStockDoc,
 } from '../../../factories/trade.ts';
 import { setUpTestServer } from '../../../support/test-server.ts';
@@ -187,6 +188,23 @@ describe('the daily summary', () => {
 
     expect((await getSummary(owner, pos)).sellers).toMatchObject([{ salesTotalMinor: 3000, voidedSalesMinor: 3000 }]);
   });
+
+  test.each(['2026-03-10', '2026-03-13'])(
+    'has nothing on account on %s for a paid sale that the lock date moved from 10 to 13 March',
+    async (date) => {
+      const { owner, pos, product } = await createTestShop(server, { qty: 2 });
+      const heldSale = await owner.callRoute(
+        'createSale',
+        buildCashSale({ pos, product, qty: 3, isOffline: true, occurredAt: '2026-03-10T12:00:00Z' }),
+      );
+      await postPurchase(owner, { pos, product, qty: 1 });
+      await owner.callRoute('setLockDate', { body: { lockDate: '2026-03-12' } });
+
+      await owner.callRoute('postStockDoc', { params: heldSale });
+
+      expect((await getSummary(owner, pos, date)).sellers).toMatchObject([{ onAccountMinor: 0 }]);
+    },
+  );
 
   test('counts a void on its own day', async () => {
     const { owner, pos, sale } = await createShopWithDebtor();
