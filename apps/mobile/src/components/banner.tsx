@@ -23,7 +23,8 @@ export function Banner({
       onPress={onPress}
       style={({ pressed }) => [
         layout.row,
-        { backgroundColor, minHeight: MIN_TOUCH_SIZE, paddingHorizontal: spacing.lg, opacity: pressed ? 0.75 : 1 },
+        { backgroundColor, minHeight: MIN_TOUCH_SIZE, paddingHorizontal: spacing.lg },
+        pressed && layout.pressed,
       ]}
     >
       <Icon name={icon} size={18} color={color} />

@@ -1,6 +1,6 @@
 import { ActivityIndicator, Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Text } from 'react-native-paper';
-import { CORNER_RADIUS, MIN_TOUCH_SIZE, spacing, useAppTheme } from '../theme';
+import { CORNER_RADIUS, layout, MIN_TOUCH_SIZE, spacing, useAppTheme } from '../theme';
 import { Icon, type IconName } from './icon';
 
 export interface ButtonProps {
@@ -41,7 +41,7 @@ export function Button({
       style={({ pressed }) => [
         styles.button,
         { backgroundColor },
-        pressed && styles.pressed,
+        pressed && layout.pressed,
         isDisabled && styles.disabled,
         style,
       ]}
@@ -70,7 +70,7 @@ export function IconButton({
       role="button"
       aria-label={label}
       onPress={onPress}
-      style={({ pressed }) => [styles.iconButton, pressed && styles.disabled]}
+      style={({ pressed }) => [styles.iconButton, pressed && layout.pressed]}
     >
       <Icon name={icon} size={24} color={color} />
     </Pressable>
@@ -90,6 +90,6 @@ const styles = StyleSheet.create({
   },
   iconButton: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
   label: { flexShrink: 1, textAlign: 'center' },
-  pressed: { opacity: 0.75 },
+
   disabled: { opacity: 0.45 },
 });

@@ -33,7 +33,7 @@ export function Chip({ label, icon, isSelected = false, hasMenu = false, onPress
       aria-label={label}
       aria-selected={isSelected}
       onPress={onPress}
-      style={({ pressed }) => [styles.touchArea, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.touchArea, pressed && layout.pressed]}
     >
       <View style={[styles.outline, outlineStyle, icon && styles.withIcon, hasMenu && styles.withMenu]}>
         {icon && <Icon name={icon} size={18} color={color} />}
@@ -57,7 +57,7 @@ export function ChipGroup<Value extends string | number | null>({
   onChange: (value: Value) => void;
 }) {
   return (
-    <View style={[layout.wrappingRow, styles.group]}>
+    <View style={layout.chipRow}>
       {options.map((option) => (
         <Chip
           key={option.value}
@@ -92,6 +92,4 @@ const styles = StyleSheet.create({
   withIcon: { paddingLeft: spacing.sm },
   withMenu: { paddingRight: spacing.sm },
   label: { flexShrink: 1 },
-  group: { rowGap: 0 },
-  pressed: { opacity: 0.7 },
 });

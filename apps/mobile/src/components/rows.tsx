@@ -7,6 +7,11 @@ import { Icon, type IconName } from './icon';
 import { StatusChip, type Status } from './status-chip';
 import { getMaxFontScale, SecondaryText, ValueText } from './text';
 
+const MAX_SHORT_TITLE_LENGTH = 32;
+const MAX_SHORT_SUBTITLE_LENGTH = 56;
+const MIN_SHORT_TEXT_WIDTH = 112;
+const MIN_LONG_TEXT_WIDTH = 160;
+
 interface RowFrameProps {
   label?: string;
   extraStyle?: StyleProp<ViewStyle>;
@@ -43,7 +48,8 @@ export function RowFrame({ label, extraStyle, onPress, children }: RowFrameProps
 
 /** Returns the width that the texts need beside a value, so that a long name does not wrap after every word. */
 export function getMinTitleWidth(title: string, subtitle?: string | null): number {
-  return title.length > 32 || (subtitle?.length ?? 0) > 56 ? 160 : 112;
+  const isLong = title.length > MAX_SHORT_TITLE_LENGTH || (subtitle?.length ?? 0) > MAX_SHORT_SUBTITLE_LENGTH;
+  return isLong ? MIN_LONG_TEXT_WIDTH : MIN_SHORT_TEXT_WIDTH;
 }
 
 interface ListRowProps {

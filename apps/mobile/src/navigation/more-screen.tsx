@@ -7,7 +7,7 @@ import { features } from './features';
 import { useAppNavigation } from './hooks';
 import type { MenuItem } from './types';
 
-const GROUPS: MenuItem['group'][] = ['Trade', 'People', 'Company', 'App'];
+const MENU_GROUPS: MenuItem['group'][] = ['Trade', 'People', 'Company', 'App'];
 
 export function MoreScreen() {
   const membership = useMembership();
@@ -20,7 +20,7 @@ export function MoreScreen() {
 
   return (
     <ScrollScreen>
-      {GROUPS.filter((group) => itemsByGroup[group]).map((group) => (
+      {MENU_GROUPS.filter((group) => itemsByGroup[group]).map((group) => (
         <Section key={group} title={group}>
           {itemsByGroup[group]?.map(({ title, icon, openScreen }) => (
             <ListRow key={title} title={title} icon={icon} onPress={() => openScreen(navigation, membership)} />

@@ -18,7 +18,7 @@ import type { TabName, TabParamList } from './types';
 
 const TAB_BAR_HEIGHT = 56;
 
-const TABS: Record<TabName, { title: string; icon: IconName; component: ComponentType }> = {
+const TAB_BY_NAME: Record<TabName, { title: string; icon: IconName; component: ComponentType }> = {
   HomeTab: { title: 'Home', icon: 'home-outline', component: HomeScreen },
   SellTab: { title: 'Sell', icon: 'cart-outline', component: SaleScreen },
   OrganisationTab: { title: 'Organisation', icon: 'sitemap-outline', component: OrganisationScreen },
@@ -59,7 +59,7 @@ export function TabNavigator() {
       screenLayout={({ children }) => <ScreenFrame hasTabBar>{children}</ScreenFrame>}
     >
       {tabNames.map((name) => {
-        const { title, icon, component } = TABS[name];
+        const { title, icon, component } = TAB_BY_NAME[name];
         return (
           <Tab.Screen
             key={name}

@@ -140,6 +140,11 @@ export const layout = StyleSheet.create({
   fill: { flex: 1, minWidth: 0 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  /** A chip's touch area already separates the rows. */
+  chipRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   paddedStack: { padding: spacing.lg, gap: spacing.lg },
+  /** Cancels the side padding of `paddedStack`, for rows that run from edge to edge. */
+  fullWidth: { marginHorizontal: -spacing.lg },
+  pressed: { opacity: 0.7 },
   tabularFigures: { fontVariant: ['tabular-nums'] },
 });

@@ -51,12 +51,12 @@ export function FormScreen<Input extends FieldValues, Output, Result>({
   const { dirtyFields } = useFormState({ control: form.control });
   const { isRunning, runExclusively } = useExclusiveAction();
   const [errorMessage, setErrorMessage] = useState<string>();
-  const [pendingExit, setPendingExit] = useState<NavigationAction>();
-  const [mayBeSaved, setMayBeSaved] = useState(false);
+  const [pendingNavigation, setPendingNavigation] = useState<NavigationAction>();
+  const [isSaveOutcomeUnknown, setIsSaveOutcomeUnknown] = useState(false);
   const isSavedRef = useRef(false);
 
   usePreventRemove(Object.keys(dirtyFields).length > 0, ({ data }) =>
-    isSavedRef.current ? navigation.dispatch(data.action) : setPendingExit(data.action),
+    isSavedRef.current ? navigation.dispatch(data.action) : setPendingNavigation(data.action),
   );
 
   async function saveValues(values: Output, handleSubmit: SubmitHandler<Output, Result>) {
@@ -73,7 +73,7 @@ export function FormScreen<Input extends FieldValues, Output, Result>({
       getFieldErrors(error).forEach(({ path, message }) => form.setError(path as FieldPath<Input>, { message }));
       setErrorMessage(getErrorMessage(error));
       if (error instanceof ConnectionError || isApiError(error, 'service_unavailable')) {
-        setMayBeSaved(true);
+        setIsSaveOutcomeUnknown(true);
       }
     }
   }
@@ -115,18 +115,18 @@ export function FormScreen<Input extends FieldValues, Output, Result>({
       <KeyboardScreen footer={footer}>
         <View style={layout.paddedStack}>{children}</View>
       </KeyboardScreen>
-      {pendingExit && (
+      {pendingNavigation && (
         <ConfirmationDialog
           title="Discard your changes?"
           message={
-            mayBeSaved
+            isSaveOutcomeUnknown
               ? 'The server did not answer, so this may have been saved. Check before you enter it again.'
               : 'What you entered has not been saved.'
           }
           confirmLabel="Discard"
           cancelLabel="Keep editing"
-          onConfirm={() => navigation.dispatch(pendingExit)}
-          onClose={() => setPendingExit(undefined)}
+          onConfirm={() => navigation.dispatch(pendingNavigation)}
+          onClose={() => setPendingNavigation(undefined)}
         />
       )}
     </FormProvider>

@@ -38,16 +38,16 @@ export function PickerField<Values extends FieldValues, Item extends PickerItem>
   const form = useFormContext();
   const { field, fieldState } = useController({ control, name });
   const selectedId: string = field.value ?? '';
-  const [chosenItem, setChosenItem] = useState<Item>();
-  const isChosenItemSelected = chosenItem?.id === selectedId;
+  const [pickedItem, setPickedItem] = useState<Item>();
+  const isPickedItemSelected = pickedItem?.id === selectedId;
   const { data: loadedItem } = useQuery({
     queryKey: [...source.queryKey, { selectedId }],
     queryFn: () => source.fetchItem?.(services, selectedId) ?? null,
-    enabled: selectedId !== '' && !isChosenItemSelected,
+    enabled: selectedId !== '' && !isPickedItemSelected,
   });
 
   function selectItem(item: Item) {
-    setChosenItem(item);
+    setPickedItem(item);
     field.onChange(item.id);
     onSelect?.(item);
   }
@@ -67,7 +67,7 @@ export function PickerField<Values extends FieldValues, Item extends PickerItem>
 
   const clearAction = emptyLabel ? { label: emptyLabel, onPress: () => field.onChange(null) } : undefined;
   const picker = usePicker({ source, selectedId, onSelect: selectItem, clearAction });
-  const selectedItem = isChosenItemSelected ? chosenItem : loadedItem;
+  const selectedItem = isPickedItemSelected ? pickedItem : loadedItem;
   return (
     <>
       <SelectInput

@@ -32,7 +32,7 @@ export function useSaveRecord<CreateName extends RouteName>(
   const { api } = useServices();
   const clientId = useClientId();
   const isStoredRef = useRef(false);
-  const unansweredBodiesRef = useRef<Fields[]>([]);
+  const unacknowledgedBodiesRef = useRef<Fields[]>([]);
 
   function updateRecord(id: string, body: Fields) {
     const input = { params: { id }, body } as InputOf<RouteName>;
@@ -49,7 +49,7 @@ export function useSaveRecord<CreateName extends RouteName>(
         return null;
       }
       if (!isApiError(error) || error.status >= 500) {
-        unansweredBodiesRef.current.push(body);
+        unacknowledgedBodiesRef.current.push(body);
       }
       throw error;
     }
@@ -59,7 +59,7 @@ export function useSaveRecord<CreateName extends RouteName>(
     const mutableFieldNames = listFieldNames(routes[updateRoute]);
     return listFieldNames(routes[createRoute])
       .filter((name) => !mutableFieldNames.includes(name))
-      .some((name) => unansweredBodiesRef.current.some((earlierBody) => earlierBody[name] !== body[name]));
+      .some((name) => unacknowledgedBodiesRef.current.some((earlierBody) => earlierBody[name] !== body[name]));
   }
 
   async function saveNewRecord(body: Fields) {

@@ -29,6 +29,15 @@ export function FilterRow({ children }: PropsWithChildren) {
   );
 }
 
+/** A toolbar that holds only filters. */
+export function FilterBar({ children }: PropsWithChildren) {
+  return (
+    <Toolbar>
+      <FilterRow>{children}</FilterRow>
+    </Toolbar>
+  );
+}
+
 interface FilterProps<Value> {
   /** Shown while nothing is selected, for example "All branches". */
   allLabel: string;

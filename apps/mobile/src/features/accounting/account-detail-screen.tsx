@@ -2,6 +2,7 @@ import { convertToNormalSign, type Account } from '@company-manager/contract';
 import { View } from 'react-native';
 import { useRouteMutation, useRouteQuery } from '../../api/hooks';
 import { ArchiveButton } from '../../components/archive-button';
+import { getArchiveStatus } from '../../components/archive-status';
 import { Button } from '../../components/button';
 import { DetailHeader, DetailScreen } from '../../components/detail-screen';
 import { ListRow } from '../../components/rows';
@@ -30,7 +31,7 @@ function AccountDetails({ account }: { account: Account }) {
         title={formatAccountName(account)}
         figure={ledgerQuery.data && formatMoney(convertToNormalSign(account.type, ledgerQuery.data.closingMinor))}
         caption={joinDetails(ACCOUNT_TYPE_LABELS[account.type], account.systemKey && 'Posted to automatically')}
-        status={account.archived ? { label: 'Archived', tone: 'neutral' } : undefined}
+        status={getArchiveStatus(account)}
       />
       <Section
         title="Latest entries"

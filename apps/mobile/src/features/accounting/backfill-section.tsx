@@ -1,9 +1,10 @@
 import type { Backfill, ResponseOf } from '@company-manager/contract';
 import { View } from 'react-native';
-import { ProgressBar, Text } from 'react-native-paper';
+import { Text } from 'react-native-paper';
 import { useRouteQuery } from '../../api/hooks';
 import { Button } from '../../components/button';
 import { Notice } from '../../components/notice';
+import { ProgressBar } from '../../components/progress-bar';
 import { DetailRow } from '../../components/rows';
 import { Section } from '../../components/section';
 import { QueryView } from '../../components/states';
@@ -32,9 +33,7 @@ function BackfillState({ backfill }: { backfill: Backfill }) {
   return (
     <View style={{ gap: spacing.sm }}>
       <Text variant="titleMedium">Posting activity from {startDate}</Text>
-      <View style={{ height: spacing.xs }}>
-        <ProgressBar aria-label="Progress" progress={processedCount / Math.max(eventCount, 1)} />
-      </View>
+      <ProgressBar progress={processedCount / Math.max(eventCount, 1)} />
       <SecondaryText aria-live="polite">
         {status === 'queued' ? 'Waiting to start' : `${formatQty(processedCount)} of ${formatQty(eventCount)}`}. You can
         leave this screen and keep selling.

@@ -11,14 +11,14 @@ import { BackfillSection } from './backfill-section';
 import { LockDateRow } from './lock-date-row';
 import { OpeningPreview } from './opening-preview';
 
-const ACTIVATION: Confirmation = {
+const ACTIVATION_CONFIRMATION: Confirmation = {
   title: 'Turn financial mode on?',
   message: 'Existing stock, cash and open balances are posted as opening balances, dated today.',
   confirmLabel: 'Turn on',
   isDestructive: false,
   content: <OpeningPreview />,
 };
-const DEACTIVATION: Confirmation = {
+const DEACTIVATION_CONFIRMATION: Confirmation = {
   title: 'Turn financial mode off?',
   message: 'The ledger is kept but hidden, and new activity is not posted to it.',
   confirmLabel: 'Turn off',
@@ -38,7 +38,7 @@ export function FinancialModeScreen() {
         <ActionButton
           label={financialMode ? 'Turn financial mode off' : 'Turn financial mode on'}
           variant={financialMode ? 'destructive' : 'primary'}
-          confirmation={financialMode ? DEACTIVATION : ACTIVATION}
+          confirmation={financialMode ? DEACTIVATION_CONFIRMATION : ACTIVATION_CONFIRMATION}
           onPress={() => setFinancialMode.mutateAsync({ body: { financialMode: !financialMode } })}
         />
       </View>

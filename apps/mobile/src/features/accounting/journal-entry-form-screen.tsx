@@ -18,7 +18,7 @@ import { branchSource } from '../organisation/picker-sources';
 import { manualAccountSource } from './picker-sources';
 
 const EMPTY_LINE = { accountId: '', debitMinor: 0, creditMinor: 0 };
-const SIDES = [
+const AMOUNT_FIELDS = [
   { field: 'debitMinor', label: 'Debit' },
   { field: 'creditMinor', label: 'Credit' },
 ] as const;
@@ -85,7 +85,7 @@ export function JournalEntryFormScreen() {
             )}
           </View>
           <ColumnRow>
-            {SIDES.map(({ field, label }) => (
+            {AMOUNT_FIELDS.map(({ field, label }) => (
               <MoneyField
                 key={field}
                 control={control}
@@ -106,7 +106,7 @@ export function JournalEntryFormScreen() {
         isDisabled={fields.length >= MAX_LINE_COUNT}
         onPress={() => append(EMPTY_LINE)}
       />
-      <View style={{ marginHorizontal: -spacing.lg }}>
+      <View style={layout.fullWidth}>
         <DetailRow label="Debits" value={formatters.formatMoney(debitMinor)} />
         <DetailRow label="Credits" value={formatters.formatMoney(creditMinor)} />
         <DetailRow label="Difference" value={formatters.formatMoney(Math.abs(debitMinor - creditMinor))} isTotal />

@@ -8,7 +8,7 @@ import { DetailRow, ListRow } from '../../components/rows';
 import { QueryView } from '../../components/states';
 import { formatCount } from '../../formatting/text';
 import { useFormatters } from '../../formatting/use-formatters';
-import { spacing } from '../../theme';
+import { layout } from '../../theme';
 import { formatBranchName, formatSidedAmount } from './ledger-text';
 
 function OpeningEntry({ entry, isOnlyEntry }: { entry: Preview['entries'][number]; isOnlyEntry: boolean }) {
@@ -42,7 +42,7 @@ export function OpeningPreview() {
         entries.length === 0 ? (
           <Notice tone="info" message="There are no balances to post." />
         ) : (
-          <View style={{ marginHorizontal: -spacing.lg }}>
+          <View style={layout.fullWidth}>
             {entries.map((entry) => (
               <OpeningEntry key={entry.branchId ?? ''} entry={entry} isOnlyEntry={entries.length === 1} />
             ))}

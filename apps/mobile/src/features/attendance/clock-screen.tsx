@@ -88,10 +88,10 @@ export function ClockScreen() {
   const { memberId, hasConsent } = useClockState();
   const { shift, conflictingShiftId, errorMessage, isRunning, startShift, endShift } = useClockActions();
   const hasPendingEvents = useUnsentClockEvents().length > 0 || isRunning;
-  const [isAskingConsent, setIsAskingConsent] = useState(false);
+  const [isConsentSheetOpen, setIsConsentSheetOpen] = useState(false);
 
   function handleConsentDecision(isAgreed: boolean) {
-    setIsAskingConsent(false);
+    setIsConsentSheetOpen(false);
     startShift({ givesConsent: isAgreed });
   }
 
@@ -101,7 +101,7 @@ export function ClockScreen() {
     } else if (hasConsent) {
       startShift({ givesConsent: false });
     } else {
-      setIsAskingConsent(true);
+      setIsConsentSheetOpen(true);
     }
   }
 
@@ -128,7 +128,9 @@ export function ClockScreen() {
           style={styles.mainButton}
         />
       </BottomBar>
-      {isAskingConsent && <ConsentSheet onDecide={handleConsentDecision} onClose={() => setIsAskingConsent(false)} />}
+      {isConsentSheetOpen && (
+        <ConsentSheet onDecide={handleConsentDecision} onClose={() => setIsConsentSheetOpen(false)} />
+      )}
     </View>
   );
 }

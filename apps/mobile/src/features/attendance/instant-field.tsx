@@ -26,7 +26,7 @@ export function InstantField<Values extends FieldValues>({
   const { timeZone } = useMembership().company;
   const { formatTime } = useFormatters();
   const { field, fieldState } = useController({ control, name });
-  const [isPickingTime, setIsPickingTime] = useState(false);
+  const [isTimePickerOpen, setIsTimePickerOpen] = useState(false);
   const instant: string | undefined = field.value;
   const zonedTime = convertToZonedTime(new Date(instant ?? defaultInstant ?? new Date()), timeZone);
 
@@ -36,12 +36,12 @@ export function InstantField<Values extends FieldValues>({
 
   function openTimePicker() {
     Keyboard.dismiss();
-    setIsPickingTime(true);
+    setIsTimePickerOpen(true);
   }
 
   // The native picker works in the phone's time zone, so only its hour and minute are used.
   function confirmTime(value: Date) {
-    setIsPickingTime(false);
+    setIsTimePickerOpen(false);
     applyChange({ time: value.toTimeString().slice(0, 5) });
   }
 
@@ -61,13 +61,13 @@ export function InstantField<Values extends FieldValues>({
           onPress={openTimePicker}
         />
       </ColumnRow>
-      {isPickingTime && (
+      {isTimePickerOpen && (
         <DateTimePicker
           label={`${label} time`}
           mode="time"
           value={new Date(`${zonedTime.date}T${zonedTime.time}:00`)}
           onConfirm={confirmTime}
-          onDismiss={() => setIsPickingTime(false)}
+          onDismiss={() => setIsTimePickerOpen(false)}
         />
       )}
     </>

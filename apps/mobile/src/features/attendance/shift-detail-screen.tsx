@@ -14,6 +14,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { layout } from '../../theme';
 import { HistorySection } from '../history/history-section';
 import { useDistanceFormatter } from '../location/use-distance-formatter';
+import { PersonLinkRow } from '../people/person-link-row';
 import { FLAG_DESCRIPTIONS, getShiftStatus } from './shift-status';
 
 function FlagSection({ shift }: { shift: Shift }) {
@@ -70,11 +71,7 @@ export function ShiftDetailScreen({ route: { params } }: ScreenProps<'ShiftDetai
             status={getShiftStatus(shift)}
             caption={shift.branchName ?? 'Company'}
           />
-          <DetailRow
-            label="Person"
-            value={shift.memberName}
-            onPress={() => navigation.navigate('PersonDetail', { id: shift.memberId })}
-          />
+          <PersonLinkRow id={shift.memberId} name={shift.memberName} />
           <DetailRow label="Clocked in" value={formatDateTime(shift.clockIn)} />
           <DetailRow label="Clocked out" value={shift.clockOut && formatDateTime(shift.clockOut)} />
           {shift.flagged && <FlagSection shift={shift} />}

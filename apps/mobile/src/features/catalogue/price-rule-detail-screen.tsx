@@ -12,6 +12,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { layout } from '../../theme';
 import { ContactRow } from '../contacts/contact-row';
 import { HistorySection } from '../history/history-section';
+import { PersonLinkRow } from '../people/person-link-row';
 import { formatValidity, getPriceRuleStatus } from './price-rule-text';
 
 export function PriceRuleDetailScreen({ route: { params } }: ScreenProps<'PriceRuleDetail'>) {
@@ -43,11 +44,7 @@ export function PriceRuleDetailScreen({ route: { params } }: ScreenProps<'PriceR
           {rule.scope === 'customer' ? (
             <ContactRow type="customer" id={rule.scopeId} name={rule.scopeName} />
           ) : (
-            <DetailRow
-              label="Agent"
-              value={rule.scopeName}
-              onPress={() => navigation.push('PersonDetail', { id: rule.scopeId })}
-            />
+            <PersonLinkRow label="Agent" id={rule.scopeId} name={rule.scopeName} />
           )}
           {canManage && (
             <View style={layout.paddedStack}>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useRouteList, useRouteMutation, useRouteQuery } from '../../api/hooks';
 import { useMembership, usePermission } from '../../api/session-hooks';
 import { ArchiveButton } from '../../components/archive-button';
+import { getArchiveStatus } from '../../components/archive-status';
 import { Button } from '../../components/button';
 import { DetailHeader, DetailScreen } from '../../components/detail-screen';
 import { PagedRows } from '../../components/list/paged-rows';
@@ -92,7 +93,7 @@ export function ProductDetailScreen({ route: { params } }: ScreenProps<'ProductD
             title={product.name}
             figure={formatMoney(product.basePriceMinor)}
             caption={`Per ${product.unit}, ${pricesIncludeTax ? 'including' : 'excluding'} tax`}
-            status={product.archived ? { label: 'Archived', tone: 'neutral' } : undefined}
+            status={getArchiveStatus(product)}
           />
           <DetailRow label="SKU" value={product.sku} />
           <DetailRow label="Barcode" value={product.barcode} />

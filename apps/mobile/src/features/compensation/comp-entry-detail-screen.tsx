@@ -10,10 +10,10 @@ import { VoidRows } from '../../components/void-rows';
 import { getVoidStatus } from '../../components/void-status';
 import { joinDetails, PAYMENT_METHOD_LABELS } from '../../formatting/text';
 import { useFormatters } from '../../formatting/use-formatters';
-import { useAppNavigation } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { layout } from '../../theme';
 import { HistorySection } from '../history/history-section';
+import { PersonLinkRow } from '../people/person-link-row';
 
 function VoidEntryButton({ entry }: { entry: CompEntry }) {
   const { formatMoney } = useFormatters();
@@ -36,7 +36,6 @@ function VoidEntryButton({ entry }: { entry: CompEntry }) {
 }
 
 export function CompEntryDetailScreen({ route: { params } }: ScreenProps<'CompEntryDetail'>) {
-  const navigation = useAppNavigation();
   const viewer = useMembership();
   const { formatDate, formatMoney } = useFormatters();
   return (
@@ -49,11 +48,7 @@ export function CompEntryDetailScreen({ route: { params } }: ScreenProps<'CompEn
             status={getVoidStatus(entry.status === 'voided') ?? { label: 'Posted', tone: 'success' }}
             caption={joinDetails(formatDate(entry.date), entry.branchName ?? 'Company')}
           />
-          <DetailRow
-            label="Person"
-            value={entry.memberName}
-            onPress={() => navigation.navigate('PersonDetail', { id: entry.memberId })}
-          />
+          <PersonLinkRow id={entry.memberId} name={entry.memberName} />
           <DetailRow label="Paid by" value={entry.method && PAYMENT_METHOD_LABELS[entry.method]} />
           <DetailRow label="Note" value={entry.note} />
           <VoidRows record={entry} />

@@ -9,10 +9,10 @@ import { FormScreen } from '../../components/form/form-screen';
 import { PickerField } from '../../components/form/picker-field';
 import { useClientId } from '../../components/form/use-client-id';
 import { useSchemaForm } from '../../components/form/use-schema-form';
-import { PAYMENT_METHOD_LABELS } from '../../formatting/text';
 import { useFormatters } from '../../formatting/use-formatters';
 import type { ScreenProps } from '../../navigation/types';
 import { branchSource } from '../organisation/picker-sources';
+import { PAYMENT_METHOD_OPTIONS } from '../payments/payment-text';
 import { useCompensation } from './queries';
 
 const KIND_HINTS: Record<CompEntryKind, string> = {
@@ -57,7 +57,7 @@ export function CompEntryFormScreen({ route }: ScreenProps<'CompEntryForm'>) {
         hint={query.data && `Current balance: ${formatMoney(query.data.balanceMinor)}`}
       />
       {isPaymentKind(kind) && (
-        <ChoiceField control={control} name="method" label="Paid by" options={createOptions(PAYMENT_METHOD_LABELS)} />
+        <ChoiceField control={control} name="method" label="Paid by" options={PAYMENT_METHOD_OPTIONS} />
       )}
       <DateField control={control} name="date" label="Date" />
       <PickerField

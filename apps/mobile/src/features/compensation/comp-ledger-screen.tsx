@@ -1,10 +1,10 @@
 import { useRouteList } from '../../api/hooks';
 import { DetailHeader } from '../../components/detail-screen';
 import { ListScreen } from '../../components/list/list-screen';
-import { DetailRow } from '../../components/rows';
 import { useFormatters } from '../../formatting/use-formatters';
 import { useAppNavigation } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
+import { PersonLinkRow } from '../people/person-link-row';
 import { useExportButton, useImportAction } from '../spreadsheets/list-actions';
 import { describeBalance } from './balance-text';
 import { CompEntryRow } from './comp-entry-row';
@@ -24,11 +24,7 @@ export function CompLedgerScreen({ route }: ScreenProps<'CompLedger'>) {
         figure={formatMoney(query.data.balanceMinor)}
         caption={describeBalance(query.data.balanceMinor)}
       />
-      <DetailRow
-        label="Person"
-        value={member.name}
-        onPress={() => navigation.navigate('PersonDetail', { id: memberId })}
-      />
+      <PersonLinkRow id={memberId} name={member.name} />
     </>
   );
   return (

@@ -3,6 +3,7 @@ import { Linking, View } from 'react-native';
 import { useRouteList, useRouteMutation, useRouteQuery } from '../../api/hooks';
 import { usePermission } from '../../api/session-hooks';
 import { ArchiveButton } from '../../components/archive-button';
+import { getArchiveStatus } from '../../components/archive-status';
 import { Button } from '../../components/button';
 import { DetailHeader, DetailScreen } from '../../components/detail-screen';
 import { PagedRows } from '../../components/list/paged-rows';
@@ -92,7 +93,7 @@ export function ContactDetailScreen({ route: { params } }: ScreenProps<'ContactD
             title={contact.name}
             figure={formatMoney(Math.abs(contact.balanceMinor))}
             caption={describeBalance(contact)}
-            status={contact.archived ? { label: 'Archived', tone: 'neutral' } : undefined}
+            status={getArchiveStatus(contact)}
           />
           <ProfileRows contact={contact} />
           {canReadAccount && <BalanceSection contact={contact} />}

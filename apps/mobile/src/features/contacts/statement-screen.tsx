@@ -8,7 +8,7 @@ import { ActionButton } from '../../components/action-button';
 import { BottomBar } from '../../components/bottom-bar';
 import { DetailHeader } from '../../components/detail-screen';
 import { DateRangeFilter, usePeriodPresets, type Period } from '../../components/list/date-range-filter';
-import { FilterRow, Toolbar } from '../../components/list/filters';
+import { FilterBar } from '../../components/list/filters';
 import { DetailRow, ListRow } from '../../components/rows';
 import { getVisibleData, QueryView } from '../../components/states';
 import { joinDetails } from '../../formatting/text';
@@ -53,11 +53,9 @@ export function StatementScreen({ route }: ScreenProps<'ContactStatement'>) {
   const header = (
     <>
       <DetailHeader title={contact.name} figure={closingText ?? '…'} caption="Balance at the end of the period" />
-      <Toolbar>
-        <FilterRow>
-          <DateRangeFilter value={period} onChange={setPeriod} allowsAllDates />
-        </FilterRow>
-      </Toolbar>
+      <FilterBar>
+        <DateRangeFilter value={period} onChange={setPeriod} allowsAllDates />
+      </FilterBar>
       <QueryView query={query}>
         {({ openingMinor }) => <DetailRow label="Brought forward" value={formatters.formatMoney(openingMinor)} />}
       </QueryView>

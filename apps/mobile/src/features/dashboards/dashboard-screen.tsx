@@ -3,7 +3,7 @@ import type { DateRange } from '@company-manager/domain';
 import { useRouteQuery } from '../../api/hooks';
 import { usePermission } from '../../api/session-hooks';
 import { DetailHeader, ScrollScreen } from '../../components/detail-screen';
-import { FilterRow, Toolbar } from '../../components/list/filters';
+import { FilterBar } from '../../components/list/filters';
 import { EmptyState, getVisibleData, QueryView } from '../../components/states';
 import { SecondaryText } from '../../components/text';
 import { formatDate } from '../../formatting/dates';
@@ -94,9 +94,7 @@ export function DashboardScreen({ route }: ScreenProps<'Dashboard'>) {
   return (
     <ScrollScreen>
       <DashboardHeader dashboard={visibleDashboard} />
-      <Toolbar>
-        <FilterRow>{filters.chips}</FilterRow>
-      </Toolbar>
+      <FilterBar>{filters.chips}</FilterBar>
       <QueryView query={query}>{(dashboard) => <DashboardContent dashboard={dashboard} />}</QueryView>
     </ScrollScreen>
   );

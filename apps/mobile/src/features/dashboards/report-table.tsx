@@ -18,9 +18,9 @@ export function ReportTable({ table }: { table: DashboardTable }) {
   const detailScreen = canOpenRows ? DETAIL_SCREEN_BY_ENTITY[entity] : undefined;
   const valueColumn = columns.find(({ valueType }) => valueType !== 'text' && valueType !== 'instant');
   const detailColumns = columns.filter((column) => column.key !== 'name' && column !== valueColumn);
-  const shownCount = rowCount > rows.length && `${rows.length} of ${formatValue(rowCount, 'number')}`;
+  const rowCountText = rowCount > rows.length && `${rows.length} of ${formatValue(rowCount, 'number')}`;
   return (
-    <Section title={joinDetails(title, shownCount)}>
+    <Section title={joinDetails(title, rowCountText)}>
       {rows.length === 0 && <EmptyPanel message="None" />}
       {rows.map(({ id, values }, index) => {
         const formatCell = ({ key, valueType }: DashboardField) => formatValue(values[key], valueType);

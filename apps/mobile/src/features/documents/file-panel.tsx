@@ -1,8 +1,8 @@
 import type { DocumentDetail } from '@company-manager/contract';
 import { View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
 import { ActionButton } from '../../components/action-button';
 import { Notice } from '../../components/notice';
+import { ProgressBar } from '../../components/progress-bar';
 import { SecondaryText } from '../../components/text';
 import { useServices } from '../../services/context';
 import { spacing } from '../../theme';
@@ -13,9 +13,7 @@ function UploadProgress({ file, progress }: DocumentUpload) {
   return (
     <View style={{ gap: spacing.sm }}>
       <SecondaryText>{`Uploading ${file.name}: ${Math.round(progress * 100)}%`}</SecondaryText>
-      <View style={{ height: spacing.xs }}>
-        <ProgressBar aria-label="Upload progress" progress={progress} />
-      </View>
+      <ProgressBar label="Upload progress" progress={progress} />
     </View>
   );
 }

@@ -10,7 +10,7 @@ import { CameraPermissionError, type FileSource, type LocalFile } from '../../de
 import { useServices } from '../../services/context';
 import { layout } from '../../theme';
 
-const SOURCES: { source: FileSource; label: string; icon: IconName }[] = [
+const FILE_SOURCES: { source: FileSource; label: string; icon: IconName }[] = [
   { source: 'pdf', label: 'PDF', icon: 'file-document-outline' },
   { source: 'photo', label: 'Photo', icon: 'image-outline' },
   { source: 'camera', label: 'Camera', icon: 'camera-outline' },
@@ -46,8 +46,8 @@ export function FilePicker({ onPick, ...frameProps }: FilePickerProps) {
 
   return (
     <FieldFrame {...frameProps} error={errorMessage}>
-      <View style={[layout.wrappingRow, { rowGap: 0 }]}>
-        {SOURCES.map(({ source, ...chipProps }) => (
+      <View style={layout.chipRow}>
+        {FILE_SOURCES.map(({ source, ...chipProps }) => (
           <Chip key={source} {...chipProps} onPress={() => runExclusively(() => pickFile(source))} />
         ))}
       </View>

@@ -19,16 +19,16 @@ import { layout } from '../../theme';
 import { customerSource, supplierSource } from '../contacts/picker-sources';
 import { memberSource } from '../people/picker-sources';
 
-interface ChosenSigner extends PickerItem {
+interface SelectedSigner extends PickerItem {
   note: string;
   input: SignerInput;
 }
 
-function buildMemberSigner({ id, name }: PickerItem): ChosenSigner {
+function buildMemberSigner({ id, name }: PickerItem): SelectedSigner {
   return { id, name, note: 'Signs in the app', input: { memberId: id } };
 }
 
-function buildContactSigner({ id, name, email }: PickerItem & { email: string | null }): ChosenSigner {
+function buildContactSigner({ id, name, email }: PickerItem & { email: string | null }): SelectedSigner {
   return {
     id,
     name,
@@ -51,16 +51,16 @@ export function SendDocumentScreen({ route }: ScreenProps<'SendDocument'>) {
   const { id, expiresAt } = route.params.document;
   const form = useSchemaForm(sendDocumentInputSchema, { signers: [], expiresAt });
   const { field, fieldState } = useController({ control: form.control, name: 'signers' });
-  const [signers, setSigners] = useState<ChosenSigner[]>([]);
+  const [signers, setSigners] = useState<SelectedSigner[]>([]);
   const sendDocument = useRouteMutation('sendDocument');
 
-  function changeSigners(nextSigners: ChosenSigner[]) {
+  function changeSigners(nextSigners: SelectedSigner[]) {
     setSigners(nextSigners);
     field.onChange(nextSigners.map(({ input }) => input));
   }
 
-  const listOtherSigners = (signer: ChosenSigner) => signers.filter((candidate) => candidate.id !== signer.id);
-  const addSigner = (signer: ChosenSigner) => changeSigners([...listOtherSigners(signer), signer]);
+  const listOtherSigners = (signer: SelectedSigner) => signers.filter((candidate) => candidate.id !== signer.id);
+  const addSigner = (signer: SelectedSigner) => changeSigners([...listOtherSigners(signer), signer]);
 
   return (
     <FormScreen form={form} submitLabel="Send" onSubmit={(body) => sendDocument.mutateAsync({ params: { id }, body })}>
@@ -78,7 +78,7 @@ export function SendDocumentScreen({ route }: ScreenProps<'SendDocument'>) {
             />
           </View>
         ))}
-        <View style={[layout.wrappingRow, { rowGap: 0 }]}>
+        <View style={layout.chipRow}>
           <AddSignerChip source={memberSource} onSelect={(member) => addSigner(buildMemberSigner(member))} />
           <AddSignerChip source={customerSource} onSelect={(contact) => addSigner(buildContactSigner(contact))} />
           <AddSignerChip source={supplierSource} onSelect={(contact) => addSigner(buildContactSigner(contact))} />

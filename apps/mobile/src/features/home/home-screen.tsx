@@ -17,9 +17,9 @@ export function HomeScreen() {
   const { name, role, company } = useMembership();
   const canSetUpCompany = usePermission('company.manage');
   const presets = usePeriodPresets();
-  const [chosenPeriod, setChosenPeriod] = useState<Period>(presets.last30Days);
+  const [selectedPeriod, setSelectedPeriod] = useState<Period>(presets.last30Days);
   // Home stays mounted for days, so a preset follows the current date, and the figures reload on focus.
-  const period = Object.values(presets).find(({ label }) => label === chosenPeriod.label) ?? chosenPeriod;
+  const period = Object.values(presets).find(({ label }) => label === selectedPeriod.label) ?? selectedPeriod;
   const query = useRouteQuery('listDashboards', { query: { from: period.from, to: period.to } });
   const { refetch } = query;
   useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
@@ -34,7 +34,7 @@ export function HomeScreen() {
         <SecondaryText role="heading" variant="titleSmall">
           Dashboards
         </SecondaryText>
-        <DateRangeFilter value={period} onChange={setChosenPeriod} />
+        <DateRangeFilter value={period} onChange={setSelectedPeriod} />
       </View>
       <QueryView query={query}>{({ items }) => <DashboardTiles items={items} period={period} />}</QueryView>
     </ScrollScreen>

@@ -5,7 +5,7 @@ import { Section } from '../../components/section';
 import { useAppNavigation } from '../../navigation/hooks';
 import type { AppNavigation } from '../../navigation/types';
 
-const STEPS: {
+const SETUP_STEPS: {
   key: keyof SetupProgress;
   title: string;
   hint: string;
@@ -49,10 +49,10 @@ export function SetupChecklist() {
   if (!progress || progress.hasSale) {
     return null;
   }
-  const doneCount = STEPS.filter((step) => progress[step.key]).length;
+  const completedStepCount = SETUP_STEPS.filter((step) => progress[step.key]).length;
   return (
-    <Section title={`Get ready to sell · ${doneCount} of ${STEPS.length} done`}>
-      {STEPS.map(({ key, title, hint, openScreen }) => (
+    <Section title={`Get ready to sell · ${completedStepCount} of ${SETUP_STEPS.length} done`}>
+      {SETUP_STEPS.map(({ key, title, hint, openScreen }) => (
         <ListRow
           key={key}
           icon={progress[key] ? 'check-circle' : 'circle-outline'}

@@ -12,8 +12,10 @@ import { useAppNavigation } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { layout } from '../../theme';
 import { HistorySection } from '../history/history-section';
+import { PersonLinkRow } from '../people/person-link-row';
 import { UnsentSaleRows } from '../sales/unsent-sale-rows';
 import { StockDocRow } from '../stock-docs/stock-doc-row';
+import { getPosStatus } from './pos-status';
 
 function PosSummary({ pos }: { pos: PosUnit }) {
   const navigation = useAppNavigation();
@@ -21,18 +23,14 @@ function PosSummary({ pos }: { pos: PosUnit }) {
   const canOpenWarehouse = usePermission('stock.read');
   return (
     <>
-      <DetailHeader
-        title={pos.name}
-        caption={pos.branchName}
-        status={pos.active ? undefined : { label: 'Inactive', tone: 'neutral' }}
-      />
+      <DetailHeader title={pos.name} caption={pos.branchName} status={getPosStatus(pos)} />
       <DetailRow
         label="Warehouse"
         value={pos.warehouseName}
         onPress={canOpenWarehouse ? () => navigation.push('WarehouseDetail', { id: pos.warehouseId }) : undefined}
       />
       {pos.sellers.map(({ id, name }) => (
-        <DetailRow key={id} label="Seller" value={name} onPress={() => navigation.push('PersonDetail', { id })} />
+        <PersonLinkRow key={id} label="Seller" id={id} name={name} />
       ))}
       {canCollect && (
         <ListRow

@@ -5,6 +5,7 @@ import { ListScreen } from '../../components/list/list-screen';
 import { ListRow } from '../../components/rows';
 import { useAppNavigation } from '../../navigation/hooks';
 import { useExportButton, useImportAction } from '../spreadsheets/list-actions';
+import { getPosStatus } from './pos-status';
 
 export function PosListScreen() {
   const navigation = useAppNavigation();
@@ -27,7 +28,7 @@ export function PosListScreen() {
         <ListRow
           title={pos.name}
           subtitle={pos.branchName}
-          status={pos.active ? undefined : { label: 'Inactive', tone: 'neutral' }}
+          status={getPosStatus(pos)}
           onPress={() => navigation.navigate('PosDetail', { id: pos.id })}
         />
       )}

@@ -1,3 +1,4 @@
+import type { ProductMovement } from '@company-manager/contract';
 import { useRouteList } from '../../api/hooks';
 import { DetailHeader } from '../../components/detail-screen';
 import { ListScreen } from '../../components/list/list-screen';
@@ -8,6 +9,11 @@ import { useAppNavigation } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { useExportButton } from '../spreadsheets/list-actions';
 import { getDocTitle } from '../stock-docs/stock-doc-row';
+
+function getMovementTitle({ event, docType, docNumber }: ProductMovement): string {
+  const docTitle = getDocTitle({ type: docType, number: docNumber });
+  return event === 'void' ? `Void: ${docTitle}` : docTitle;
+}
 
 export function StockMovementsScreen({ route }: ScreenProps<'StockMovements'>) {
   const { product, warehouseId } = route.params;
@@ -24,7 +30,7 @@ export function StockMovementsScreen({ route }: ScreenProps<'StockMovements'>) {
       header={<DetailHeader title={product.name} caption={joinDetails(product.sku, formatUnit(product.unit))} />}
       renderItem={(movement) => (
         <ListRow
-          title={`${movement.event === 'void' ? 'Void: ' : ''}${getDocTitle({ type: movement.docType, number: movement.docNumber })}`}
+          title={getMovementTitle(movement)}
           subtitle={joinDetails(
             formatDate(movement.date),
             movement.warehouseName,

@@ -4,7 +4,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useRouteQuery } from '../../api/hooks';
-import { FilterRow, RecordFilter, Toolbar } from '../../components/list/filters';
+import { FilterBar, RecordFilter } from '../../components/list/filters';
 import type { PickerItem } from '../../components/picker/picker-source';
 import { ListRow } from '../../components/rows';
 import { EmptyState, QueryView } from '../../components/states';
@@ -77,11 +77,9 @@ export function LiveMapScreen() {
   );
   return (
     <View style={layout.fill}>
-      <Toolbar>
-        <FilterRow>
-          <RecordFilter allLabel="All branches" source={branchSource} value={branch} onChange={setBranch} />
-        </FilterRow>
-      </Toolbar>
+      <FilterBar>
+        <RecordFilter allLabel="All branches" source={branchSource} value={branch} onChange={setBranch} />
+      </FilterBar>
       <QueryView query={query}>
         {/* The map fits its markers once, so it is remounted for another branch and when cached data is replaced. */}
         {(locations) => <PeopleOnShift key={`${branch?.id}:${query.isFetchedAfterMount}`} {...locations} />}

@@ -10,7 +10,7 @@ export interface ReportSelection {
   branch?: PickerItem;
 }
 
-interface ReportFilters {
+export interface ReportFilters {
   /** Pass it to another screen to open that with the same filters. */
   selection: ReportSelection;
   query: ReportQuery;

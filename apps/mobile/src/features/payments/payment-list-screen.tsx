@@ -24,7 +24,7 @@ export function PaymentListScreen() {
   const canManage = usePermission('payments.manage');
   const [search, setSearch] = useState('');
   const [direction, setDirection] = useState<Payment['direction']>();
-  const [isChoosingType, setIsChoosingType] = useState(false);
+  const [isTypeSheetOpen, setIsTypeSheetOpen] = useState(false);
   const filters = useReportFilters({ period: ALL_DATES });
   const query = { ...filters.query, direction, search };
   useExportButton('payments', query);
@@ -50,7 +50,7 @@ export function PaymentListScreen() {
             {filters.chips}
           </>
         }
-        onCreate={canManage ? () => setIsChoosingType(true) : undefined}
+        onCreate={canManage ? () => setIsTypeSheetOpen(true) : undefined}
         renderItem={(payment) => (
           <ListRow
             title={payment.contactName ?? 'Walk-in customer'}
@@ -61,12 +61,12 @@ export function PaymentListScreen() {
           />
         )}
       />
-      {isChoosingType && (
+      {isTypeSheetOpen && (
         <OptionSheet
           title="New payment"
           options={CONTACT_TYPE_OPTIONS}
           onSelect={(contactType) => navigation.push('PaymentForm', { contactType })}
-          onClose={() => setIsChoosingType(false)}
+          onClose={() => setIsTypeSheetOpen(false)}
         />
       )}
     </>

@@ -37,7 +37,7 @@ function BranchesField({ hint }: { hint: string }) {
           hint={branches.length > 0 ? hint : 'There is no branch to choose yet.'}
           error={fieldState.error?.message}
         >
-          <View style={[layout.wrappingRow, { rowGap: 0 }]}>
+          <View style={layout.chipRow}>
             {branches.map(({ id, name }) => (
               <Chip
                 key={id}

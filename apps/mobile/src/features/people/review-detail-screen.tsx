@@ -12,6 +12,7 @@ import { useAppNavigation } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { layout } from '../../theme';
 import { HistorySection } from '../history/history-section';
+import { PersonLinkRow } from './person-link-row';
 
 function ReviewDetail({ review }: { review: PerformanceReview }) {
   const { id, memberId, memberName, reviewerId, reviewerName, score, note, date } = review;
@@ -32,11 +33,7 @@ function ReviewDetail({ review }: { review: PerformanceReview }) {
         </View>
       )}
       <Section title="Details" action={isAuthor ? editAction : undefined}>
-        <DetailRow
-          label="Person"
-          value={memberName}
-          onPress={() => navigation.push('PersonDetail', { id: memberId })}
-        />
+        <PersonLinkRow id={memberId} name={memberName} />
         <DetailRow
           label="Reviewer"
           value={reviewerName}

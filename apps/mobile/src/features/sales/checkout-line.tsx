@@ -9,7 +9,7 @@ import { Icon } from '../../components/icon';
 import { getMinTitleWidth } from '../../components/rows';
 import { SecondaryText, ValueText } from '../../components/text';
 import { useFormatters } from '../../formatting/use-formatters';
-import { CORNER_RADIUS, MIN_TOUCH_SIZE, spacing, useAppTheme } from '../../theme';
+import { CORNER_RADIUS, layout, MIN_TOUCH_SIZE, spacing, useAppTheme } from '../../theme';
 import { describeLine } from '../stock-docs/line-sections';
 import type { PricedLine } from './cart';
 import { useCart } from './cart-provider';
@@ -37,7 +37,7 @@ export function CheckoutLine({ line }: { line: PricedLine }) {
         role="button"
         aria-label={`Edit ${name}`}
         onPress={() => setIsEditing(true)}
-        style={({ pressed }) => [styles.qty, { opacity: pressed ? 0.5 : 1 }]}
+        style={({ pressed }) => [styles.qty, pressed && layout.pressed]}
       >
         <Text variant="titleMedium">{formatters.formatQty(line.qty)}</Text>
         <Icon name="pencil-outline" size={14} />

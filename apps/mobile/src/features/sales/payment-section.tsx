@@ -7,9 +7,9 @@ import { Section } from '../../components/section';
 import { PAYMENT_METHOD_LABELS } from '../../formatting/text';
 import { useFormatters } from '../../formatting/use-formatters';
 import { layout, spacing, useAppTheme } from '../../theme';
+import { PAYMENT_METHOD_OPTIONS } from '../payments/payment-text';
 import { INITIAL_TENDER, suggestCashAmounts, type Tender } from './settlement';
 
-const METHOD_OPTIONS = createOptions(PAYMENT_METHOD_LABELS);
 const MODE_OPTIONS = createOptions({ ...PAYMENT_METHOD_LABELS, split: 'Split', account: 'On account' });
 
 interface CashInputProps {
@@ -62,7 +62,7 @@ export function PaymentSection({
           <CashInput totalMinor={totalMinor} value={tender.cash} onChange={(cash) => onChange({ ...tender, cash })} />
         )}
         {tender.mode === 'split' &&
-          METHOD_OPTIONS.map(({ value: method, label }) => (
+          PAYMENT_METHOD_OPTIONS.map(({ value: method, label }) => (
             <MoneyInput
               key={method}
               label={`${label} amount`}

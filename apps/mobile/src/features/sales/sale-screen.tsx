@@ -37,7 +37,7 @@ function ChargeBar({ pos }: { pos: SellerPos }) {
   );
 }
 
-function Register({ pos }: { pos: SellerPos }) {
+function SaleView({ pos }: { pos: SellerPos }) {
   const [search, setSearch] = useState('');
   const [isScanning, setIsScanning] = useState(false);
   return (
@@ -86,5 +86,5 @@ export function SaleScreen() {
       />
     );
   }
-  return <Register pos={pos} />;
+  return <SaleView pos={pos} />;
 }

@@ -40,7 +40,7 @@ export function ExportScreen() {
   const shareExport = useShareExport();
   const filters = useReportFilters({ period: usePeriodPresets().thisFiscalYear });
   const [exportType, setExportType] = useState<ExportType>('sales');
-  const [isChoosingType, setIsChoosingType] = useState(false);
+  const [isTypeSheetOpen, setIsTypeSheetOpen] = useState(false);
   const isDated = DATED_TYPES.includes(exportType);
   const options = listExportTypes(membership, membership.company)
     .filter((type) => !SCREEN_ONLY_TYPES.includes(type))
@@ -54,7 +54,7 @@ export function ExportScreen() {
           <SelectInput
             label="What to export"
             valueText={EXPORT_TYPES[exportType].label}
-            onPress={() => setIsChoosingType(true)}
+            onPress={() => setIsTypeSheetOpen(true)}
           />
           {isDated && <View style={layout.wrappingRow}>{filters.chips}</View>}
           <SecondaryText>
@@ -69,13 +69,13 @@ export function ExportScreen() {
           onPress={() => shareExport(exportType, isDated ? filters.query : {})}
         />
       </BottomBar>
-      {isChoosingType && (
+      {isTypeSheetOpen && (
         <OptionSheet
           title="What to export"
           options={options}
           value={exportType}
           onSelect={setExportType}
-          onClose={() => setIsChoosingType(false)}
+          onClose={() => setIsTypeSheetOpen(false)}
         />
       )}
     </>

@@ -1,9 +1,9 @@
 import { IMPORT_ENTITIES, type ImportJob } from '@company-manager/contract';
 import { View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
 import { ActionButton } from '../../components/action-button';
 import { DetailHeader, DetailScreen } from '../../components/detail-screen';
 import { Notice } from '../../components/notice';
+import { ProgressBar } from '../../components/progress-bar';
 import { DetailRow } from '../../components/rows';
 import { SecondaryText } from '../../components/text';
 import { joinDetails } from '../../formatting/text';
@@ -11,7 +11,7 @@ import { useFormatters } from '../../formatting/use-formatters';
 import type { ScreenProps } from '../../navigation/types';
 import { useServices } from '../../services/context';
 import { shareDownload } from '../../services/file-transfers';
-import { layout, spacing } from '../../theme';
+import { layout } from '../../theme';
 import { HistorySection } from '../history/history-section';
 import { getImportStatus, isImportRunning } from './import-text';
 import { useImportJob } from './queries';
@@ -20,15 +20,13 @@ import { RowErrorSection } from './row-error-section';
 function ImportProgress({ job: { rowsOk, skippedCount, rowCount } }: { job: ImportJob }) {
   return (
     <View style={layout.paddedStack}>
-      <View style={{ height: spacing.xs }}>
-        <ProgressBar aria-label="Progress" progress={(rowsOk + skippedCount) / rowCount} />
-      </View>
+      <ProgressBar progress={(rowsOk + skippedCount) / rowCount} />
       <SecondaryText>You can leave this screen. The result stays under Import and export.</SecondaryText>
     </View>
   );
 }
 
-function ImportProblems({ job: { id, status, skippedCount } }: { job: ImportJob }) {
+function ImportFailureDetails({ job: { id, status, skippedCount } }: { job: ImportJob }) {
   const services = useServices();
   if (status === 'done' && skippedCount === 0) {
     return null;
@@ -73,7 +71,7 @@ export function ImportDetailScreen({ route }: ScreenProps<'ImportDetail'>) {
           <DetailRow label="Updated" value={formatQty(job.updatedCount)} />
           {job.unchangedCount > 0 && <DetailRow label="Unchanged" value={formatQty(job.unchangedCount)} />}
           <DetailRow label="Skipped" value={formatQty(job.skippedCount)} />
-          {isImportRunning(job) ? <ImportProgress job={job} /> : <ImportProblems job={job} />}
+          {isImportRunning(job) ? <ImportProgress job={job} /> : <ImportFailureDetails job={job} />}
           <RowErrorSection rowErrors={job.rowErrors} />
           <HistorySection entity="imports" id={job.id} />
         </>

@@ -91,12 +91,12 @@ function FirstRowsSection({ rows }: { rows: ImportPreview['firstRows'] }) {
 interface ImportButtonProps {
   preview: ImportPreview;
   /** `preview` belongs to the previous column mapping. */
-  isChecking: boolean;
+  isPreviewStale: boolean;
   onPress: () => Promise<void>;
 }
 
-function ImportButton({ preview, isChecking, onPress }: ImportButtonProps) {
-  if (isChecking) {
+function ImportButton({ preview, isPreviewStale, onPress }: ImportButtonProps) {
+  if (isPreviewStale) {
     return <ActionButton label="Checking the rows…" isDisabled onPress={onPress} />;
   }
   if (preview.status !== 'ready') {
@@ -161,7 +161,7 @@ export function ImportPreviewScreen({ route }: ScreenProps<'ImportPreview'>) {
             <FirstRowsSection rows={preview.firstRows} />
           </ScrollScreen>
           <BottomBar>
-            <ImportButton preview={preview} isChecking={query.isPlaceholderData} onPress={startImport} />
+            <ImportButton preview={preview} isPreviewStale={query.isPlaceholderData} onPress={startImport} />
           </BottomBar>
         </>
       )}

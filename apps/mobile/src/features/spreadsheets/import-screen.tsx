@@ -15,7 +15,7 @@ export function ImportScreen({ route }: ScreenProps<'Import'>) {
   const services = useServices();
   const { requiredColumns, matchingRule } = IMPORT_GUIDES[entity];
 
-  async function chooseFile() {
+  async function pickAndUploadFile() {
     const file = await services.adapters.files.pickFile('xlsx');
     if (file) {
       const fileKey = await uploadFile(services, file, 'import');
@@ -45,7 +45,7 @@ export function ImportScreen({ route }: ScreenProps<'Import'>) {
       </ScrollScreen>
       <BottomBar>
         <ActionButton label="Get the template" variant="text" onPress={shareTemplate} />
-        <ActionButton label="Choose file" onPress={chooseFile} />
+        <ActionButton label="Choose file" onPress={pickAndUploadFile} />
       </BottomBar>
     </>
   );

@@ -5,11 +5,11 @@ import { ListRow } from '../../components/rows';
 import { Section } from '../../components/section';
 import { joinDetails } from '../../formatting/text';
 
-const PAGE_SIZE = 10;
-const GROWTH_FACTOR = 3;
+const INITIAL_ERROR_COUNT = 10;
+const ERROR_COUNT_MULTIPLIER = 3;
 
 export function RowErrorSection({ rowErrors }: { rowErrors: RowError[] }) {
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const [visibleCount, setVisibleCount] = useState(INITIAL_ERROR_COUNT);
   if (rowErrors.length === 0) {
     return null;
   }
@@ -22,7 +22,7 @@ export function RowErrorSection({ rowErrors }: { rowErrors: RowError[] }) {
         <Button
           label={`Show more (${rowErrors.length - visibleCount} left)`}
           variant="text"
-          onPress={() => setVisibleCount(visibleCount * GROWTH_FACTOR)}
+          onPress={() => setVisibleCount(visibleCount * ERROR_COUNT_MULTIPLIER)}
         />
       )}
     </Section>

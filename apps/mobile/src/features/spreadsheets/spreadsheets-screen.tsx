@@ -33,7 +33,7 @@ function RunningImportRow({ job }: { job: ImportSummary }) {
 export function SpreadsheetsScreen() {
   const navigation = useAppNavigation();
   const membership = useMembership();
-  const [isChoosingEntity, setIsChoosingEntity] = useState(false);
+  const [isEntitySheetOpen, setIsEntitySheetOpen] = useState(false);
   const entityOptions = listImportEntities(membership, membership.company).map((value) => ({
     value,
     label: IMPORT_ENTITIES[value].label,
@@ -41,7 +41,7 @@ export function SpreadsheetsScreen() {
 
   const header = (
     <>
-      <ListRow icon="tray-arrow-down" title="Import from Excel" onPress={() => setIsChoosingEntity(true)} />
+      <ListRow icon="tray-arrow-down" title="Import from Excel" onPress={() => setIsEntitySheetOpen(true)} />
       <ListRow icon="export-variant" title="Export to Excel" onPress={() => navigation.navigate('Export')} />
       <Section title="Import history" />
     </>
@@ -60,12 +60,12 @@ export function SpreadsheetsScreen() {
         }
         renderItem={(job) => (isImportRunning(job) ? <RunningImportRow job={job} /> : <ImportRow job={job} />)}
       />
-      {isChoosingEntity && (
+      {isEntitySheetOpen && (
         <OptionSheet
           title="What do you want to import?"
           options={entityOptions}
           onSelect={(entity) => navigation.navigate('Import', { entity })}
-          onClose={() => setIsChoosingEntity(false)}
+          onClose={() => setIsEntitySheetOpen(false)}
         />
       )}
     </>

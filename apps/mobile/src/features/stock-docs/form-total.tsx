@@ -1,13 +1,13 @@
 import { View } from 'react-native';
 import { DetailRow } from '../../components/rows';
 import { useFormatters } from '../../formatting/use-formatters';
-import { spacing } from '../../theme';
+import { layout } from '../../theme';
 
 /** A total row that spans the margins of a form. */
 export function FormTotal({ label, amountMinor }: { label: string; amountMinor: number }) {
   const { formatMoney } = useFormatters();
   return (
-    <View style={{ marginHorizontal: -spacing.lg }}>
+    <View style={layout.fullWidth}>
       <DetailRow label={label} value={formatMoney(amountMinor)} isTotal />
     </View>
   );

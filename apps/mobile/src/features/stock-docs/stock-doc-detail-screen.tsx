@@ -11,6 +11,7 @@ import { useAppNavigation, useScreenTitle } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { ContactRow } from '../contacts/contact-row';
 import { HistorySection } from '../history/history-section';
+import { PersonLinkRow } from '../people/person-link-row';
 import { ComponentSection } from './component-section';
 import { DraftActions, PostedActions } from './doc-actions';
 import { CONTACT_TYPE_BY_DOC_TYPE } from './doc-types';
@@ -25,7 +26,7 @@ interface LinkRowProps {
   label: string;
   name: string | null;
   id: string | null;
-  screen: 'PosDetail' | 'PersonDetail' | 'StockDocDetail';
+  screen: 'PosDetail' | 'StockDocDetail';
 }
 
 function LinkRow({ label, name, id, screen }: LinkRowProps) {
@@ -70,7 +71,7 @@ function SummaryRows({ doc }: { doc: StockDoc }) {
           />
         </>
       )}
-      <LinkRow label="Sold by" name={doc.agentName} id={doc.agentId} screen="PersonDetail" />
+      <PersonLinkRow label="Sold by" id={doc.agentId} name={doc.agentName} />
       <DetailRow label="Note" value={doc.note} />
       {doc.type === 'sale' && doc.status !== 'voided' && (
         <ListRow

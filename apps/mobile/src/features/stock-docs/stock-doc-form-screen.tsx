@@ -21,7 +21,7 @@ import { Notice } from '../../components/notice';
 import { useFormatters } from '../../formatting/use-formatters';
 import { useAppNavigation, useScreenTitle } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
-import { spacing } from '../../theme';
+import { layout } from '../../theme';
 import { supplierSource } from '../contacts/picker-sources';
 import { transferTargetSource, warehouseSource } from '../inventory/picker-sources';
 import { ComponentSection } from './component-section';
@@ -72,7 +72,7 @@ function ManufacturePreview() {
   const result = v.safeParse(manufacturePreviewInputSchema, useWatch());
   return (
     result.success && (
-      <View style={{ marginHorizontal: -spacing.lg }}>
+      <View style={layout.fullWidth}>
         <ComponentSection input={result.output} />
       </View>
     )

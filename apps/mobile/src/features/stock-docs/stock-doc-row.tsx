@@ -7,14 +7,14 @@ import { useFormatters } from '../../formatting/use-formatters';
 import { useAppNavigation } from '../../navigation/hooks';
 import { CONTACT_TYPE_BY_DOC_TYPE } from './doc-types';
 
-const STATUSES: Record<StockDocSummary['status'], Status> = {
+const DOC_STATUSES: Record<StockDocSummary['status'], Status> = {
   draft: { label: 'Draft', tone: 'neutral' },
   posted: { label: 'Posted', tone: 'success' },
   voided: VOIDED_STATUS,
 };
 
 export function getDocStatus(doc: StockDocSummary): Status {
-  return doc.needsReview ? { label: 'Needs review', tone: 'warning' } : STATUSES[doc.status];
+  return doc.needsReview ? { label: 'Needs review', tone: 'warning' } : DOC_STATUSES[doc.status];
 }
 
 export function getDocTitle({ type, number }: Pick<StockDocSummary, 'type' | 'number'>): string {
@@ -33,7 +33,7 @@ export function StockDocRow({ doc, detail }: { doc: StockDocSummary; detail?: st
       title={getDocTitle(doc)}
       subtitle={joinDetails(formatDate(doc.date), hasAmounts ? doc.contactName : warehouseNames, detail)}
       value={hasAmounts ? formatMoney(doc.totalMinor) : undefined}
-      status={status === STATUSES.posted ? undefined : status}
+      status={status === DOC_STATUSES.posted ? undefined : status}
       onPress={() => navigation.push('StockDocDetail', { id: doc.id })}
     />
   );

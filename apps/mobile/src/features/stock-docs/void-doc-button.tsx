@@ -2,12 +2,11 @@ import type { StockDocSummary } from '@company-manager/contract';
 import { useState } from 'react';
 import { useRouteMutation } from '../../api/hooks';
 import { ActionButton } from '../../components/action-button';
-import type { ButtonProps } from '../../components/button';
 import { SwitchInput } from '../../components/form/switch-input';
 import { CONTACT_TYPE_BY_DOC_TYPE } from './doc-types';
 import { getDocTitle } from './stock-doc-row';
 
-export function VoidDocButton({ doc, style }: { doc: StockDocSummary } & Pick<ButtonProps, 'style'>) {
+export function VoidDocButton({ doc }: { doc: StockDocSummary }) {
   const voidStockDoc = useRouteMutation('voidStockDoc');
   const [keepPayments, setKeepPayments] = useState(false);
   const voidsPayments = doc.type in CONTACT_TYPE_BY_DOC_TYPE && !keepPayments;
@@ -15,7 +14,7 @@ export function VoidDocButton({ doc, style }: { doc: StockDocSummary } & Pick<Bu
     <ActionButton
       label="Void"
       variant="destructive"
-      style={style}
+
       confirmation={{
         title: `Void ${getDocTitle(doc)}?`,
         message: `Its effects are reversed as of today${voidsPayments ? ', and any payments count as paid back' : ''}. This cannot be undone.`,

@@ -1,16 +1,14 @@
 import type { ReactNode } from 'react';
 import { DetailHeader, ScrollScreen } from '../../../components/detail-screen';
 import { usePeriodPresets } from '../../../components/list/date-range-filter';
-import { FilterRow, Toolbar } from '../../../components/list/filters';
+import { FilterBar } from '../../../components/list/filters';
 import { getVisibleData, QueryView, type QueryState } from '../../../components/states';
 import { SecondaryText } from '../../../components/text';
 import { formatDate } from '../../../formatting/dates';
 import { useFormatters } from '../../../formatting/use-formatters';
 import { spacing } from '../../../theme';
-import { useReportFilters, type ReportSelection } from '../../organisation/use-report-filters';
+import { useReportFilters, type ReportFilters, type ReportSelection } from '../../organisation/use-report-filters';
 import { describePeriod } from './periods';
-
-type ReportFilters = ReturnType<typeof useReportFilters>;
 
 /** Holds a report's filters, which start at `selection` or else at this fiscal year. */
 export function useFiscalYearFilters(selection?: ReportSelection): ReportFilters {
@@ -38,9 +36,7 @@ export function ReportHeader({ title, figureMinor, filters, isCumulative = false
         figure={figureMinor === undefined ? '…' : formatMoney(figureMinor)}
         caption={describePeriod(isCumulative ? { to: period.to } : period, getToday())}
       />
-      <Toolbar>
-        <FilterRow>{filters.chips}</FilterRow>
-      </Toolbar>
+      <FilterBar>{filters.chips}</FilterBar>
     </>
   );
 }

@@ -94,9 +94,9 @@ export function StatementTable({ columns }: { columns: StatementColumn[] }) {
       <View style={[styles.labelColumn, { width: `${labelWidthPercent}%`, borderColor: colors.outlineVariant }]}>
         <LabelColumn groups={alignedColumns[0]?.groups ?? []} />
       </View>
-      <ScrollView horizontal persistentScrollbar style={layout.fill} contentContainerStyle={styles.growing}>
+      <ScrollView horizontal persistentScrollbar style={layout.fill} contentContainerStyle={styles.flexible}>
         {alignedColumns.map((column, index) => (
-          <View key={index} style={styles.growing}>
+          <View key={index} style={styles.flexible}>
             <AmountColumn column={column} />
           </View>
         ))}
@@ -108,7 +108,7 @@ export function StatementTable({ columns }: { columns: StatementColumn[] }) {
 const styles = StyleSheet.create({
   table: { flexDirection: 'row' },
   labelColumn: { borderRightWidth: StyleSheet.hairlineWidth },
-  growing: { flexGrow: 1 },
+  flexible: { flexGrow: 1 },
   cell: {
     flexDirection: 'column',
     alignItems: 'stretch',
