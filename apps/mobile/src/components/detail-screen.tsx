@@ -1,31 +1,10 @@
-import { useQueryClient } from '@tanstack/react-query';
-import type { PropsWithChildren, ReactNode } from 'react';
-import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { layout, MAX_HEADING_FONT_SCALE, spacing, useAppTheme } from '../theme';
-import { QueryView, type QueryState } from './states';
+import { QueryView, type QueryState } from './query-view';
+import { ScrollScreen } from './scroll-screen';
 import { StatusChip, type Status } from './status-chip';
-import { useExclusiveAction } from './use-exclusive-action';
-
-/** A scrolling screen. Pulling it down refreshes the queries in use. */
-export function ScrollScreen({ children }: PropsWithChildren) {
-  const queryClient = useQueryClient();
-  const { isRunning, runExclusively } = useExclusiveAction();
-  return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-      refreshControl={
-        <RefreshControl
-          refreshing={isRunning}
-          onRefresh={() => runExclusively(() => queryClient.invalidateQueries())}
-        />
-      }
-    >
-      {children}
-    </ScrollView>
-  );
-}
 
 /** Shows one record: a `DetailHeader`, then sections of related records, then its history. */
 export function DetailScreen<Data>({
@@ -81,6 +60,5 @@ export function DetailHeader({ title, figure, caption, status }: DetailHeaderPro
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingBottom: spacing.xl },
   header: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xl, gap: spacing.xs },
 });

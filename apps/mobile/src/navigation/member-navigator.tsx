@@ -2,8 +2,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 import { CartProvider } from '../features/sales/cart-provider';
 import { features } from './features';
-import { ScreenFrame, useHeaderOptions } from './screen-frame';
+import { ScreenFrame } from './screen-frame';
 import { TabNavigator } from './tab-navigator';
+import { useHeaderOptions } from './use-header-options';
 
 const Stack = createNativeStackNavigator();
 

@@ -1,7 +1,7 @@
 import { hasPermission } from '@company-manager/domain';
 import { useMembership } from '../api/session-hooks';
-import { ScrollScreen } from '../components/detail-screen';
 import { ListRow } from '../components/rows';
+import { ScrollScreen } from '../components/scroll-screen';
 import { Section } from '../components/section';
 import { features } from './features';
 import { useAppNavigation } from './hooks';

@@ -13,8 +13,9 @@ import { OrganisationScreen } from '../features/organisation/organisation-screen
 import { SaleScreen } from '../features/sales/sale-screen';
 import { useAppTheme } from '../theme';
 import { MoreScreen } from './more-screen';
-import { ScreenFrame, useHeaderOptions } from './screen-frame';
+import { ScreenFrame } from './screen-frame';
 import type { TabName, TabParamList } from './types';
+import { useHeaderOptions } from './use-header-options';
 
 const TAB_BAR_HEIGHT = 56;
 

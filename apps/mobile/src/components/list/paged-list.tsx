@@ -2,8 +2,9 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import type { PagedQuery } from '../../api/hooks';
 import { Button } from '../button';
-import { ScrollScreen } from '../detail-screen';
-import { getVisibleData, LoadingState, QueryView } from '../states';
+import { getVisibleData, QueryView } from '../query-view';
+import { ScrollScreen } from '../scroll-screen';
+import { LoadingState } from '../states';
 import { useExclusiveAction } from '../use-exclusive-action';
 
 export interface PagedListProps<Item> {

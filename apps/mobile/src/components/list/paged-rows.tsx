@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import type { PagedQuery } from '../../api/hooks';
 import { layout } from '../../theme';
 import { Button } from '../button';
+import { QueryView } from '../query-view';
 import { RowFrame } from '../rows';
-import { QueryView } from '../states';
 import { SecondaryText } from '../text';
 
 interface PagedRowsProps<Item> {

@@ -7,7 +7,8 @@ import { ListScreen } from '../../components/list/list-screen';
 import { ListRow } from '../../components/rows';
 import { useFormatters } from '../../formatting/use-formatters';
 import { useAppNavigation } from '../../navigation/hooks';
-import { useExportButton, useImportAction } from '../spreadsheets/list-actions';
+import { useExportButton } from '../spreadsheets/use-export-button';
+import { useImportAction } from '../spreadsheets/use-import-action';
 import { ACCOUNT_TYPE_LABELS, formatAccountName } from './ledger-text';
 
 export function AccountListScreen() {

@@ -1,6 +1,6 @@
 import { usePermission } from '../../api/session-hooks';
-import { ScrollScreen } from '../../components/detail-screen';
 import { ListRow } from '../../components/rows';
+import { ScrollScreen } from '../../components/scroll-screen';
 import { Section } from '../../components/section';
 import { useAppNavigation } from '../../navigation/hooks';
 import { LockDateRow } from './lock-date-row';

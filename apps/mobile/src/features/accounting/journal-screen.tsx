@@ -2,14 +2,14 @@ import type { SourceType } from '@company-manager/contract';
 import { sumMinor } from '@company-manager/domain';
 import { useState } from 'react';
 import { useRouteList } from '../../api/hooks';
-import { ALL_DATES } from '../../components/list/date-range-filter';
 import { ListScreen } from '../../components/list/list-screen';
+import { ALL_DATES } from '../../components/list/periods';
 import { ListRow } from '../../components/rows';
 import { joinDetails } from '../../formatting/text';
 import { useFormatters } from '../../formatting/use-formatters';
 import { useAppNavigation } from '../../navigation/hooks';
 import { useReportFilters } from '../organisation/use-report-filters';
-import { useExportButton } from '../spreadsheets/list-actions';
+import { useExportButton } from '../spreadsheets/use-export-button';
 import { formatBranchName } from './ledger-text';
 import { SourceTypeFilter } from './source-type-filter';
 

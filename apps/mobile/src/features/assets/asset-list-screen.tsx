@@ -8,7 +8,8 @@ import { ListScreen } from '../../components/list/list-screen';
 import { bindListRoute, type PickerItem, type PickerSource } from '../../components/picker/picker-source';
 import { useAppNavigation } from '../../navigation/hooks';
 import { branchSource } from '../organisation/picker-sources';
-import { useExportButton, useImportAction } from '../spreadsheets/list-actions';
+import { useExportButton } from '../spreadsheets/use-export-button';
+import { useImportAction } from '../spreadsheets/use-import-action';
 import { AssetRow } from './asset-row';
 
 const STATUS_OPTIONS = createOptions(ASSET_STATUS_LABELS);

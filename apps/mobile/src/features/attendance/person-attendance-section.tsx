@@ -1,9 +1,9 @@
 import { useRouteQuery } from '../../api/hooks';
 import { useMembership, usePermission } from '../../api/session-hooks';
-import { usePeriodPresets } from '../../components/list/date-range-filter';
+import { usePeriodPresets } from '../../components/list/periods';
+import { QueryView } from '../../components/query-view';
 import { ListRow } from '../../components/rows';
 import { Section } from '../../components/section';
-import { QueryView } from '../../components/states';
 import { useAppNavigation } from '../../navigation/hooks';
 import { ShiftRow, ShiftTotalsRow } from './shift-rows';
 

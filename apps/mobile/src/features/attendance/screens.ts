@@ -1,4 +1,4 @@
-import type { Period } from '../../components/list/date-range-filter';
+import type { Period } from '../../components/list/periods';
 import type { Feature } from '../../navigation/types';
 import { ClockScreen } from './clock-screen';
 import { ShiftCorrectionScreen } from './shift-correction-screen';

@@ -4,7 +4,7 @@ import { TextField } from '../../components/form/fields';
 import { FormScreen } from '../../components/form/form-screen';
 import { useSchemaForm } from '../../components/form/use-schema-form';
 import { Notice } from '../../components/notice';
-import { QueryView } from '../../components/states';
+import { QueryView } from '../../components/query-view';
 import type { ScreenProps } from '../../navigation/types';
 import { InstantField } from './instant-field';
 

@@ -3,14 +3,15 @@ import { useState } from 'react';
 import { useRouteList, useRouteQuery } from '../../api/hooks';
 import { useMembership } from '../../api/session-hooks';
 import { createOptions } from '../../components/chip';
-import { ALL_DATES, DateRangeFilter } from '../../components/list/date-range-filter';
+import { DateRangeFilter } from '../../components/list/date-range-filter';
 import { OptionFilter, RecordFilter } from '../../components/list/filters';
 import { ListScreen } from '../../components/list/list-screen';
+import { ALL_DATES } from '../../components/list/periods';
 import type { PickerItem } from '../../components/picker/picker-source';
 import { useAppNavigation, useScreenTitle } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { branchSource } from '../organisation/picker-sources';
-import { useExportButton } from '../spreadsheets/list-actions';
+import { useExportButton } from '../spreadsheets/use-export-button';
 import { ShiftRow, ShiftTotalsRow } from './shift-rows';
 
 const STATUS_OPTIONS = createOptions({ open: 'On shift', flagged: 'Flagged' });

@@ -7,7 +7,8 @@ import { ListRow } from '../../components/rows';
 import { joinDetails } from '../../formatting/text';
 import { useFormatters } from '../../formatting/use-formatters';
 import { useAppNavigation } from '../../navigation/hooks';
-import { useExportButton, useImportAction } from '../spreadsheets/list-actions';
+import { useExportButton } from '../spreadsheets/use-export-button';
+import { useImportAction } from '../spreadsheets/use-import-action';
 
 export function ProductListScreen() {
   const navigation = useAppNavigation();

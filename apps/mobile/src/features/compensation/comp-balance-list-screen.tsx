@@ -5,8 +5,8 @@ import { ListRow } from '../../components/rows';
 import { joinDetails, ROLE_LABELS } from '../../formatting/text';
 import { useFormatters } from '../../formatting/use-formatters';
 import { useAppNavigation } from '../../navigation/hooks';
-import { PersonAvatar } from '../people/person-row';
-import { useExportButton } from '../spreadsheets/list-actions';
+import { PersonAvatar } from '../people/person-avatar';
+import { useExportButton } from '../spreadsheets/use-export-button';
 
 export function CompBalanceListScreen() {
   const navigation = useAppNavigation();

@@ -1,7 +1,7 @@
 import { Button } from '../../components/button';
+import { QueryView } from '../../components/query-view';
 import { ListRow } from '../../components/rows';
 import { Section } from '../../components/section';
-import { QueryView } from '../../components/states';
 import { useFormatters } from '../../formatting/use-formatters';
 import { useAppNavigation } from '../../navigation/hooks';
 import { describeBalance } from './balance-text';

@@ -8,8 +8,9 @@ import { ListRow } from '../../components/rows';
 import { joinDetails } from '../../formatting/text';
 import { useFormatters } from '../../formatting/use-formatters';
 import { useAppNavigation } from '../../navigation/hooks';
-import { PersonAvatar } from '../people/person-row';
-import { useExportButton, useImportAction } from '../spreadsheets/list-actions';
+import { PersonAvatar } from '../people/person-avatar';
+import { useExportButton } from '../spreadsheets/use-export-button';
+import { useImportAction } from '../spreadsheets/use-import-action';
 
 const TYPE_OPTIONS = createOptions({ customer: 'Customers', supplier: 'Suppliers' });
 

@@ -1,5 +1,5 @@
 import { type Contact, type ContactStatement } from '@company-manager/contract';
-import { type Period } from '../../components/list/date-range-filter';
+import type { Period } from '../../components/list/periods';
 import { html, renderPrintablePage } from '../../formatting/html';
 import { joinDetails } from '../../formatting/text';
 import { type Formatters } from '../../formatting/use-formatters';

@@ -2,16 +2,16 @@ import { AUDIT_ENTITIES, listAuditLogEntities, type AuditEntity, type AuditEvent
 import { useState } from 'react';
 import { useRouteList, useRouteQuery } from '../../api/hooks';
 import { useMembership } from '../../api/session-hooks';
-import { usePeriodPresets } from '../../components/list/date-range-filter';
 import { OptionFilter, RecordFilter } from '../../components/list/filters';
 import { ListScreen } from '../../components/list/list-screen';
+import { usePeriodPresets } from '../../components/list/periods';
 import type { PickerItem } from '../../components/picker/picker-source';
 import { DetailRow } from '../../components/rows';
 import { joinDetails } from '../../formatting/text';
 import { useAppNavigation } from '../../navigation/hooks';
 import { useReportFilters } from '../organisation/use-report-filters';
 import { currentOrFormerMemberSource } from '../people/picker-sources';
-import { useExportButton } from '../spreadsheets/list-actions';
+import { useExportButton } from '../spreadsheets/use-export-button';
 import { DETAIL_SCREEN_BY_ENTITY } from './detail-screens';
 import { EventRow } from './event-row';
 import { EventSheet } from './event-sheet';

@@ -1,6 +1,6 @@
 import type { DashboardList } from '@company-manager/contract';
 import type { IconName } from '../../components/icon';
-import { usePeriodPresets } from '../../components/list/date-range-filter';
+import { usePeriodPresets } from '../../components/list/periods';
 import { ListRow } from '../../components/rows';
 import { Section } from '../../components/section';
 import { formatCount } from '../../formatting/text';

@@ -1,6 +1,6 @@
 import type { DashboardKey, DashboardList } from '@company-manager/contract';
 import type { IconName } from '../../components/icon';
-import type { Period } from '../../components/list/date-range-filter';
+import type { Period } from '../../components/list/periods';
 import { useAppNavigation } from '../../navigation/hooks';
 import { MetricTile, TileGrid } from '../dashboards/metric-tile';
 

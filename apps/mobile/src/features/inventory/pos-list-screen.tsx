@@ -4,7 +4,8 @@ import { usePermission } from '../../api/session-hooks';
 import { ListScreen } from '../../components/list/list-screen';
 import { ListRow } from '../../components/rows';
 import { useAppNavigation } from '../../navigation/hooks';
-import { useExportButton, useImportAction } from '../spreadsheets/list-actions';
+import { useExportButton } from '../spreadsheets/use-export-button';
+import { useImportAction } from '../spreadsheets/use-import-action';
 import { getPosStatus } from './pos-status';
 
 export function PosListScreen() {

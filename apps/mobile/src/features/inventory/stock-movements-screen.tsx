@@ -7,8 +7,8 @@ import { formatUnit, joinDetails } from '../../formatting/text';
 import { useFormatters } from '../../formatting/use-formatters';
 import { useAppNavigation } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
-import { useExportButton } from '../spreadsheets/list-actions';
-import { getDocTitle } from '../stock-docs/stock-doc-row';
+import { useExportButton } from '../spreadsheets/use-export-button';
+import { getDocTitle } from '../stock-docs/doc-text';
 
 function getMovementTitle({ event, docType, docNumber }: ProductMovement): string {
   const docTitle = getDocTitle({ type: docType, number: docNumber });

@@ -15,7 +15,8 @@ import { useAppNavigation } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { layout } from '../../theme';
 import { HistorySection } from '../history/history-section';
-import { useExportButton, useImportAction } from '../spreadsheets/list-actions';
+import { useExportButton } from '../spreadsheets/use-export-button';
+import { useImportAction } from '../spreadsheets/use-import-action';
 
 function StockSection({ warehouseId }: { warehouseId: string }) {
   const navigation = useAppNavigation();

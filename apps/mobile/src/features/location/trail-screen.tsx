@@ -1,4 +1,4 @@
-import { ScrollScreen } from '../../components/detail-screen';
+import { ScrollScreen } from '../../components/scroll-screen';
 import { useScreenTitle } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { PersonTrailSection } from './person-trail-section';

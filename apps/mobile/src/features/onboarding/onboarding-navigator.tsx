@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useSessionState } from '../../api/session-hooks';
-import { ScreenFrame, useHeaderOptions } from '../../navigation/screen-frame';
+import { ScreenFrame } from '../../navigation/screen-frame';
+import { useHeaderOptions } from '../../navigation/use-header-options';
 import { QueueScreen } from '../queue/queue-screen';
 import { CompanyListScreen } from './company-list-screen';
 import { CreateCompanyScreen } from './create-company-screen';

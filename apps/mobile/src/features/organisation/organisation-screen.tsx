@@ -3,7 +3,8 @@ import { ListScreen } from '../../components/list/list-screen';
 import { ListRow } from '../../components/rows';
 import { Section } from '../../components/section';
 import { useAppNavigation } from '../../navigation/hooks';
-import { useExportButton, useImportAction } from '../spreadsheets/list-actions';
+import { useExportButton } from '../spreadsheets/use-export-button';
+import { useImportAction } from '../spreadsheets/use-import-action';
 import { BranchRow } from './branch-row';
 import { useBranchTree } from './queries';
 

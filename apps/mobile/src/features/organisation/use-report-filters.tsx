@@ -1,7 +1,8 @@
 import type { ReportQuery } from '@company-manager/contract';
 import { useState, type ReactElement } from 'react';
-import { DateRangeFilter, type Period } from '../../components/list/date-range-filter';
+import { DateRangeFilter } from '../../components/list/date-range-filter';
 import { RecordFilter } from '../../components/list/filters';
+import type { Period } from '../../components/list/periods';
 import type { PickerItem } from '../../components/picker/picker-source';
 import { branchSource } from './picker-sources';
 

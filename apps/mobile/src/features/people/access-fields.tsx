@@ -6,7 +6,7 @@ import { useMembership } from '../../api/session-hooks';
 import { Chip } from '../../components/chip';
 import { FieldFrame } from '../../components/form/field-frame';
 import { ChoiceField } from '../../components/form/fields';
-import { QueryView } from '../../components/states';
+import { QueryView } from '../../components/query-view';
 import { ROLE_LABELS } from '../../formatting/text';
 import { layout } from '../../theme';
 import { useBranchTree } from '../organisation/queries';

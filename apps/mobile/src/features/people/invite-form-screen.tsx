@@ -6,7 +6,7 @@ import { FormScreen } from '../../components/form/form-screen';
 import { EMAIL_INPUT_PROPS } from '../../components/form/text-input';
 import { useClientId } from '../../components/form/use-client-id';
 import { useSchemaForm } from '../../components/form/use-schema-form';
-import { QueryView } from '../../components/states';
+import { QueryView } from '../../components/query-view';
 import { useAppNavigation } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { useBranchTree } from '../organisation/queries';

@@ -13,8 +13,10 @@ import { ROLE_LABELS } from '../../formatting/text';
 import { useAppNavigation } from '../../navigation/hooks';
 import { spacing } from '../../theme';
 import { branchSource } from '../organisation/picker-sources';
-import { useExportButton, useImportAction } from '../spreadsheets/list-actions';
-import { PersonAvatar, PersonRow } from './person-row';
+import { useExportButton } from '../spreadsheets/use-export-button';
+import { useImportAction } from '../spreadsheets/use-import-action';
+import { PersonAvatar } from './person-avatar';
+import { PersonRow } from './person-row';
 
 const ROLE_OPTIONS = createOptions(ROLE_LABELS);
 const STATUS_OPTIONS = createOptions<MemberStatus>({ active: 'Active', invited: 'Invited', left: 'Left' });

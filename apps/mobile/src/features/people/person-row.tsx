@@ -1,27 +1,9 @@
 import type { Member } from '@company-manager/contract';
-import { View } from 'react-native';
-import { Avatar } from 'react-native-paper';
 import { ListRow } from '../../components/rows';
 import { joinDetails, ROLE_LABELS } from '../../formatting/text';
 import { useAppNavigation } from '../../navigation/hooks';
-import { useAppTheme } from '../../theme';
-import { formatBranches, getInitials, getMemberStatus } from './member-text';
-
-export function PersonAvatar({ name }: { name: string }) {
-  const { colors } = useAppTheme();
-  return (
-    <View aria-hidden>
-      <Avatar.Text
-        label={getInitials(name)}
-        size={40}
-        color={colors.onPrimaryContainer}
-        maxFontSizeMultiplier={1}
-        labelStyle={{ fontSize: 15, fontWeight: '600' }}
-        style={{ backgroundColor: colors.primaryContainer }}
-      />
-    </View>
-  );
-}
+import { formatBranches, getMemberStatus } from './member-text';
+import { PersonAvatar } from './person-avatar';
 
 export function PersonRow({ member }: { member: Member }) {
   const navigation = useAppNavigation();

@@ -10,7 +10,7 @@ import { getMinTitleWidth } from '../../components/rows';
 import { SecondaryText, ValueText } from '../../components/text';
 import { useFormatters } from '../../formatting/use-formatters';
 import { CORNER_RADIUS, layout, MIN_TOUCH_SIZE, spacing, useAppTheme } from '../../theme';
-import { describeLine } from '../stock-docs/line-sections';
+import { describeLine } from '../stock-docs/line-text';
 import type { PricedLine } from './cart';
 import { useCart } from './cart-provider';
 import { LineSheet } from './line-sheet';

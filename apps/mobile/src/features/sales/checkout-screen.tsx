@@ -14,13 +14,14 @@ import { useExclusiveAction } from '../../components/use-exclusive-action';
 import { useFormatters } from '../../formatting/use-formatters';
 import { useAppNavigation } from '../../navigation/hooks';
 import { useServices } from '../../services/context';
-import { TotalRows } from '../stock-docs/line-sections';
-import { useCart, useSellerPos } from './cart-provider';
+import { TotalRows } from '../stock-docs/total-rows';
+import { useCart } from './cart-provider';
 import { CheckoutLine } from './checkout-line';
 import { useAgentPicker, useCustomerPicker } from './party-pickers';
 import { PaymentSection } from './payment-section';
 import { usePricedCart } from './queries';
 import { INITIAL_TENDER, settleTender, type Settlement } from './settlement';
+import { useSellerPos } from './use-seller-pos';
 import { useSubmitSale } from './use-submit-sale';
 
 function SettlementNotice({ settlement: { problem, changeMinor, unpaidMinor } }: { settlement: Settlement }) {

@@ -3,7 +3,7 @@ import { sumMinor, type LineAmounts } from '@company-manager/domain';
 import { html, renderPrintablePage, type HtmlFragment } from '../../formatting/html';
 import { joinDetails, PAYMENT_METHOD_LABELS } from '../../formatting/text';
 import type { Formatters } from '../../formatting/use-formatters';
-import { describeLine, type DescribedLine } from '../stock-docs/line-sections';
+import { describeLine, type DescribedLine } from '../stock-docs/line-text';
 import type { PricedCart } from './cart';
 
 type ReceiptLine = DescribedLine & Pick<StockDocLine, 'productId' | 'taxMinor'>;

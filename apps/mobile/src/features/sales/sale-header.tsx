@@ -6,8 +6,9 @@ import { FilterRow } from '../../components/list/filters';
 import { OptionSheet } from '../../components/picker/option-sheet';
 import { useAppNavigation } from '../../navigation/hooks';
 import { useAppTheme } from '../../theme';
-import { useCartStore, useSellerPos } from './cart-provider';
+import { useCartStore } from './cart-provider';
 import { useCustomerPicker } from './party-pickers';
+import { useSellerPos } from './use-seller-pos';
 
 export function SaleHeader({ pos }: { pos: SellerPos }) {
   const navigation = useAppNavigation();

@@ -12,11 +12,11 @@ import { useFormatters } from '../../formatting/use-formatters';
 import { useAppNavigation } from '../../navigation/hooks';
 import { useServices } from '../../services/context';
 import { layout } from '../../theme';
-import { useSellerPos } from './cart-provider';
 import { ProductList } from './product-list';
 import { usePricedCart } from './queries';
 import { SaleHeader } from './sale-header';
 import { ScannerSheet } from './scanner-sheet';
+import { useSellerPos } from './use-seller-pos';
 
 function ChargeBar({ pos }: { pos: SellerPos }) {
   const navigation = useAppNavigation();

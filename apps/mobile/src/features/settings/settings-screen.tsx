@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { useMembership, usePermission, useSessionState } from '../../api/session-hooks';
 import { ActionButton } from '../../components/action-button';
-import { ScrollScreen } from '../../components/detail-screen';
 import { DetailRow, ListRow } from '../../components/rows';
+import { ScrollScreen } from '../../components/scroll-screen';
 import { Section } from '../../components/section';
 import { formatCount, joinDetails, ROLE_LABELS } from '../../formatting/text';
 import { useAppNavigation } from '../../navigation/hooks';

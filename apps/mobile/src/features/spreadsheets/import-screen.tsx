@@ -1,8 +1,9 @@
 import { IMPORT_ENTITIES } from '@company-manager/contract';
 import { ActionButton } from '../../components/action-button';
 import { BottomBar } from '../../components/bottom-bar';
-import { DetailHeader, ScrollScreen } from '../../components/detail-screen';
+import { DetailHeader } from '../../components/detail-screen';
 import { ListRow } from '../../components/rows';
+import { ScrollScreen } from '../../components/scroll-screen';
 import { useAppNavigation } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { useServices } from '../../services/context';

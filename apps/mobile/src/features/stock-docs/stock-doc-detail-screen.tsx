@@ -14,13 +14,15 @@ import { HistorySection } from '../history/history-section';
 import { PersonLinkRow } from '../people/person-link-row';
 import { ComponentSection } from './component-section';
 import { DraftActions, PostedActions } from './doc-actions';
+import { getDocStatus, getDocTitle } from './doc-text';
 import { CONTACT_TYPE_BY_DOC_TYPE } from './doc-types';
-import { describeLine, TotalRows } from './line-sections';
+import { describeLine } from './line-text';
+import { PaymentSection } from './payment-section';
+import { ReturnSection } from './return-section';
 import { ReviewPanel } from './review-panel';
 import { buildSaleReceipt } from './sale-receipt';
-import { PaymentSection, ReturnSection } from './settlement-sections';
 import { describeShortage, listShortLines } from './short-lines';
-import { getDocStatus, getDocTitle } from './stock-doc-row';
+import { TotalRows } from './total-rows';
 
 interface LinkRowProps {
   label: string;

@@ -4,14 +4,15 @@ import { View } from 'react-native';
 import { useRouteList } from '../../api/hooks';
 import { usePermission } from '../../api/session-hooks';
 import { ChipGroup, createOptions } from '../../components/chip';
-import { ALL_DATES } from '../../components/list/date-range-filter';
 import { OptionFilter, Toolbar } from '../../components/list/filters';
 import { ListScreen } from '../../components/list/list-screen';
+import { ALL_DATES } from '../../components/list/periods';
 import { useAppNavigation } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
 import { useReportFilters } from '../organisation/use-report-filters';
-import { useExportButton, useImportAction } from '../spreadsheets/list-actions';
+import { useExportButton } from '../spreadsheets/use-export-button';
+import { useImportAction } from '../spreadsheets/use-import-action';
 import { isOperationType } from './doc-types';
 import { StockDocRow } from './stock-doc-row';
 

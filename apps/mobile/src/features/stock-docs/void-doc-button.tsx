@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useRouteMutation } from '../../api/hooks';
 import { ActionButton } from '../../components/action-button';
 import { SwitchInput } from '../../components/form/switch-input';
+import { getDocTitle } from './doc-text';
 import { CONTACT_TYPE_BY_DOC_TYPE } from './doc-types';
-import { getDocTitle } from './stock-doc-row';
 
 export function VoidDocButton({ doc }: { doc: StockDocSummary }) {
   const voidStockDoc = useRouteMutation('voidStockDoc');

@@ -1,4 +1,4 @@
-import { describeLine } from '../../../src/features/stock-docs/line-sections';
+import { describeLine } from '../../../src/features/stock-docs/line-text';
 
 const formatters = { formatMoney: String, formatQty: String };
 

@@ -1,13 +1,14 @@
 import { AGEING_BUCKETS, type ContactAgeing } from '@company-manager/contract';
 import { PagedList } from '../../../components/list/paged-list';
+import { getVisibleData } from '../../../components/query-view';
 import { DetailRow, ListRow } from '../../../components/rows';
 import { Section } from '../../../components/section';
-import { EmptyState, getVisibleData } from '../../../components/states';
+import { EmptyState } from '../../../components/states';
 import { useFormatters } from '../../../formatting/use-formatters';
 import { useAppNavigation, useScreenTitle } from '../../../navigation/hooks';
 import type { ScreenProps } from '../../../navigation/types';
 import { AGEING_BUCKET_LABELS } from '../../contacts/contact-text';
-import { useExportButton } from '../../spreadsheets/list-actions';
+import { useExportButton } from '../../spreadsheets/use-export-button';
 import { useAgeingRows } from '../queries';
 import { ReportHeader, useFiscalYearFilters } from './report-screen';
 

@@ -8,7 +8,7 @@ import type { PickerItem } from '../../../components/picker/picker-source';
 import { SecondaryText } from '../../../components/text';
 import { useFormatters } from '../../../formatting/use-formatters';
 import { spacing } from '../../../theme';
-import { useExportButton } from '../../spreadsheets/list-actions';
+import { useExportButton } from '../../spreadsheets/use-export-button';
 import { convertToExactBranch } from '../picker-sources';
 import { ReportScreen, useFiscalYearFilters } from './report-screen';
 import { buildBalanceSheetGroups, buildProfitAndLossGroups } from './statement-groups';

@@ -1,5 +1,5 @@
 import { addDays } from '@company-manager/domain';
-import type { Period } from '../../../components/list/date-range-filter';
+import type { Period } from '../../../components/list/periods';
 import { formatDate } from '../../../formatting/dates';
 
 export function createPeriodThrough(to: string): Period {

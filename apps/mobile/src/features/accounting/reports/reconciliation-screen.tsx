@@ -9,7 +9,7 @@ import type { Status } from '../../../components/status-chip';
 import { useFormatters } from '../../../formatting/use-formatters';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { spacing } from '../../../theme';
-import { useExportButton } from '../../spreadsheets/list-actions';
+import { useExportButton } from '../../spreadsheets/use-export-button';
 import { formatBranchName } from '../ledger-text';
 import { convertToExactBranch } from '../picker-sources';
 

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { DetailHeader, ScrollScreen } from '../../../components/detail-screen';
-import { usePeriodPresets } from '../../../components/list/date-range-filter';
+import { DetailHeader } from '../../../components/detail-screen';
 import { FilterBar } from '../../../components/list/filters';
-import { getVisibleData, QueryView, type QueryState } from '../../../components/states';
+import { usePeriodPresets } from '../../../components/list/periods';
+import { getVisibleData, QueryView, type QueryState } from '../../../components/query-view';
+import { ScrollScreen } from '../../../components/scroll-screen';
 import { SecondaryText } from '../../../components/text';
 import { formatDate } from '../../../formatting/dates';
 import { useFormatters } from '../../../formatting/use-formatters';

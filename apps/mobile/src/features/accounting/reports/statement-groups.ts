@@ -1,7 +1,7 @@
 // The rows of a statement, shared by its own screen and by the table that has a column per branch.
 import type { BalanceSheet, ProfitAndLoss, ReportFigure, StatementSection } from '@company-manager/contract';
 import { getFiscalYearStart } from '@company-manager/domain';
-import type { Period } from '../../../components/list/date-range-filter';
+import type { Period } from '../../../components/list/periods';
 import { formatAccountName } from '../ledger-text';
 import type { ReportAmount } from './amount-row';
 import { createPeriodBefore, createPeriodThrough } from './periods';

@@ -3,7 +3,7 @@ import { useMembership } from '../../../api/session-hooks';
 import type { PickerItem } from '../../../components/picker/picker-source';
 import { Section } from '../../../components/section';
 import { useFormatters } from '../../../formatting/use-formatters';
-import { useExportButton } from '../../spreadsheets/list-actions';
+import { useExportButton } from '../../spreadsheets/use-export-button';
 import { AmountRow } from './amount-row';
 import { ReportScreen, useFiscalYearFilters } from './report-screen';
 import { buildBalanceSheetGroups, buildProfitAndLossGroups, type StatementGroup } from './statement-groups';

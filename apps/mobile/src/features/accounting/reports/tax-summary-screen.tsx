@@ -3,7 +3,7 @@ import { useRouteQuery } from '../../../api/hooks';
 import { Section } from '../../../components/section';
 import { useFormatters } from '../../../formatting/use-formatters';
 import type { ReportSelection } from '../../organisation/use-report-filters';
-import { useExportButton } from '../../spreadsheets/list-actions';
+import { useExportButton } from '../../spreadsheets/use-export-button';
 import { SOURCE_TYPE_LABELS } from '../ledger-text';
 import { AmountRow } from './amount-row';
 import { createPeriodBefore, createPeriodThrough } from './periods';

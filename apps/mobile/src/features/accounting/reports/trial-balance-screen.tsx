@@ -4,7 +4,7 @@ import { ListRow } from '../../../components/rows';
 import { Section } from '../../../components/section';
 import { useFormatters, type Formatters } from '../../../formatting/use-formatters';
 import { useAppNavigation } from '../../../navigation/hooks';
-import { useExportButton } from '../../spreadsheets/list-actions';
+import { useExportButton } from '../../spreadsheets/use-export-button';
 import { formatAccountName, formatSidedAmount } from '../ledger-text';
 import { AmountRow } from './amount-row';
 import { ReportScreen, useFiscalYearFilters } from './report-screen';

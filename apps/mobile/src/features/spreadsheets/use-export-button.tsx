@@ -1,11 +1,4 @@
-// What other features' screens use to offer import and export.
-import {
-  listExportTypes,
-  listImportEntities,
-  type ExportFilters,
-  type ExportType,
-  type ImportEntity,
-} from '@company-manager/contract';
+import { listExportTypes, type ExportFilters, type ExportType } from '@company-manager/contract';
 import { useLayoutEffect, useRef } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { getErrorMessage } from '../../api/error-messages';
@@ -61,12 +54,4 @@ export function useExportButton(exportType: ExportType, filters: ExportFilters =
     const renderButton = () => <ExportButton exportType={exportType} getFilters={() => filtersRef.current} />;
     navigation.setOptions({ headerRight: canExport ? renderButton : undefined });
   }, [navigation, exportType, canExport]);
-}
-
-/** Returns a list's `onImport`, or undefined if the viewer may not import `entity`. */
-export function useImportAction(entity: ImportEntity): (() => void) | undefined {
-  const navigation = useAppNavigation();
-  const membership = useMembership();
-  const canImport = listImportEntities(membership, membership.company).includes(entity);
-  return canImport ? () => navigation.navigate('Import', { entity }) : undefined;
 }

@@ -1,7 +1,6 @@
 import { PAYMENT_LABELS, SETTLING_DIRECTIONS, type ContactType, type StockDoc } from '@company-manager/contract';
-import { useRouteList, useRouteQuery } from '../../api/hooks';
+import { useRouteQuery } from '../../api/hooks';
 import { usePermission } from '../../api/session-hooks';
-import { PagedRows } from '../../components/list/paged-rows';
 import { DetailRow, ListRow } from '../../components/rows';
 import { Section } from '../../components/section';
 import { getVoidStatus } from '../../components/void-status';
@@ -9,7 +8,6 @@ import { joinDetails, PAYMENT_METHOD_LABELS } from '../../formatting/text';
 import { useFormatters } from '../../formatting/use-formatters';
 import { useAppNavigation } from '../../navigation/hooks';
 import { REFUND_DIRECTIONS } from '../payments/payment-text';
-import { StockDocRow } from './stock-doc-row';
 
 /** Unlinked payments, refunds and write-offs also settle a document, so no more than the contact's balance is open. */
 function limitToBalance(dueMinor: number, balanceMinor: number): number {
@@ -66,22 +64,6 @@ export function PaymentSection({ doc, contactType }: { doc: StockDoc; contactTyp
           isTotal
         />
       )}
-    </Section>
-  );
-}
-
-export function ReturnSection({ docId }: { docId: string }) {
-  const query = useRouteList('listStockDocs', { query: { originalDocId: docId } });
-  if (!query.data?.length) {
-    return null;
-  }
-  return (
-    <Section title="Returns">
-      <PagedRows
-        query={query}
-        emptyMessage="No returns."
-        renderItem={(doc) => <StockDocRow key={doc.id} doc={doc} />}
-      />
     </Section>
   );
 }

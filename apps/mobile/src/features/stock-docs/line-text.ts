@@ -1,8 +1,6 @@
 import type { StockDocLine } from '@company-manager/contract';
-import type { LineAmounts } from '@company-manager/domain';
-import { DetailRow } from '../../components/rows';
 import { formatUnit, joinDetails, PRICE_SOURCE_LABELS } from '../../formatting/text';
-import { useFormatters, type Formatters } from '../../formatting/use-formatters';
+import type { Formatters } from '../../formatting/use-formatters';
 
 export type DescribedLine = Pick<
   StockDocLine,
@@ -30,15 +28,5 @@ export function describeLine(
     line.priceSource && PRICE_SOURCE_LABELS[line.priceSource],
     line.discountPercent > 0 && `${formatQty(line.discountPercent)}% off`,
     !pricesIncludeTax && line.taxRatePercent > 0 && `plus ${formatQty(line.taxRatePercent)}% tax`,
-  );
-}
-
-export function TotalRows({ amounts }: { amounts: LineAmounts }) {
-  const { formatMoney } = useFormatters();
-  return (
-    <>
-      <DetailRow label="Total" value={formatMoney(amounts.totalMinor)} isTotal />
-      {amounts.taxMinor !== 0 && <DetailRow label="Of which tax" value={formatMoney(amounts.taxMinor)} />}
-    </>
   );
 }
