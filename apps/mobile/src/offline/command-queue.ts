@@ -101,7 +101,8 @@ export class CommandQueue {
 
   /**
    * Stores a command and, if possible, sends `interactiveInput` while the user waits. Returns the response, or null if
-   * the command stays queued. If the server rejects it, the command is removed and the error is thrown.
+   * the command stays queued. If the server rejects it, the command is removed and the error is thrown. It never throws
+   * for a command that stays queued, because the user would then enter it a second time.
    */
   async submitCommand<Name extends RouteName>(
     command: Command<Name>,
@@ -110,9 +111,7 @@ export class CommandQueue {
     this.submittingIds.add(command.id);
     try {
       await this.enqueueCommand(command);
-      const [firstInStream] = await this.selectCommands('stream = ? AND rejectionMessage IS NULL', [command.stream], 1);
-      const canSendNow = firstInStream?.id === command.id && selectIsOnline(this.connectivity.getState());
-      return canSendNow ? await this.sendInteractively({ ...command, input: interactiveInput }) : null;
+      return await this.sendInteractively({ ...command, input: interactiveInput });
     } finally {
       this.submittingIds.delete(command.id);
     }
@@ -161,6 +160,10 @@ export class CommandQueue {
 
   private async sendInteractively<Name extends RouteName>(command: Command<Name>): Promise<ResponseOf<Name> | null> {
     try {
+      const [firstInStream] = await this.selectCommands('stream = ? AND rejectionMessage IS NULL', [command.stream], 1);
+      if (firstInStream?.id !== command.id || !selectIsOnline(this.connectivity.getState())) {
+        return null;
+      }
       const response = await this.api.callRoute(command.routeName, command.input, {
         timeoutMs: INTERACTIVE_TIMEOUT_MS,
         retryLimit: 0,
@@ -168,12 +171,18 @@ export class CommandQueue {
       await this.acknowledgeCommand(command, response);
       return response;
     } catch (error) {
-      if (!isRejection(error)) {
-        return null;
+      if (isRejection(error) && (await this.tryDeleteCommand(command.id))) {
+        throw error;
       }
-      await this.deleteCommand(command.id);
-      throw error;
+      return null;
     }
+  }
+
+  private tryDeleteCommand(commandId: string): Promise<boolean> {
+    return this.deleteCommand(commandId).then(
+      () => true,
+      () => false,
+    );
   }
 
   private async sendStoredCommand(command: StoredCommand): Promise<void> {

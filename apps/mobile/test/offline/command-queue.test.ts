@@ -45,6 +45,20 @@ test('a command that is refused while the user waits leaves the queue', async ()
   expect(await commandQueue.listCommands()).toHaveLength(0);
 });
 
+test.each(['SELECT content', 'DELETE FROM commands'])(
+  'a stored command is reported as queued, not as failed, if SQLite fails in %s',
+  async (failingStatement) => {
+    const { commandQueue, database, buildSaleCommand } = await createQueue({ qty: 2 });
+    const executeQuery = database.executeQuery.bind(database);
+    database.executeQuery = (statement, parameters) =>
+      statement.startsWith(failingStatement)
+        ? Promise.reject(new Error('simulated disk I/O error'))
+        : executeQuery(statement, parameters);
+
+    expect(await commandQueue.submitCommand(buildSaleCommand({ qty: 3, isOffline: false }))).toBeNull();
+  },
+);
+
 test('a rejected command stays with its reason, and does not block the next', async () => {
   const { commandQueue, buildSaleCommand } = await createQueue({ basePriceMinor: 1000 });
   await commandQueue.enqueueCommand(buildSaleCommand({ paidMinor: 2000 }));
