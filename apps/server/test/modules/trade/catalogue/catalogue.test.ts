@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { createTestCompany } from '../../../factories/companies.ts';
+import { createTestCompany, inviteMember } from '../../../factories/companies.ts';
 import {
   buildCashSale,
   createContact,
@@ -61,6 +61,25 @@ describe('a price rule of 8.00 on a base price of 10.00', () => {
 
     expect(response.body.fields).toMatchObject([{ path: 'validTo' }]);
   });
+});
+
+test.each([
+  { search: 'bolt', expectedScopeNames: ['Luna'] },
+  { search: 'LUN', expectedScopeNames: ['Luna'] },
+  { search: 'omar', expectedScopeNames: ['Omar'] },
+  { search: 'washer', expectedScopeNames: [] },
+])('a search of price rules for $search finds those of $expectedScopeNames', async ({ search, expectedScopeNames }) => {
+  const { owner } = await createTestCompany(server);
+  const bolt = await createProduct(owner, { name: 'Bolt' });
+  const nut = await createProduct(owner, { name: 'Nut' });
+  const customer = await createContact(owner, { name: 'Luna' });
+  const agent = await inviteMember(owner, { name: 'Omar' });
+  await createPriceRule(owner, { productId: bolt.id, scope: 'customer', scopeId: customer.id });
+  await createPriceRule(owner, { productId: nut.id, scope: 'agent', scopeId: agent.id });
+
+  const { items } = await owner.callRoute('listPriceRules', { query: { search } });
+
+  expect(items.map((rule) => rule.scopeName)).toEqual(expectedScopeNames);
 });
 
 describe('a BOM', () => {

@@ -24,14 +24,21 @@ async function isStoredAfterCleanUp(fileKey) {
   return server.fileStorage.bytesByKey.keys().some((key) => key.endsWith(fileKey));
 }
 
-test('downloads the uploaded bytes under a safe name', async () => {
-  const document = await createDocument(server, owner, { title: 'Café "A"\r\n/ lease' });
+async function downloadDocument(document) {
   const { downloadUrl } = await owner.callRoute('getDocumentFile', { params: document });
+  return requestSignedUrl(server, downloadUrl);
+}
 
-  const response = await requestSignedUrl(server, downloadUrl);
+test('downloads the uploaded bytes', async () => {
+  const response = await downloadDocument(await createDocument(server, owner));
+
+  expect(Buffer.from(await response.arrayBuffer())).toEqual(PDF_BYTES);
+});
+
+test('names a download after the title, without unsafe characters', async () => {
+  const response = await downloadDocument(await createDocument(server, owner, { title: 'Café "A"\r\n/ lease' }));
 
   expect(response.headers.get('content-disposition')).toBe("attachment; filename*=UTF-8''Caf%C3%A9%20A%20lease.pdf");
-  expect(Buffer.from(await response.arrayBuffer())).toEqual(PDF_BYTES);
 });
 
 test('rejects a file key whose bytes never arrived', async () => {
@@ -97,18 +104,26 @@ test.each(['updateDocument', 'sendDocument', 'deleteDocument'])('rejects %s afte
   expect(response.body.error).toBe('document_already_sent');
 });
 
+test("removes a title's line breaks from the email's subject", async () => {
+  await createSentDocument(server, owner, signers, { title: 'Lease\r\n2026' });
+
+  await server.runPendingJobs();
+
+  expect(listSigningSubjects(member.email)).toEqual(['Please sign: Lease 2026']);
+});
+
 test('retries the email after an SMTP failure', async () => {
   await server.runPendingJobs();
   vi.spyOn(server.mailer, 'sendMail').mockRejectedValueOnce(new Error('simulated SMTP failure'));
   vi.spyOn(server.logger, 'error').mockImplementationOnce(() => {});
-  await createSentDocument(server, owner, signers, { title: 'Lease\r\n2026' });
+  await createSentDocument(server, owner, signers, { title: 'Lease' });
   await server.runPendingJobs();
   expect(listSigningSubjects(member.email)).toEqual([]);
 
   await server.pool.query('select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), now())');
   await server.runPendingJobs();
 
-  expect(listSigningSubjects(member.email)).toEqual(['Please sign: Lease 2026']);
+  expect(listSigningSubjects(member.email)).toEqual(['Please sign: Lease']);
 });
 
 test('reminds only the pending signers', async () => {
