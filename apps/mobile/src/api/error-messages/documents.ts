@@ -1,10 +1,4 @@
-import {
-  ASSET_STATUS_LABELS,
-  DOCUMENT_STATUS_LABELS,
-  type AssetErrors,
-  type DocumentErrors,
-  type FileErrors,
-} from '@company-manager/contract';
+import { DOCUMENT_STATUS_LABELS, type DocumentErrors, type FileErrors } from '@company-manager/contract';
 import type { ErrorMessages } from './types';
 
 const UNSUPPORTED_TYPE_MESSAGES = {
@@ -13,7 +7,7 @@ const UNSUPPORTED_TYPE_MESSAGES = {
   import: 'This file is not an Excel workbook. Choose another file.',
 };
 
-export const documentErrorMessages: ErrorMessages<AssetErrors & DocumentErrors & FileErrors> = {
+export const documentErrorMessages: ErrorMessages<DocumentErrors & FileErrors> = {
   link_expired: 'This took too long. Try again.',
   file_already_uploaded: 'This file was already uploaded. Try again.',
   file_incomplete: 'The file did not arrive in full. Try again.',
@@ -27,7 +21,4 @@ export const documentErrorMessages: ErrorMessages<AssetErrors & DocumentErrors &
   signature_not_pending: 'This signer has already signed or declined.',
   hash_mismatch: 'The file that you saw differs from the one that was sent. Open the document again, then confirm.',
   empty_signature: 'Draw your signature in the box.',
-  asset_not_available: ({ status }) =>
-    `Only an available asset can be allocated. This one is ${ASSET_STATUS_LABELS[status].toLowerCase()}.`,
-  invalid_asset_status: ({ status }) => `This asset is already ${ASSET_STATUS_LABELS[status].toLowerCase()}.`,
 };

@@ -1,6 +1,6 @@
-import { type PriceRule } from '@company-manager/contract';
+import type { PriceRule } from '@company-manager/contract';
 import type { Status } from '../../components/status-chip';
-import { type Formatters } from '../../formatting/use-formatters';
+import type { Formatters } from '../../formatting/use-formatters';
 
 export function formatValidity({ validFrom, validTo }: PriceRule, { formatDate }: Formatters): string {
   return validTo ? `${formatDate(validFrom)} – ${formatDate(validTo)}` : `From ${formatDate(validFrom)}`;

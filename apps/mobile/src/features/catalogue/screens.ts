@@ -1,4 +1,4 @@
-import { type Bom, type PriceRule, type Product } from '@company-manager/contract';
+import type { Bom, PriceRule, Product } from '@company-manager/contract';
 import type { Feature } from '../../navigation/types';
 import { BomFormScreen } from './bom-form-screen';
 import { PriceRuleDetailScreen } from './price-rule-detail-screen';

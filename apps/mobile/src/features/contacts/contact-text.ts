@@ -7,7 +7,7 @@ import {
   type ContactActivityKind,
   type ContactType,
 } from '@company-manager/contract';
-import { type Formatters } from '../../formatting/use-formatters';
+import type { Formatters } from '../../formatting/use-formatters';
 
 export const AGEING_BUCKET_LABELS: Record<AgeingBucket, string> = {
   days0To30Minor: 'Up to 30 days',

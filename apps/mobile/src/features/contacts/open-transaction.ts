@@ -1,4 +1,4 @@
-import { type ContactActivity } from '@company-manager/contract';
+import type { ContactActivity } from '@company-manager/contract';
 import type { AppNavigation } from '../../navigation/types';
 
 /** Opens the document, payment or balance adjustment behind a row of a timeline or statement. */

@@ -1,4 +1,4 @@
-import { type Contact, type ContactType } from '@company-manager/contract';
+import type { Contact, ContactType } from '@company-manager/contract';
 import { bindListRoute, type PickerSource } from '../../components/picker/picker-source';
 
 function createContactSource(type: ContactType): PickerSource<Contact> {

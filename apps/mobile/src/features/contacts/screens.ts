@@ -1,4 +1,4 @@
-import { type Contact, type ContactType } from '@company-manager/contract';
+import type { Contact, ContactType } from '@company-manager/contract';
 import type { Feature } from '../../navigation/types';
 import { ContactDetailScreen } from './contact-detail-screen';
 import { ContactFormScreen } from './contact-form-screen';

@@ -1,8 +1,8 @@
-import { type Contact, type ContactStatement } from '@company-manager/contract';
+import type { Contact, ContactStatement } from '@company-manager/contract';
 import type { Period } from '../../components/list/periods';
 import { html, renderPrintablePage } from '../../formatting/html';
 import { joinDetails } from '../../formatting/text';
-import { type Formatters } from '../../formatting/use-formatters';
+import type { Formatters } from '../../formatting/use-formatters';
 import { getActivityTitle } from './contact-text';
 
 export function getStatementRowTitle(row: ContactStatement['rows'][number]): string {

@@ -1,4 +1,4 @@
-import { type Contact, type ContactType, type PaymentInput } from '@company-manager/contract';
+import type { Contact, ContactType, PaymentInput } from '@company-manager/contract';
 import type { Feature } from '../../navigation/types';
 import { BalanceAdjustmentFormScreen } from './balance-adjustment-form-screen';
 import { CollectPaymentScreen } from './collect-payment-screen';

@@ -1,4 +1,4 @@
-import { type ContactType, type StockDocType, type StockOperationType } from '@company-manager/contract';
+import type { ContactType, StockDocType, StockOperationType } from '@company-manager/contract';
 
 /** The types that have a form and a draft. */
 export function isOperationType(type: StockDocType): type is StockOperationType {

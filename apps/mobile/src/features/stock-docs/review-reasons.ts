@@ -1,4 +1,4 @@
-import { type ReviewReason } from '@company-manager/contract';
+import type { ReviewReason } from '@company-manager/contract';
 
 const REVIEW_REASON_MESSAGES: Record<ReviewReason, string> = {
   insufficient_stock: 'There was not enough stock on record.',

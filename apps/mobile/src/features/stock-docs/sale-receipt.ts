@@ -1,4 +1,4 @@
-import { type StockDoc } from '@company-manager/contract';
+import type { StockDoc } from '@company-manager/contract';
 import type { Receipt } from '../sales/receipt';
 
 /** Rebuilds the receipt of a stored sale, with the payments received so far. The change that was given is not stored. */

@@ -1,4 +1,4 @@
-import { type StockDoc, type StockDocRemainder, type StockOperationType } from '@company-manager/contract';
+import type { StockDoc, StockDocRemainder, StockOperationType } from '@company-manager/contract';
 import type { Feature } from '../../navigation/types';
 import { ReturnFormScreen } from './return-form-screen';
 import { SalesReviewScreen } from './sales-review-screen';

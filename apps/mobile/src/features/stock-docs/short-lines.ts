@@ -1,5 +1,5 @@
 import { isApiError, type ShortLine } from '@company-manager/contract';
-import { type Formatters } from '../../formatting/use-formatters';
+import type { Formatters } from '../../formatting/use-formatters';
 
 /** Returns the short products that a refused posting named, or none for any other `error`. */
 export function listShortLines(error: unknown): ShortLine[] {

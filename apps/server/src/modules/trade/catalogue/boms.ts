@@ -64,6 +64,7 @@ export async function setBom(context: RequestContext, productId: string, { lines
   // Two concurrent edits could each pass the cycle check and together form a cycle.
   await acquireAdvisoryLock(context, `bom:${company.id}`);
   const componentIds = lines.map((line) => line.componentId);
+  // Throws not_found if the product or a component does not exist.
   await attachProducts(
     context,
     [productId, ...componentIds].map((id) => ({ productId: id })),

@@ -39,6 +39,7 @@ export function updateProduct(
   input: ProductUpdate,
 ): Promise<Product> {
   requirePermission(actor, 'catalogue.manage');
+  // Assigning name to itself keeps the statement valid for an empty input.
   return transaction
     .updateTable('products')
     .set((builder) => ({ name: builder.ref('name'), ...input }))

@@ -79,6 +79,7 @@ export async function voidBalanceAdjustment(
   adjustmentId: string,
   reason: string,
 ): Promise<BalanceAdjustment> {
+  requirePermission(requestContext.actor, 'payments.manage');
   const context = await lockCompany(requestContext);
   const adjustment = await getBalanceAdjustment(context, adjustmentId);
   const voidedRow = await context.transaction

@@ -16,7 +16,7 @@ import {
   type PaymentInput,
 } from '@company-manager/contract';
 import { hasPermission } from '@company-manager/domain';
-import { type Selectable } from 'kysely';
+import type { Selectable } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { getDocSettlement, lockOriginalDoc } from './doc-settlement.ts';
 import { buildPaymentEntry } from './journal-entries.ts';
