@@ -117,18 +117,11 @@ export class CommandQueue {
     }
   }
 
-  /** Sends the pending commands in order. Throws at the first failure that a later attempt could overcome. */
-  readonly flushCommands = coalesceCalls(async () => {
-    for (;;) {
-      const { user } = this.session.store.getState();
-      const [command] = await this.selectCommands('rejectionMessage IS NULL', [], 1);
-      const hasUserChanged = user?.id !== this.session.store.getState().user?.id;
-      if (!command || hasUserChanged || this.submittingIds.has(command.id)) {
-        return;
-      }
-      await this.sendStoredCommand(command);
-    }
-  });
+  /**
+   * Sends the pending commands. A failure that a later attempt could overcome stops only its own stream, so a location
+   * batch that times out on a slow connection cannot block the sales. That failure is thrown at the end.
+   */
+  readonly flushCommands = coalesceCalls(() => this.flushStream('sales').finally(() => this.flushStream('attendance')));
 
   /** Returns the signed-in user's pending and rejected commands, oldest first. */
   listCommands(): Promise<StoredCommand[]> {
@@ -158,10 +151,27 @@ export class CommandQueue {
     return this.applyChange('DELETE FROM commands WHERE id = ?', [commandId]);
   }
 
+  private async flushStream(stream: Command['stream']): Promise<void> {
+    for (;;) {
+      const { user } = this.session.store.getState();
+      const command = await this.findNextCommand(stream);
+      const hasUserChanged = user?.id !== this.session.store.getState().user?.id;
+      if (!command || hasUserChanged || this.submittingIds.has(command.id)) {
+        return;
+      }
+      await this.sendStoredCommand(command);
+    }
+  }
+
+  private async findNextCommand(stream: Command['stream']): Promise<StoredCommand | undefined> {
+    const [command] = await this.selectCommands('stream = ? AND rejectionMessage IS NULL', [stream], 1);
+    return command;
+  }
+
   private async sendInteractively<Name extends RouteName>(command: Command<Name>): Promise<ResponseOf<Name> | null> {
     try {
-      const [firstInStream] = await this.selectCommands('stream = ? AND rejectionMessage IS NULL', [command.stream], 1);
-      if (firstInStream?.id !== command.id || !selectIsOnline(this.connectivity.getState())) {
+      const nextCommand = await this.findNextCommand(command.stream);
+      if (nextCommand?.id !== command.id || !selectIsOnline(this.connectivity.getState())) {
         return null;
       }
       const response = await this.api.callRoute(command.routeName, command.input, {

@@ -1,4 +1,5 @@
 import { http, HttpResponse } from 'msw';
+import { randomUUID } from 'node:crypto';
 import { createTestCompany, signInUser } from '../../../server/test/factories/companies.ts';
 import { buildCashSale, createTestShop } from '../../../server/test/factories/trade.ts';
 import { backend } from '../support/backend';
@@ -17,6 +18,11 @@ async function createQueue(stock = {}) {
       return { id: input.body.id, stream: 'sales', routeName: 'createSale', title: 'Sale', input };
     },
   };
+}
+
+function buildLocationCommand() {
+  const input = { body: { points: [] } };
+  return { id: randomUUID(), stream: 'attendance', routeName: 'uploadLocationBatch', title: 'Location history', input };
 }
 
 async function listSaleIds(client) {
@@ -114,6 +120,25 @@ describe.each([
     expect(await commandQueue.listCommands()).toMatchObject([{ rejectionMessage: null }]);
   });
 });
+
+test.each([
+  { blockedPath: '*/location/batch', expectedRouteName: 'uploadLocationBatch' },
+  { blockedPath: '*/sales', expectedRouteName: 'createSale' },
+])(
+  'without a response to $expectedRouteName, the other stream is still sent',
+  async ({ blockedPath, expectedRouteName }) => {
+    const { commandQueue, buildSaleCommand } = await createQueue();
+    networkMock.use(http.post(blockedPath, () => HttpResponse.error()));
+    await commandQueue.enqueueCommand(buildLocationCommand());
+    await commandQueue.enqueueCommand(buildSaleCommand());
+    await commandQueue.enqueueCommand(buildLocationCommand());
+
+    await Promise.allSettled([commandQueue.flushCommands()]);
+
+    const remainingRouteNames = (await commandQueue.listCommands()).map((command) => command.routeName);
+    expect(new Set(remainingRouteNames)).toEqual(new Set([expectedRouteName]));
+  },
+);
 
 test("another user of the phone does not see a signed-out user's command", async () => {
   const { commandQueue, session, adapters, buildSaleCommand } = await createQueue();
