@@ -54,16 +54,3 @@ BEGIN
 END $$;
 REVOKE ALL ON FUNCTION enqueue_job FROM PUBLIC;
 GRANT EXECUTE ON FUNCTION enqueue_job TO pg_database_owner;
-
--- Returns whether the row with client_id has request_hash, or null if there is no such row. Copies of one request wait
--- here for each other, and the query takes its snapshot after the wait.
-CREATE FUNCTION lock_client_id(table_name regclass, client_id uuid, request_hash bytea) RETURNS boolean
-LANGUAGE plpgsql AS $$
-DECLARE
-  has_same_hash boolean;
-BEGIN
-  PERFORM pg_advisory_xact_lock(hashtextextended(concat(table_name, get_current_company_id(), client_id), 0));
-  EXECUTE format('SELECT request_hash IS NOT DISTINCT FROM $2 FROM %s WHERE id = $1', table_name)
-  INTO has_same_hash USING client_id, request_hash;
-  RETURN has_same_hash;
-END $$;

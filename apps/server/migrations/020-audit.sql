@@ -99,3 +99,12 @@ BEGIN
     operations, table_name, id_column, branch_columns,
     omitted_columns || id_column || '{id,company_id,created_at,search_text,change_xid,request_hash}');
 END $$;
+
+-- Returns whether a current or deleted record of any audited table has client_id. Requests with the same id wait here
+-- for each other, and the query takes its snapshot after the wait.
+CREATE FUNCTION lock_client_id(client_id uuid) RETURNS boolean
+LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM pg_advisory_xact_lock(hashtextextended(concat(get_current_company_id(), client_id), 0));
+  RETURN EXISTS (SELECT FROM audit_events WHERE entity_id = client_id);
+END $$;

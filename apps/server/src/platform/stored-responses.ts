@@ -1,7 +1,7 @@
 import { ApiError } from '@company-manager/contract';
 import { DAY_MS } from '@company-manager/domain';
 import pg from 'pg';
-import type { CompanyContext, RequestContext, SystemContext, UserContext } from './context.ts';
+import type { CompanyContext, RequestContext, UserContext } from './context.ts';
 import { hashRequest, isRepeatedRequest } from './idempotency.ts';
 import type { Job } from './jobs/job.ts';
 
@@ -16,23 +16,7 @@ function hashCreateRequest(context: RequestContext | UserContext, request: objec
   return hashRequest(context.actor, { request, role, branchIds });
 }
 
-/**
- * Refuses the id of a current or deleted record of any table. History and columns such as `allocated_to_id` identify a
- * record by its id alone.
- */
-async function requireUnusedId({ transaction }: SystemContext, id: string): Promise<void> {
-  const event = await transaction
-    .selectFrom('auditEvents')
-    .select('id')
-    .where('entityId', '=', id)
-    .limit(1)
-    .executeTakeFirst();
-  if (event) {
-    throw new ApiError('idempotency_conflict');
-  }
-}
-
-/** True for a used id that `requireUnusedId` cannot see: that of a child row, or of another company's record. */
+/** True for a used id that `isRepeatedRequest` cannot see: that of a child row, or of another company's record. */
 function isDuplicateIdError(error: unknown): boolean {
   return (
     error instanceof pg.DatabaseError &&
@@ -66,7 +50,6 @@ export async function createOnce<Result>(
     return response as Result;
   }
 
-  await requireUnusedId(context, clientId);
   const result = await createRecord().catch((error: unknown) => {
     throw isDuplicateIdError(error) ? new ApiError('idempotency_conflict') : error;
   });

@@ -1,6 +1,5 @@
 import type { CompanyContext, RequestContext } from '#platform/context.ts';
-import type { DB } from '#platform/database/schema.ts';
-import { buildClientIdLock, checkStoredHash } from '#platform/idempotency.ts';
+import { buildClientIdLock, isRepeatedRequest } from '#platform/idempotency.ts';
 import { ApiError, type Company } from '@company-manager/contract';
 import { sql } from 'kysely';
 import { rejectFutureDate } from './future-date.ts';
@@ -11,6 +10,7 @@ export interface PostingContext extends RequestContext {
 }
 
 type LockMode = 'shared' | 'exclusive';
+type AuditedPostingTable = 'stockDocs' | 'payments' | 'balanceAdjustments' | 'compEntries' | 'journalEntries';
 type LockedSettings = Pick<Company, 'financialMode' | 'lockDate'>;
 
 function selectLockedSettings({ transaction }: RequestContext, mode: LockMode) {
@@ -29,17 +29,18 @@ export async function lockCompany(context: RequestContext, mode: LockMode = 'sha
   return createPostingContext(context, await selectLockedSettings(context, mode).executeTakeFirstOrThrow());
 }
 
-/** Does the work of `lockCompany` and then of `isRepeatedRequest`, in one round trip. */
+/** Does the work of `lockCompany` and then of `isRepeatedRequest`, in one round trip if `id` is new. */
 export async function lockCompanyAndClientId(
   context: RequestContext,
-  table: keyof DB,
+  table: AuditedPostingTable,
   id: string,
   requestHash: Buffer,
 ): Promise<{ context: PostingContext; isRepeated: boolean }> {
-  const { hasSameHash, ...settings } = await selectLockedSettings(context, 'shared')
-    .select(buildClientIdLock(table, id, requestHash).as('hasSameHash'))
+  const { isIdUsed, ...settings } = await selectLockedSettings(context, 'shared')
+    .select(buildClientIdLock(id).as('isIdUsed'))
     .executeTakeFirstOrThrow();
-  return { context: createPostingContext(context, settings), isRepeated: checkStoredHash(hasSameHash) };
+  const isRepeated = isIdUsed && (await isRepeatedRequest(context, table, id, requestHash));
+  return { context: createPostingContext(context, settings), isRepeated };
 }
 
 /** Refuses a business date that is in the future or not after the lock date. */

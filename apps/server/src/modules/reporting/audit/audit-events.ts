@@ -14,7 +14,7 @@ import {
   type Page,
 } from '@company-manager/contract';
 import { addDays, hasPermission } from '@company-manager/domain';
-import { sql, type Expression, type InferResult, type SqlBool } from 'kysely';
+import { sql, type InferResult, type SqlBool } from 'kysely';
 import { ENTITY_REGISTRY, listEntityTables } from './entity-registry.ts';
 import { buildFieldChanges, listReferences, type ColumnValues } from './field-changes.ts';
 import { attachJournalLines } from './journal-line-changes.ts';
@@ -72,12 +72,6 @@ async function listReadableTables(context: RequestContext, entity: AuditEntity, 
   return isAllowed ? listEntityTables(entity) : [entity];
 }
 
-/** SQL condition: the event is not from an earlier record with the same `id`, such as a discarded draft. */
-function matchSinceCreation(entity: AuditEntity, id: string): Expression<SqlBool> {
-  return sql`audit_events.id >= (
-    select coalesce(max(id), 0) from audit_events where entity_id = ${id} and entity = ${entity} and action = 'create')`;
-}
-
 export async function listRecordHistory(
   context: RequestContext,
   { entity, id }: { entity: AuditEntity; id: string },
@@ -88,9 +82,7 @@ export async function listRecordHistory(
     throw createNotFoundError();
   }
   const readableFields = Object.entries(record).flatMap(([field, value]) => (value === undefined ? [] : field));
-  const rows = selectEvents(context, await listReadableTables(context, entity, id))
-    .where('entityId', '=', id)
-    .where(matchSinceCreation(entity, id));
+  const rows = selectEvents(context, await listReadableTables(context, entity, id)).where('entityId', '=', id);
   const page = await fetchPage(rows, query, { columns: ['auditEvents.id'], direction: 'desc' });
 
   const events = (await buildEvents(context, page.items)).map((event) => ({

@@ -10,7 +10,6 @@ export interface RecordReference {
 
 export type FindRecordName = (reference: RecordReference) => string | null;
 
-// A client chooses ids, so records of two tables can have the same one.
 const ENTITIES_BY_REFERENCE_FIELD: Record<string, AuditEntity[]> = {
   agentId: ['members'],
   allocatedToId: ['members', 'branches'],
