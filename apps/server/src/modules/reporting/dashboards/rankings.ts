@@ -39,8 +39,8 @@ export async function fetchRankingTable(
   }
   // Each sum has a cost per record, so those that the order does not need are calculated only for the first records.
   const { rows: topRecords } = await sql<{ id: string; rowCount: number }>`
-    select id, count(*) over () as row_count from ${selectRecordTotals(context, series, rankingSums)}
-    where ${HAS_TRADED} order by amount_minor desc, id limit ${TOP_ROW_COUNT}
+    with records as (select id, amount_minor from ${selectRecordTotals(context, series, rankingSums)} where ${HAS_TRADED})
+    select id, (select count(*) from records) as row_count from records order by amount_minor desc, id limit ${TOP_ROW_COUNT}
   `.execute(context.transaction);
   return { ...(await fetchRecords(topRecords.map((record) => record.id))), rowCount: topRecords[0]?.rowCount ?? 0 };
 }

@@ -58,20 +58,25 @@ function selectValueInRange(sum: RangeSum) {
 /** Selects record_id, category and each of `sums` from the rows of `trade_running_totals` that match `condition`. */
 function selectRunningSums(sums: RangeSum[], condition: RawBuilder<unknown>) {
   const bounds = sums.map(({ column, from, to = 'infinity' }) => ({
-    totals: sql.ref(column),
-    previousDate: from ? addDays(from, -1) : '-infinity',
+    column,
+    previousDate: from && addDays(from, -1),
     endDate: to,
   }));
-  const boundDates = [...new Set(bounds.flatMap(({ previousDate, endDate }) => [previousDate, endDate]))].sort();
+  const boundDates = [
+    ...new Set(bounds.flatMap(({ previousDate, endDate }) => [previousDate ?? endDate, endDate])),
+  ].sort();
   const getIndexColumn = (date: string) => sql.ref(`index${boundDates.indexOf(date)}`);
   const indexes = boundDates.map((date) => sql`width_bucket(${date}::date, dates) as ${getIndexColumn(date)}`);
-  const differences = bounds.map(
-    ({ totals, previousDate, endDate }) =>
-      sql`coalesce(${totals}[${getIndexColumn(endDate)}], 0) - coalesce(${totals}[${getIndexColumn(previousDate)}], 0)`,
+  const selectTotal = (column: string, date: string) => sql`coalesce(${sql.ref(column)}[${getIndexColumn(date)}], 0)`;
+  const differences = bounds.map(({ column, previousDate, endDate }) =>
+    previousDate
+      ? sql`${selectTotal(column, endDate)} - ${selectTotal(column, previousDate)}`
+      : selectTotal(column, endDate),
   );
+  const canBeNonZero = sums.every((sum) => sum.from) ? sql`last_date > ${boundDates[0]}` : sql`true`;
   // OFFSET 0 makes PostgreSQL search for each date once per row, however many sums use it.
   return sql`select record_id, category, ${sql.join(differences)} from (
-    select *, ${sql.join(indexes)} from trade_running_totals where last_date > ${boundDates[0]} and ${condition} offset 0
+    select *, ${sql.join(indexes)} from trade_running_totals where ${canBeNonZero} and ${condition} offset 0
   ) as running_totals`;
 }
 
