@@ -46,7 +46,7 @@ export function Chip({ label, icon, isSelected = false, hasMenu = false, onPress
   );
 }
 
-/** Shows all options at once, with one selected. */
+/** Shows all options at once, with one selected. Pressing the selected one does not call `onChange`. */
 export function ChipGroup<Value extends string | number | null>({
   options,
   value,
@@ -63,7 +63,7 @@ export function ChipGroup<Value extends string | number | null>({
           key={option.value}
           label={option.label}
           isSelected={option.value === value}
-          onPress={() => onChange(option.value)}
+          onPress={() => option.value !== value && onChange(option.value)}
         />
       ))}
     </View>

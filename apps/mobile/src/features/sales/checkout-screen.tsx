@@ -20,7 +20,7 @@ import { CheckoutLine } from './checkout-line';
 import { useAgentPicker, useCustomerPicker } from './party-pickers';
 import { PaymentSection } from './payment-section';
 import { usePricedCart } from './queries';
-import { INITIAL_TENDER, settleTender, type Settlement } from './settlement';
+import { INITIAL_TENDER, settleTender, type Settlement, type Tender } from './settlement';
 import { useSellerPos } from './use-seller-pos';
 import { useSubmitSale } from './use-submit-sale';
 
@@ -49,6 +49,19 @@ function PartyRows() {
   );
 }
 
+/**
+ * Holds the error of the latest submission until the user changes the sale. A price that the synchroniser updates is not
+ * such a change, because the error explains it.
+ */
+function useSubmissionError(tender: Tender): [unknown, (error: unknown) => void] {
+  const inputKey = useCart(({ customer, agent, lines }) => {
+    const lineTerms = lines.map((line) => [line.product.id, line.qty, line.discountPercent, line.manualPriceMinor]);
+    return JSON.stringify([customer?.id, agent?.id, lineTerms, tender]);
+  });
+  const [failure, setFailure] = useState<{ inputKey: string; error: unknown }>();
+  return [failure?.inputKey === inputKey ? failure.error : undefined, (error) => setFailure({ inputKey, error })];
+}
+
 function CheckoutForm({ pos }: { pos: SellerPos }) {
   const navigation = useAppNavigation();
   const { haptics } = useServices().adapters;
@@ -59,7 +72,7 @@ function CheckoutForm({ pos }: { pos: SellerPos }) {
   const hasCustomer = useCart((state) => state.customer !== null);
   const clearCart = useCart((state) => state.clearCart);
   const [tender, setTender] = useState(INITIAL_TENDER);
-  const [error, setError] = useState<unknown>();
+  const [error, setError] = useSubmissionError(tender);
   const { isRunning, runExclusively } = useExclusiveAction();
   const settlement = settleTender(tender, cart.totalMinor, hasCustomer);
 

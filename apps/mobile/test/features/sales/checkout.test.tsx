@@ -8,7 +8,7 @@ async function openCheckout({ customer, ...shopOptions } = {}) {
   await createContact(owner, { name: 'Luna', ...customer });
   const device = await launchAppAs(owner);
   await pressControls('Sell tab', new RegExp(product.sku), /^Charge/);
-  return { owner, device };
+  return { owner, device, product };
 }
 
 async function confirmAndGetSale(owner, buttonLabel = /^Confirm/) {
@@ -32,6 +32,16 @@ test('shows the change for a suggested cash amount', async () => {
   await pressControl('€20.00');
 
   expect(await screen.findByText('Change due: €7.50')).toBeOnTheScreen();
+});
+
+test('keeps the entered amounts when the selected payment method is pressed again', async () => {
+  await openCheckout();
+  await pressControl('Split');
+  await fillFields({ 'Card amount': '6' });
+
+  await pressControl('Split');
+
+  expect(screen.getByLabelText('Card amount')).toHaveDisplayValue('6');
 });
 
 test('records a split payment without the change', async () => {
@@ -103,4 +113,34 @@ test('a barcode that stays in view adds its product once', async () => {
   await pressControl('Done');
 
   expect(await screen.findByLabelText('Charge €10.00 · 1 item')).toBeOnTheScreen();
+});
+
+test('removes a stock rejection once the quantity is corrected', async () => {
+  await openCheckout({ qty: 1 });
+  await pressControls('Add one Bolt', /^Confirm/);
+  await screen.findByText(/^Not enough stock/);
+
+  await pressControl('Remove one Bolt');
+
+  expect(screen.queryByText(/^Not enough stock/)).not.toBeOnTheScreen();
+});
+
+test('stops offering to override a credit limit once the payment changes', async () => {
+  await openCheckout({ customer: { creditLimitMinor: 0 } });
+  await pressControls('Customer, No customer', 'Luna', 'On account', /^Confirm/);
+  await screen.findByLabelText('Override the limit and confirm');
+
+  await pressControl('Cash');
+
+  expect(screen.queryByLabelText('Override the limit and confirm')).not.toBeOnTheScreen();
+});
+
+test('keeps a price rejection beside the updated total', async () => {
+  const { owner, product } = await openCheckout({ basePriceMinor: 1000 });
+  await owner.callRoute('updateProduct', { params: { id: product.id }, body: { basePriceMinor: 1200 } });
+
+  await pressControl('Confirm €10.00');
+
+  await screen.findByLabelText('Confirm €12.00');
+  expect(screen.getByText(/^The price of Bolt has changed/)).toBeOnTheScreen();
 });
