@@ -28,12 +28,41 @@ describe('list', () => {
     expect(await screen.findByText('Bolt')).toBeOnTheScreen();
   });
 
+  test('the header stays mounted when the rows arrive', async () => {
+    const { owner } = await createTestCompany(backend);
+    await createBranch(owner, { name: 'North' });
+    const { promise: responseGate, resolve: releaseResponse } = Promise.withResolvers();
+    networkMock.use(http.get('*/branches', () => responseGate));
+    await launchAppAs(owner);
+    await pressControl('Organisation tab');
+    const headerRow = await screen.findByLabelText('Invite a person');
+
+    releaseResponse();
+
+    await screen.findByLabelText('North');
+    expect(headerRow).toBeOnTheScreen();
+  });
+
   test('a search without results says so', async () => {
     await openCatalogue();
 
     await fillFields({ 'Search products': 'washer' });
 
     expect(await screen.findByText('No matching products')).toBeOnTheScreen();
+  });
+});
+
+describe('detail', () => {
+  test('a failed section loads on Retry', async () => {
+    networkMock.use(http.get('*/price-rules', () => HttpResponse.json({ error: 'internal_error' }, { status: 500 })));
+    await openCatalogue();
+    await pressControl(/^Bolt,/);
+    await screen.findByText('Retry');
+    networkMock.resetHandlers();
+
+    await pressControl(/^Could not load this/);
+
+    expect(await screen.findByText('None. The base price applies.')).toBeOnTheScreen();
   });
 });
 

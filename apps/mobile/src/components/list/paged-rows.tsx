@@ -16,7 +16,7 @@ interface PagedRowsProps<Item> {
 /** The rows of a list inside a scrolling screen, with a button that loads the next page. */
 export function PagedRows<Item>({ query, emptyMessage, renderItem }: PagedRowsProps<Item>) {
   return (
-    <QueryView query={query}>
+    <QueryView query={query} isCompact>
       {(items) => (
         <>
           {items.map(renderItem)}

@@ -37,7 +37,7 @@ function AccountDetails({ account }: { account: Account }) {
         title="Latest entries"
         action={{ label: 'Full ledger', onPress: () => navigation.push('AccountLedger', params) }}
       >
-        <QueryView query={ledgerQuery}>
+        <QueryView query={ledgerQuery} isCompact>
           {({ items }) =>
             items.length === 0 ? (
               <ListRow title="No entries yet" />

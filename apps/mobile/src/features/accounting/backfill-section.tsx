@@ -72,7 +72,9 @@ export function BackfillSection() {
   );
   return (
     <Section title="Past activity">
-      <QueryView query={query}>{(status) => <LedgerCompleteness status={status} />}</QueryView>
+      <QueryView query={query} isCompact>
+        {(status) => <LedgerCompleteness status={status} />}
+      </QueryView>
     </Section>
   );
 }

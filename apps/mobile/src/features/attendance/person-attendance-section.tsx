@@ -25,7 +25,7 @@ export function PersonAttendanceSection({ memberId }: { memberId: string }) {
       action={{ label: 'All shifts', onPress: () => navigation.navigate('ShiftList', { memberId }) }}
     >
       <ShiftTotalsRow title={label} filter={{ memberId, from, to }} />
-      <QueryView query={query}>
+      <QueryView query={query} isCompact>
         {({ items }) =>
           items.length === 0 ? (
             <ListRow title="No shifts yet" subtitle="Each clock-in starts one." />

@@ -19,7 +19,7 @@ export function PersonCompensationSection({ memberId }: { memberId: string }) {
   const addAction = { label: 'Add entry', onPress: () => navigation.navigate('CompEntryForm', { memberId }) };
   return (
     <Section title="Compensation" action={canManage ? addAction : undefined}>
-      <QueryView query={query}>
+      <QueryView query={query} isCompact>
         {({ balanceMinor, items, nextCursor }) => (
           <>
             <ListRow
