@@ -2,8 +2,9 @@ import type { ContactType } from '@company-manager/contract';
 import { useState } from 'react';
 import { useRouteList } from '../../api/hooks';
 import { usePermission } from '../../api/session-hooks';
-import { Chip, ChipGroup, createOptions } from '../../components/chip';
+import { Chip, createOptions } from '../../components/chip';
 import { ListScreen } from '../../components/list/list-screen';
+import { TabStrip } from '../../components/list/tab-strip';
 import { ListRow } from '../../components/rows';
 import { joinDetails } from '../../formatting/text';
 import { useFormatters } from '../../formatting/use-formatters';
@@ -32,12 +33,8 @@ export function ContactListScreen() {
       query={useRouteList('listContacts', { query })}
       onSearch={setSearch}
       isFiltered={search !== '' || archived}
-      filters={
-        <>
-          {canReadSuppliers && <ChipGroup options={TYPE_OPTIONS} value={type} onChange={setType} />}
-          <Chip label="Archived" isSelected={archived} onPress={() => setArchived(!archived)} />
-        </>
-      }
+      tabs={canReadSuppliers && <TabStrip options={TYPE_OPTIONS} value={type} onChange={setType} />}
+      filters={<Chip label="Archived" isSelected={archived} onPress={() => setArchived(!archived)} />}
       onCreate={canCreate ? () => navigation.navigate('ContactForm', { type }) : undefined}
       onImport={useImportAction(`${type}s`)}
       renderItem={(contact) => (

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { usePermission } from '../../api/session-hooks';
 import { Icon } from '../../components/icon';
+import { EmptyList } from '../../components/list/empty-list';
 import { PagedList } from '../../components/list/paged-list';
 import { ListRow } from '../../components/rows';
 import { EmptyState } from '../../components/states';
@@ -14,6 +15,7 @@ import { useAppNavigation } from '../../navigation/hooks';
 import type { CachedProduct } from '../../offline/sale-data-queries';
 import { useServices } from '../../services/context';
 import { CORNER_RADIUS, spacing, useAppTheme } from '../../theme';
+import { useImportAction } from '../spreadsheets/use-import-action';
 import { useCart } from './cart-provider';
 import { useCachedProducts, useProductScope, useUnsentQuantities } from './queries';
 
@@ -82,10 +84,12 @@ function EmptyCatalogue() {
   const navigation = useAppNavigation();
   const canCreate = usePermission('products.add');
   return (
-    <EmptyState
+    <EmptyList
+      noun="product"
       icon="tag-outline"
-      title="No products yet"
-      actions={canCreate ? [{ label: 'Create first product', onPress: () => navigation.navigate('ProductForm') }] : []}
+      emptyMessage={canCreate ? undefined : 'Ask your manager to add some.'}
+      onCreate={canCreate ? () => navigation.navigate('ProductForm') : undefined}
+      onImport={useImportAction('products')}
     />
   );
 }

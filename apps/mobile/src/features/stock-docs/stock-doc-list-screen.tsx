@@ -1,15 +1,14 @@
 import { STOCK_DOC_TYPE_LABELS, type StockDoc, type StockDocType } from '@company-manager/contract';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { useRouteList } from '../../api/hooks';
 import { usePermission } from '../../api/session-hooks';
-import { ChipGroup, createOptions } from '../../components/chip';
-import { OptionFilter, Toolbar } from '../../components/list/filters';
+import { createOptions } from '../../components/chip';
+import { OptionFilter } from '../../components/list/filters';
 import { ListScreen } from '../../components/list/list-screen';
 import { ALL_DATES } from '../../components/list/periods';
+import { TabStrip } from '../../components/list/tab-strip';
 import { useAppNavigation } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
-import { spacing } from '../../theme';
 import { useReportFilters } from '../organisation/use-report-filters';
 import { useExportButton } from '../spreadsheets/use-export-button';
 import { useImportAction } from '../spreadsheets/use-import-action';
@@ -46,6 +45,7 @@ function DocList({ types, posId }: { types: [StockDocType, ...StockDocType[]]; p
       icon="package-variant"
       emptyMessage={EMPTY_MESSAGES[type]}
       query={useRouteList('listStockDocs', { query })}
+      tabs={<TabStrip options={typeOptions} value={type} onChange={setType} />}
       onSearch={setSearch}
       isFiltered={search !== '' || status !== undefined || filters.isFiltered}
       filters={
@@ -62,13 +62,6 @@ function DocList({ types, posId }: { types: [StockDocType, ...StockDocType[]]; p
       }
       onCreate={canManage && isOperationType(type) ? () => navigation.push('StockDocForm', { type }) : undefined}
       onImport={type === 'adjustment' ? importStock : undefined}
-      header={
-        <Toolbar>
-          <View style={{ paddingHorizontal: spacing.lg }}>
-            <ChipGroup options={typeOptions} value={type} onChange={setType} />
-          </View>
-        </Toolbar>
-      }
       renderItem={(doc) => <StockDocRow doc={doc} />}
     />
   );
