@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import {
   TextInput as NativeTextInput,
   StyleSheet,
@@ -12,13 +12,24 @@ import { FieldFrame, useInputBoxStyle, type FieldFrameProps } from './field-fram
 export interface TextInputProps extends FieldFrameProps, Omit<NativeTextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   /** The value's unit, shown after it. */
   suffix?: string;
+  /** A button at the end of the input. */
+  trailing?: ReactNode;
   /** For a form's main figure. */
   isLarge?: boolean;
 }
 
 export const EMAIL_INPUT_PROPS = { keyboardType: 'email-address', autoCapitalize: 'none', autoCorrect: false } as const;
 
-export function TextInput({ label, hint, error, style, suffix, isLarge = false, ...inputProps }: TextInputProps) {
+export function TextInput({
+  label,
+  hint,
+  error,
+  style,
+  suffix,
+  trailing,
+  isLarge = false,
+  ...inputProps
+}: TextInputProps) {
   const { colors, fonts } = useAppTheme();
   const [isFocused, setIsFocused] = useState(false);
   const boxStyle = useInputBoxStyle(error, isFocused);
@@ -41,6 +52,7 @@ export function TextInput({ label, hint, error, style, suffix, isLarge = false, 
             {suffix}
           </SecondaryText>
         )}
+        {trailing}
       </View>
     </FieldFrame>
   );

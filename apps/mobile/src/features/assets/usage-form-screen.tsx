@@ -1,6 +1,7 @@
 import { assetUsageInputSchema } from '@company-manager/contract';
 import { useRouteMutation } from '../../api/hooks';
 import { useMembership } from '../../api/session-hooks';
+import { ReadOnlyField } from '../../components/form/field-frame';
 import { DateField, DecimalField, TextField } from '../../components/form/fields';
 import { FormScreen } from '../../components/form/form-screen';
 import { PickerField } from '../../components/form/picker-field';
@@ -24,6 +25,7 @@ export function UsageFormScreen({ route }: ScreenProps<'AssetUsageForm'>) {
       form={form}
       onSubmit={(body) => createUsage.mutateAsync({ params: { id: asset.id }, body: { ...body, id } })}
     >
+      <ReadOnlyField label="Asset" valueText={asset.name} />
       <TextField control={form.control} name="note" label="Used for" multiline />
       <DecimalField control={form.control} name="hours" label="Hours (optional)" />
       <DateField control={form.control} name="date" label="Date" />

@@ -1,15 +1,14 @@
 import { priceRuleInputSchema, type PriceRule } from '@company-manager/contract';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { Text } from 'react-native-paper';
+import { useRouteQuery } from '../../api/hooks';
 import { useMembership } from '../../api/session-hooks';
 import { ChipGroup, createOptions } from '../../components/chip';
-import { FieldFrame } from '../../components/form/field-frame';
+import { FieldFrame, ReadOnlyField } from '../../components/form/field-frame';
 import { DateField, MoneyField } from '../../components/form/fields';
 import { FormScreen } from '../../components/form/form-screen';
 import { PickerField } from '../../components/form/picker-field';
 import { useSaveRecord } from '../../components/form/use-save-record';
 import { useSchemaForm } from '../../components/form/use-schema-form';
-import { joinDetails } from '../../formatting/text';
 import { useFormatters } from '../../formatting/use-formatters';
 import { useScreenTitle } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
@@ -41,6 +40,18 @@ function ScopeFields() {
   );
 }
 
+function FixedProductField({ id }: { id: string }) {
+  const { formatMoney } = useFormatters();
+  const { data: product } = useRouteQuery('getProduct', { params: { id } });
+  const hint = product && `Base price ${formatMoney(product.basePriceMinor)}`;
+  return <ReadOnlyField label="Product" valueText={product?.name} hint={hint} />;
+}
+
+function FixedCustomerField({ id }: { id: string }) {
+  const { data: customer } = useRouteQuery('getContact', { params: { id } });
+  return <ReadOnlyField label="Customer" valueText={customer?.name} />;
+}
+
 export function PriceRuleFormScreen({ route }: ScreenProps<'PriceRuleForm'>) {
   const { productId, customerId, rule } = route.params;
   const { pricesIncludeTax } = useMembership().company;
@@ -55,11 +66,24 @@ export function PriceRuleFormScreen({ route }: ScreenProps<'PriceRuleForm'>) {
 
   return (
     <FormScreen form={form} onSubmit={saveRule}>
-      {rule && <Text variant="titleMedium">{joinDetails(rule.productName, rule.scopeName)}</Text>}
-      {customerId !== undefined && (
-        <PickerField control={control} name="productId" label="Product" source={productSource} />
+      {rule && (
+        <>
+          <FixedProductField id={rule.productId} />
+          <ReadOnlyField label="Price for" valueText={rule.scopeName} />
+        </>
       )}
-      {productId !== undefined && <ScopeFields />}
+      {customerId !== undefined && (
+        <>
+          <FixedCustomerField id={customerId} />
+          <PickerField control={control} name="productId" label="Product" source={productSource} />
+        </>
+      )}
+      {productId !== undefined && (
+        <>
+          <FixedProductField id={productId} />
+          <ScopeFields />
+        </>
+      )}
       <MoneyField
         control={control}
         name="priceMinor"

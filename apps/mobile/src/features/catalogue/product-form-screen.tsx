@@ -7,6 +7,7 @@ import { useSaveRecord } from '../../components/form/use-save-record';
 import { useSchemaForm } from '../../components/form/use-schema-form';
 import { useScreenTitle } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
+import { BarcodeField } from './barcode-field';
 
 export function ProductFormScreen({ route }: ScreenProps<'ProductForm'>) {
   const product = route.params?.product;
@@ -40,13 +41,7 @@ export function ProductFormScreen({ route }: ScreenProps<'ProductForm'>) {
         />
       </ColumnRow>
       <DecimalField control={control} name="taxRatePercent" label="Tax rate (%)" emptyValue={0} placeholder="0" />
-      <TextField
-        control={control}
-        name="barcode"
-        label="Barcode (optional)"
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
+      <BarcodeField />
       {product?.isManufactured && <SwitchField control={control} name="isManufactured" label="Made from components" />}
     </FormScreen>
   );

@@ -6,7 +6,7 @@ import { Text } from 'react-native-paper';
 import { useRouteMutation } from '../../api/hooks';
 import { IconButton } from '../../components/button';
 import { Chip } from '../../components/chip';
-import { FieldFrame } from '../../components/form/field-frame';
+import { FieldFrame, ReadOnlyField } from '../../components/form/field-frame';
 import { DateField } from '../../components/form/fields';
 import { FormScreen } from '../../components/form/form-screen';
 import { useSchemaForm } from '../../components/form/use-schema-form';
@@ -48,7 +48,7 @@ function AddSignerChip<Item extends PickerItem>(props: { source: PickerSource<It
 }
 
 export function SendDocumentScreen({ route }: ScreenProps<'SendDocument'>) {
-  const { id, expiresAt } = route.params.document;
+  const { id, title, expiresAt } = route.params.document;
   const form = useSchemaForm(sendDocumentInputSchema, { signers: [], expiresAt });
   const { field, fieldState } = useController({ control: form.control, name: 'signers' });
   const [signers, setSigners] = useState<SelectedSigner[]>([]);
@@ -64,6 +64,7 @@ export function SendDocumentScreen({ route }: ScreenProps<'SendDocument'>) {
 
   return (
     <FormScreen form={form} submitLabel="Send" onSubmit={(body) => sendDocument.mutateAsync({ params: { id }, body })}>
+      <ReadOnlyField label="Document" valueText={title} />
       <FieldFrame label="Signers" error={fieldState.error?.message}>
         {signers.map((signer) => (
           <View key={signer.id} style={layout.row}>

@@ -1,4 +1,6 @@
 import { performanceReviewInputSchema, REVIEW_SCORES } from '@company-manager/contract';
+import { useRouteQuery } from '../../api/hooks';
+import { ReadOnlyField } from '../../components/form/field-frame';
 import { ChoiceField, DateField, TextField } from '../../components/form/fields';
 import { FormScreen } from '../../components/form/form-screen';
 import { useSaveRecord } from '../../components/form/use-save-record';
@@ -13,11 +15,13 @@ export function ReviewFormScreen({ route }: ScreenProps<'PerformanceReviewForm'>
   const { memberId, review } = route.params;
   const { getToday } = useFormatters();
   const form = useSchemaForm(performanceReviewInputSchema, review ?? { memberId, date: getToday() });
+  const { data: member } = useRouteQuery('getMemberName', { params: { id: memberId } });
   const saveReview = useSaveRecord('createPerformanceReview', 'updatePerformanceReview', review?.id);
   useScreenTitle(review && 'Edit review');
 
   return (
     <FormScreen form={form} onSubmit={saveReview}>
+      <ReadOnlyField label="Person" valueText={member?.name} />
       <ChoiceField
         control={form.control}
         name="score"
