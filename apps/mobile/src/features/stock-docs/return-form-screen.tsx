@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import * as v from 'valibot';
 import { useRouteMutation } from '../../api/hooks';
+import { Button } from '../../components/button';
 import { FieldFrame } from '../../components/form/field-frame';
 import { ChoiceField, DecimalField, TextField } from '../../components/form/fields';
 import { FormScreen } from '../../components/form/form-screen';
@@ -66,6 +67,11 @@ export function ReturnFormScreen({ route }: ScreenProps<'ReturnForm'>) {
   const createReturn = useRouteMutation('createReturn');
   useScreenTitle(`Return from ${doc.number}`);
 
+  function fillRemainingQuantities() {
+    returnableLines.forEach(({ qty }, index) => form.setValue(`lines.${index}.qty`, qty, { shouldDirty: true }));
+    form.clearErrors('lines');
+  }
+
   return (
     <FormScreen
       form={form}
@@ -95,6 +101,7 @@ export function ReturnFormScreen({ route }: ScreenProps<'ReturnForm'>) {
           )
         );
       })}
+      <Button label="Return everything" variant="secondary" onPress={fillRemainingQuantities} />
       <FormTotal label="Value of the return" amountMinor={totalMinor} />
       {doc.contactName !== null && (
         <SwitchInput

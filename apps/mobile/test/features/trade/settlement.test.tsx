@@ -53,3 +53,13 @@ test.each([
 
   expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
 });
+
+test('"Return everything" enters the quantity that earlier returns left', async () => {
+  const { owner, sale } = await createSaleToCustomer({ paidMinor: 3000 });
+  await owner.callRoute('createReturn', buildReturn(sale, [1]));
+  await openSale(owner);
+
+  await pressControls('Return items', 'Return everything');
+
+  expect(await screen.findByLabelText('Value of the return, €20.00')).toBeOnTheScreen();
+});
