@@ -73,7 +73,7 @@ test('an Owner gets complete books for past trading, and reads each report', asy
     ['Cash Flow', 'Closing cash, €2,780.00'],
     ['Aggregated Statements', 'Net profit, South Harbour, €900.00'],
     ['Receivable Ageing', 'Over 90 days, €200.00'],
-    ['Payable Ageing', 'Up to 30 days, €4,600.00'],
+    ['Payable Ageing', '0–30 days, €4,600.00'],
     ['Tax Summary', 'Tax to reclaim, €60.00'],
     ['Reconciliation', /^Stock,[^]*Agrees$/],
   ]) {

@@ -134,7 +134,7 @@ test('an Owner makes and moves stock, reviews a sale, takes a return and settles
 
   await test.step("take a return, and work on the customer's account", async () => {
     await app.pressControls('Contacts', /^Café Luna/);
-    await captureWhenVisible('Up to 30 days, €80.00', 'contact');
+    await captureWhenVisible('0–30 days, €80.00', 'contact');
     await app.pressControls('Edit customer');
     await captureWhenVisible('Name', 'contact-form');
     await app.goBack();

@@ -38,7 +38,7 @@ export function Sheet({ title, isFullHeight = false, onClose, children }: SheetP
               variant="titleLarge"
               numberOfLines={3}
               maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
-              style={layout.fill}
+              style={[layout.fill, styles.title]}
             >
               {title}
             </Text>
@@ -53,5 +53,6 @@ export function Sheet({ title, isFullHeight = false, onClose, children }: SheetP
 
 const styles = StyleSheet.create({
   panel: { flexShrink: 1, borderTopLeftRadius: spacing.lg, borderTopRightRadius: spacing.lg, overflow: 'hidden' },
+  title: { marginVertical: spacing.sm },
   header: { paddingLeft: spacing.lg, paddingRight: spacing.xs, paddingTop: spacing.sm },
 });

@@ -54,5 +54,5 @@ export function SelectInput({
 
 const styles = StyleSheet.create({
   // Keeps a date on one line in a half-width field at 320 points.
-  compactBox: { gap: 0, paddingRight: spacing.sm },
+  compactBox: { gap: 0, paddingRight: spacing.sm, paddingVertical: spacing.sm },
 });

@@ -5,6 +5,7 @@ import { useRouteList } from '../../api/hooks';
 import { ListScreen } from '../../components/list/list-screen';
 import { ALL_DATES } from '../../components/list/periods';
 import { ListRow } from '../../components/rows';
+import { Section } from '../../components/section';
 import { joinDetails } from '../../formatting/text';
 import { useFormatters } from '../../formatting/use-formatters';
 import { useAppNavigation } from '../../navigation/hooks';
@@ -20,6 +21,7 @@ export function JournalScreen() {
   const [search, setSearch] = useState('');
   const [sourceType, setSourceType] = useState<SourceType>();
   const query = { ...filters.query, search, sourceType };
+  const entriesQuery = useRouteList('listJournalEntries', { query });
   useExportButton('journal', query);
   return (
     <ListScreen
@@ -27,7 +29,8 @@ export function JournalScreen() {
       pluralNoun="entries"
       icon="book-open-outline"
       emptyMessage="Sales, purchases and payments are posted here automatically."
-      query={useRouteList('listJournalEntries', { query })}
+      query={entriesQuery}
+      header={entriesQuery.data?.length ? <Section title="Entries and their total debits" /> : undefined}
       onSearch={setSearch}
       filters={
         <>

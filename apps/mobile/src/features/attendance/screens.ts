@@ -19,7 +19,7 @@ export const attendanceFeature: Feature<AttendanceParamList> = {
     Clock: { title: 'Clock', component: ClockScreen },
     ShiftList: { title: 'Attendance', component: ShiftListScreen },
     ShiftDetail: { title: 'Shift', component: ShiftDetailScreen },
-    ShiftForm: { title: 'Add shift', component: ShiftFormScreen },
+    ShiftForm: { title: 'New shift', component: ShiftFormScreen },
     ShiftCorrection: { title: 'Correct shift', component: ShiftCorrectionScreen },
   },
   menuItems: [

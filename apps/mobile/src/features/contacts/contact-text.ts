@@ -10,7 +10,7 @@ import {
 import type { Formatters } from '../../formatting/use-formatters';
 
 export const AGEING_BUCKET_LABELS: Record<AgeingBucket, string> = {
-  days0To30Minor: 'Up to 30 days',
+  days0To30Minor: '0–30 days',
   days31To60Minor: '31–60 days',
   days61To90Minor: '61–90 days',
   over90DaysMinor: 'Over 90 days',

@@ -31,11 +31,13 @@ export function EventSheet({
         onPress={actorId && isActorReadable ? () => openPerson(actorId) : undefined}
       />
       <DetailRow label="When" value={formatters.formatDateTime(event.at)} />
-      <Section title={action === 'update' ? 'Changes' : 'Values'}>
-        {changes.map((change) => (
-          <DetailRow key={change.field} label={change.label} value={formatChange(action, change, formatters)} />
-        ))}
-      </Section>
+      {changes.length > 0 && (
+        <Section title={action === 'update' ? 'Changes' : 'Values'}>
+          {changes.map((change) => (
+            <DetailRow key={change.field} label={change.label} value={formatChange(action, change, formatters)} />
+          ))}
+        </Section>
+      )}
     </Sheet>
   );
 }

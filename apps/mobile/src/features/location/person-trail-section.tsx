@@ -37,6 +37,10 @@ function TrailMap({ points, distanceM, mapStyleUrl }: Trail) {
   return (
     <>
       <MapPanel styleUrl={mapStyleUrl} markers={markers} paths={paths} />
+      <DetailRow
+        label="Recorded"
+        value={`${formatTime(firstPoint.recordedAt)} – ${formatTime(lastPoint.recordedAt)}`}
+      />
       <DetailRow label="Distance" value={formatDistance(distanceM)} />
       <DetailRow label="Positions" value={formatQty(points.length)} />
     </>
@@ -60,7 +64,7 @@ export function PersonTrailSection({ memberId, initialDate }: { memberId: string
         <IconButton label="Previous day" icon="chevron-left" onPress={() => setDate(addDays(date, -1))} />
         <IconButton label="Next day" icon="chevron-right" onPress={() => setDate(addDays(date, 1))} />
       </View>
-      <QueryView query={query}>
+      <QueryView query={query} isCompact>
         {(trail) => <TrailMap key={`${date}:${query.isFetchedAfterMount}`} {...trail} />}
       </QueryView>
     </Section>

@@ -4,6 +4,7 @@ import { BottomBar } from '../../components/bottom-bar';
 import { Button } from '../../components/button';
 import { Notice } from '../../components/notice';
 import { Sheet } from '../../components/sheet';
+import { useFormatters } from '../../formatting/use-formatters';
 import { findProductByCode } from '../../offline/sale-data-queries';
 import { useServices } from '../../services/context';
 import { useCartStore } from './cart-provider';
@@ -15,6 +16,7 @@ const RESCAN_DELAY_MS = 1200;
 export function ScannerSheet({ pos, onClose }: { pos: SellerPos; onClose: () => void }) {
   const { database, adapters } = useServices();
   const scope = useProductScope(pos);
+  const { formatQty } = useFormatters();
   const store = useCartStore();
   const lastSeenMsByBarcode = useRef(new Map<string, number>());
   const [notice, setNotice] = useState<ComponentProps<typeof Notice>>({
@@ -36,7 +38,7 @@ export function ScannerSheet({ pos, onClose }: { pos: SellerPos; onClose: () => 
     store.getState().addProduct(product);
     adapters.haptics.signalSuccess();
     const line = store.getState().lines.find((candidate) => candidate.product.id === product.id);
-    setNotice({ tone: 'success', message: `Added ${product.name}. In the cart: ${line?.qty}.` });
+    setNotice({ tone: 'success', message: `Added ${product.name}. In the cart: ${formatQty(line?.qty ?? 0)}.` });
   }
 
   return (

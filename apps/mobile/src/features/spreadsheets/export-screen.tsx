@@ -56,7 +56,7 @@ export function ExportScreen() {
             valueText={EXPORT_TYPES[exportType].label}
             onPress={() => setIsTypeSheetOpen(true)}
           />
-          {isDated && <View style={layout.wrappingRow}>{filters.chips}</View>}
+          {isDated && <View style={layout.chipRow}>{filters.chips}</View>}
           <SecondaryText>
             For other filters, open the list or report and use the export button at its top.
           </SecondaryText>
