@@ -27,7 +27,8 @@ export function MetricTile({ metric, heading, onPress }: MetricTileProps) {
   const formatValue = useValueFormatter();
   const figure = formatValue(metric.value, metric.valueType);
   const change = describeChange(metric, formatValue);
-  const requiredWidth = Math.max(MIN_TILE_WIDTH, figure.length * FIGURE_CHARACTER_WIDTH) * fontScale;
+  const paddedFigureWidth = figure.length * FIGURE_CHARACTER_WIDTH + spacing.lg + spacing.sm;
+  const requiredWidth = Math.max(MIN_TILE_WIDTH, paddedFigureWidth) * fontScale;
   return (
     <Pressable
       role={onPress ? 'button' : 'group'}
