@@ -31,3 +31,8 @@ export function matchValues(valueByColumn: Record<string, string | boolean | und
 export function matchIds(column: string, ids: readonly string[]): Expression<SqlBool> {
   return sql`${sql.ref(column)} = any(${ids}::uuid[])`;
 }
+
+/** Builds an array whose length the planner cannot see. Otherwise it plans each execution of a prepared statement again. */
+export function hideIdCount(ids: readonly string[] | Expression<string[]>): Expression<string[]> {
+  return sql`(select ${ids}::uuid[])::uuid[]`;
+}

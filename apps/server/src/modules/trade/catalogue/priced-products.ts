@@ -1,5 +1,6 @@
 import { createNotFoundError } from '#platform/access.ts';
 import type { CompanyContext } from '#platform/context.ts';
+import { hideIdCount } from '#platform/database/conditions.ts';
 import { precompileQuery, type BindParameter } from '#platform/database/precompiled-query.ts';
 import type { Product } from '@company-manager/contract';
 import type { PriceRuleTerms } from '@company-manager/domain';
@@ -21,11 +22,11 @@ const selectPricedProducts = precompileQuery(
             .selectFrom('priceRules')
             .select(['scope', 'scopeId', 'priceMinor', 'validFrom', 'validTo', 'sequenceNumber'])
             .whereRef('productId', '=', 'products.id')
-            .where(sql<boolean>`scope_id = any(${bindParameter((input) => input.scopeIds)})`)
+            .where(sql<boolean>`scope_id = any(${hideIdCount(bindParameter((input) => input.scopeIds))})`)
             .where('deletedAt', 'is', null),
         ).as('priceRules'),
       )
-      .where(sql<boolean>`id = any(${bindParameter((input) => input.productIds)})`),
+      .where(sql<boolean>`id = any(${hideIdCount(bindParameter((input) => input.productIds))})`),
 );
 
 /**

@@ -1,5 +1,6 @@
 import type { PostingContext } from '#modules/core/organisation';
 import { attachProducts } from '#modules/trade/catalogue';
+import { hideIdCount } from '#platform/database/conditions.ts';
 import { buildInsert, type Statement } from '#platform/database/statements.ts';
 import { ApiError } from '@company-manager/contract';
 import { scaleMinor, sumMinor, sumQty } from '@company-manager/domain';
@@ -42,9 +43,8 @@ function getLevel(levels: Map<string, Level>, key: StockKey): Level {
 
 // Rows are created and locked in (warehouseId, productId) order, so that opposite transfers cannot deadlock.
 async function lockLevels({ transaction }: PostingContext, requests: MovementRequest[]): Promise<Map<string, Level>> {
-  // The subqueries hide the arrays' lengths from the planner, which would otherwise plan each execution again.
   const selectKeys = (keys: StockKey[]) => sql`select * from unnest(
-    (select ${keys.map((key) => key.warehouseId)}::uuid[]), (select ${keys.map((key) => key.productId)}::uuid[]))`;
+    ${hideIdCount(keys.map((key) => key.warehouseId))}, ${hideIdCount(keys.map((key) => key.productId))})`;
 
   const receipts = requests.filter((request) => request.qty > 0);
   if (receipts.length > 0) {
