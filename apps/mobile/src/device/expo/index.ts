@@ -1,6 +1,7 @@
-import { randomUUID } from 'expo-crypto';
+import { getRandomValues } from 'expo-crypto';
 import { getCalendars, getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
+import { v7 } from 'uuid';
 import type { DeviceAdapters } from '../adapters';
 import { BarcodeScanner } from './barcode-scanner';
 import { DateTimePicker } from './date-time-picker';
@@ -21,7 +22,8 @@ export const expoAdapters: DeviceAdapters = {
   defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? '',
   deviceName: Platform.OS === 'android' ? Platform.constants.Model : 'iPhone',
   regionalSettings: { locale: locale.languageTag, timeZone: calendar.timeZone ?? 'UTC', currency: locale.currencyCode },
-  createUuid: randomUUID,
+  // The server indexes time-ordered ids faster than random ones. Hermes has no global `crypto` for `v7` to use.
+  createUuid: () => v7({ random: getRandomValues(new Uint8Array(16)) }),
   openDatabase,
   secureStorage,
   network,

@@ -9,6 +9,7 @@ import type { RequestContext } from '#platform/context.ts';
 import { matchIds } from '#platform/database/conditions.ts';
 import { acquireAdvisoryLock } from '#platform/database/transactions.ts';
 import { hashRequest } from '#platform/idempotency.ts';
+import { generateRecordId } from '#platform/record-ids.ts';
 import {
   ApiError,
   createFieldError,
@@ -17,7 +18,6 @@ import {
   type JournalEntryInput,
 } from '@company-manager/contract';
 import { sumMinor } from '@company-manager/domain';
-import { randomUUID } from 'node:crypto';
 import { requireLedgerAccess } from './access.ts';
 import { buildStoredReversal, convertToLineDraft, getJournalEntry } from './journal-entries.ts';
 import { postJournalEntries } from './post-journal-entries.ts';
@@ -41,7 +41,7 @@ export async function createJournalEntry(
   requestContext: RequestContext,
   input: JournalEntryInput,
 ): Promise<JournalEntry> {
-  const { id = randomUUID(), date, memo, lines } = input;
+  const { id = generateRecordId(), date, memo, lines } = input;
   const requestHash = hashRequest(requestContext.actor, input);
   const { context, isRepeated } = await lockCompanyAndClientId(requestContext, 'journalEntries', id, requestHash);
   requireLedgerAccess(context);
@@ -95,7 +95,7 @@ export async function reverseJournalEntry(
   }
   requireOpenDate(context, date);
 
-  const id = randomUUID();
+  const id = generateRecordId();
   await postJournalEntries(context, [{ ...buildStoredReversal(entry, date), id }]);
   return getJournalEntry(context, id);
 }

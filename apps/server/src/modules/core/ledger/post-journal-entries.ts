@@ -1,8 +1,8 @@
 import type { CompanyContext } from '#platform/context.ts';
 import { executeStatements, type Statement } from '#platform/database/statements.ts';
+import { generateRecordId } from '#platform/record-ids.ts';
 import type { SourceType } from '@company-manager/contract';
 import { sql } from 'kysely';
-import { randomUUID } from 'node:crypto';
 import type { SystemKey } from './default-accounts.ts';
 
 export const VOID_MEMO_PREFIX = 'Void: ';
@@ -60,7 +60,7 @@ export function buildJournalStatements({ company }: CompanyContext, drafts: Jour
   const entries = drafts
     .map((draft) => ({
       ...draft,
-      id: draft.id ?? randomUUID(),
+      id: draft.id ?? generateRecordId(),
       lines: draft.lines.filter((line) => line.amountMinor !== 0),
     }))
     .filter((entry) => entry.lines.length > 0);

@@ -1,6 +1,7 @@
 import { requirePermission } from '#platform/access.ts';
 import type { RequestContext, SystemContext, UserContext } from '#platform/context.ts';
 import { buildCompanyEntry } from '#platform/database/transactions.ts';
+import { generateRecordId } from '#platform/record-ids.ts';
 import {
   ApiError,
   createFieldError,
@@ -11,7 +12,6 @@ import {
   type WithClientId,
 } from '@company-manager/contract';
 import { sql } from 'kysely';
-import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 
 const INVALID_PARAMETER_VALUE = '22023';
@@ -37,7 +37,7 @@ async function requireDatabaseTimeZone({ transaction }: SystemContext, timeZone:
 
 export async function createCompany(
   context: UserContext,
-  { id = randomUUID(), ownerName, ...settings }: WithClientId<CompanyInput>,
+  { id = generateRecordId(), ownerName, ...settings }: WithClientId<CompanyInput>,
 ): Promise<Company> {
   const { transaction, user, now } = context;
   if (!canCreateCompany(context)) {
@@ -45,7 +45,7 @@ export async function createCompany(
   }
   await requireDatabaseTimeZone(context, settings.timeZone);
 
-  const ownerId = randomUUID();
+  const ownerId = generateRecordId();
   // Entering the company first makes its Owner the actor of the events that create it.
   await sql`select ${buildCompanyEntry(sql.val(id), sql.val(ownerId))}`.execute(transaction);
   const company = await transaction

@@ -4,8 +4,8 @@ import { createNotFoundError, requirePermission } from '#platform/access.ts';
 import type { CompanyContext, RequestContext } from '#platform/context.ts';
 import { hashRequest, isRepeatedRequest } from '#platform/idempotency.ts';
 import { enqueueJob } from '#platform/jobs/job.ts';
+import { generateRecordId } from '#platform/record-ids.ts';
 import { ApiError, type Backfill, type BackfillInput } from '@company-manager/contract';
-import { randomUUID } from 'node:crypto';
 
 export const BACKFILL_JOB_NAME = 'backfill_ledger';
 export const UNFINISHED_STATUSES = ['queued', 'running'] as const;
@@ -38,7 +38,7 @@ export async function createBackfill(requestContext: RequestContext, input: Back
   const { transaction, actor, now } = requestContext;
   requirePermission(actor, 'company.manage');
   const context = await lockCompany(requestContext, 'exclusive');
-  const { id = randomUUID(), startDate } = input;
+  const { id = generateRecordId(), startDate } = input;
   const requestHash = hashRequest(actor, input);
   if (await isRepeatedRequest(context, 'backfills', id, requestHash)) {
     return getBackfill(context, id);

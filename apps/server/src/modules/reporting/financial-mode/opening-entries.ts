@@ -8,8 +8,8 @@ import {
 import { groupByBranch, sumField } from '#modules/reporting/reports';
 import { requirePermission } from '#platform/access.ts';
 import type { CompanyContext, RequestContext } from '#platform/context.ts';
+import { generateRecordId } from '#platform/record-ids.ts';
 import type { OpeningPreview } from '@company-manager/contract';
-import { randomUUID } from 'node:crypto';
 import { compareAllBalances, type BalanceComparison } from './balance-comparison.ts';
 
 /** Returns the lines that remove the differences of one branch. Opening equity balances them. */
@@ -25,7 +25,7 @@ function buildOpeningLines(comparisons: BalanceComparison[]): { systemKey: Syste
 /** Builds one entry per branch, dated `date`, that brings the ledger to the operational balances of `comparisons`. */
 export function buildOpeningEntries(comparisons: BalanceComparison[], date: string): JournalEntryDraft[] {
   return [...Map.groupBy(comparisons, (comparison) => comparison.branchId)].map(([branchId, branchComparisons]) => {
-    const id = randomUUID();
+    const id = generateRecordId();
     const lines = buildOpeningLines(branchComparisons);
     return { id, date, branchId, sourceType: 'opening', sourceId: id, event: 'post', memo: 'Opening balances', lines };
   });

@@ -6,6 +6,7 @@ import { selectName } from '#platform/database/names.ts';
 import { fetchPage } from '#platform/database/pagination.ts';
 import { hashRequest, isRepeatedRequest } from '#platform/idempotency.ts';
 import { enqueueJob } from '#platform/jobs/job.ts';
+import { generateRecordId } from '#platform/record-ids.ts';
 import {
   ApiError,
   type ColumnMapping,
@@ -18,7 +19,6 @@ import {
   type RowError,
 } from '@company-manager/contract';
 import { sql } from 'kysely';
-import { randomUUID } from 'node:crypto';
 import { listUnmappedRequiredLabels } from './columns/table.ts';
 import { previewTable, readUploadedTable } from './preview-import.ts';
 
@@ -65,7 +65,7 @@ export async function getImport(context: RequestContext, importId: string): Prom
 }
 
 export async function createImport(context: RequestContext, input: ImportInput): Promise<ImportJob> {
-  const { id = randomUUID(), entity, fileKey, fileName, columnMapping = {} } = input;
+  const { id = generateRecordId(), entity, fileKey, fileName, columnMapping = {} } = input;
   const requestHash = hashRequest(context.actor, input);
   if (await isRepeatedRequest(context, 'imports', id, requestHash)) {
     return getImport(context, id);

@@ -3,6 +3,7 @@ import { createNotFoundError, matchBranches, requirePermission } from '#platform
 import type { Actor, RequestContext } from '#platform/context.ts';
 import { matchSearch, matchValues } from '#platform/database/conditions.ts';
 import { fetchPage, sortByName } from '#platform/database/pagination.ts';
+import { generateRecordId } from '#platform/record-ids.ts';
 import {
   createFieldError,
   type Page,
@@ -15,7 +16,6 @@ import {
 import { hasPermission } from '@company-manager/domain';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import { randomUUID } from 'node:crypto';
 import { replaceSellers } from './pos-assignments.ts';
 import { createWarehouse, getWarehouse } from './warehouses.ts';
 
@@ -67,7 +67,7 @@ export function getPosUnit(context: RequestContext, posId: string): Promise<PosU
 
 export async function createPosUnit(
   context: RequestContext,
-  { id = randomUUID(), branchId, name, warehouseId, memberIds = [] }: WithClientId<PosUnitInput>,
+  { id = generateRecordId(), branchId, name, warehouseId, memberIds = [] }: WithClientId<PosUnitInput>,
 ): Promise<PosUnit> {
   requirePermission(context.actor, 'stock.manage');
   const branch = await getBranch(context, branchId);

@@ -5,8 +5,8 @@ import { createNotFoundError, matchBranches, requirePermission } from '#platform
 import type { RequestContext } from '#platform/context.ts';
 import { selectName } from '#platform/database/names.ts';
 import { hashRequest } from '#platform/idempotency.ts';
+import { generateRecordId } from '#platform/record-ids.ts';
 import { ApiError, type BalanceAdjustment, type BalanceAdjustmentInput } from '@company-manager/contract';
-import { randomUUID } from 'node:crypto';
 import { buildBalanceAdjustmentEntry } from './journal-entries.ts';
 import { resolveTransactionBranchId } from './transaction-branch.ts';
 
@@ -42,7 +42,7 @@ export async function createBalanceAdjustment(
   input: BalanceAdjustmentInput,
 ): Promise<BalanceAdjustment> {
   requirePermission(requestContext.actor, 'payments.manage');
-  const { id = randomUUID(), date = requestContext.today } = input;
+  const { id = generateRecordId(), date = requestContext.today } = input;
   const requestHash = hashRequest(requestContext.actor, input);
   const { context, isRepeated } = await lockCompanyAndClientId(requestContext, 'balanceAdjustments', id, requestHash);
   if (isRepeated) {

@@ -7,6 +7,7 @@ import type { RequestContext } from '#platform/context.ts';
 import { matchValues } from '#platform/database/conditions.ts';
 import type { StockDocs } from '#platform/database/schema.ts';
 import { hashRequest } from '#platform/idempotency.ts';
+import { generateRecordId } from '#platform/record-ids.ts';
 import {
   ApiError,
   createFieldError,
@@ -17,7 +18,6 @@ import {
 } from '@company-manager/contract';
 import { hasPermission } from '@company-manager/domain';
 import type { Selectable } from 'kysely';
-import { randomUUID } from 'node:crypto';
 import { getDocSettlement, lockOriginalDoc } from './doc-settlement.ts';
 import { buildPaymentEntry } from './journal-entries.ts';
 import { getPayment, insertPayments } from './payments.ts';
@@ -60,7 +60,7 @@ async function requirePayableDoc(
 }
 
 export async function createPayment(requestContext: RequestContext, input: PaymentInput): Promise<Payment> {
-  const { id = randomUUID(), date = requestContext.today } = input;
+  const { id = generateRecordId(), date = requestContext.today } = input;
   const requestHash = hashRequest(requestContext.actor, input);
   const { context, isRepeated } = await lockCompanyAndClientId(requestContext, 'payments', id, requestHash);
   if (isRepeated) {

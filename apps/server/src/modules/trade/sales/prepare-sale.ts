@@ -1,8 +1,8 @@
 import type { PostingContext } from '#modules/core/organisation';
 import { buildDraft, type StockDocRecord } from '#modules/trade/stock-docs';
+import { generateRecordId } from '#platform/record-ids.ts';
 import { ApiError, type SaleInput } from '@company-manager/contract';
 import { sumLineAmounts, sumMinor } from '@company-manager/domain';
-import { randomUUID } from 'node:crypto';
 import { priceSaleLines } from './sale-lines.ts';
 import { resolveSaleAgent, resolveSaleCustomer, resolveSalePos } from './sale-parties.ts';
 import { resolveSaleTime } from './sale-time.ts';
@@ -20,7 +20,7 @@ function buildSalePayments({ id: docId, branchId, contactId, date }: StockDocRec
   } as const;
   return input.payments
     .filter((payment) => payment.amountMinor > 0)
-    .map((payment) => ({ ...payment, ...fields, id: randomUUID() }));
+    .map((payment) => ({ ...payment, ...fields, id: generateRecordId() }));
 }
 
 /** Validates and prices the sale. Returns its unsaved draft and payments, and the records that they refer to. */

@@ -4,9 +4,9 @@ import { buildPaymentEntry, getDocSettlement, insertPayments } from '#modules/tr
 import { requirePermission } from '#platform/access.ts';
 import type { RequestContext } from '#platform/context.ts';
 import { hashRequest } from '#platform/idempotency.ts';
+import { generateRecordId } from '#platform/record-ids.ts';
 import { ApiError, type PaymentMethod, type StockDoc, type StockReturnInput } from '@company-manager/contract';
 import { calculateRefund, scaleMinor } from '@company-manager/domain';
-import { randomUUID } from 'node:crypto';
 import { buildDraft, type DraftLine } from './drafts.ts';
 import { postNewDoc } from './post-stock-doc.ts';
 import { getStockDoc } from './read-stock-docs.ts';
@@ -75,7 +75,7 @@ export async function createReturn(
   input: StockReturnInput,
 ): Promise<StockDoc> {
   requirePermission(requestContext.actor, 'stock.manage');
-  const { id = randomUUID(), note } = input;
+  const { id = generateRecordId(), note } = input;
   const requestHash = hashRequest(requestContext.actor, { ...input, originalDocId });
   const { context, isRepeated } = await lockCompanyAndClientId(requestContext, 'stockDocs', id, requestHash);
   if (isRepeated) {

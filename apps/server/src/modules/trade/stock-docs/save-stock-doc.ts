@@ -2,6 +2,7 @@ import { lockCompany, lockCompanyAndClientId, requireOpenDate } from '#modules/c
 import { requirePermission } from '#platform/access.ts';
 import type { RequestContext } from '#platform/context.ts';
 import { hashRequest } from '#platform/idempotency.ts';
+import { generateRecordId } from '#platform/record-ids.ts';
 import {
   ApiError,
   createFieldError,
@@ -10,7 +11,6 @@ import {
   type StockDocInput,
   type StockDocUpdate,
 } from '@company-manager/contract';
-import { randomUUID } from 'node:crypto';
 import * as v from 'valibot';
 import { buildDraftLines, resolveDraftParties } from './draft-content.ts';
 import { buildDraft, insertDraft, replaceDraft } from './drafts.ts';
@@ -19,7 +19,7 @@ import { getStockDocForUpdate, type StockDocRecord } from './records.ts';
 
 export async function createStockDoc(requestContext: RequestContext, input: StockDocInput): Promise<StockDoc> {
   requirePermission(requestContext.actor, 'stock.manage');
-  const { id = randomUUID(), type, date = requestContext.today, note } = input;
+  const { id = generateRecordId(), type, date = requestContext.today, note } = input;
   const requestHash = hashRequest(requestContext.actor, input);
   const { context, isRepeated } = await lockCompanyAndClientId(requestContext, 'stockDocs', id, requestHash);
   if (isRepeated) {

@@ -2,6 +2,7 @@ import { getManagedMember, resolveRecordBranchId } from '#modules/core/organisat
 import { requirePermission } from '#platform/access.ts';
 import type { RequestContext } from '#platform/context.ts';
 import { hashRequest, isRepeatedRequest } from '#platform/idempotency.ts';
+import { generateRecordId } from '#platform/record-ids.ts';
 import {
   ApiError,
   createFieldError,
@@ -10,7 +11,6 @@ import {
   type ShiftInput,
 } from '@company-manager/contract';
 import { canManageMember } from '@company-manager/domain';
-import { randomUUID } from 'node:crypto';
 import { getShift } from './read-shifts.ts';
 import { findOverlappingShift, insertShift, lockMemberShifts, updateShift, type ShiftPeriod } from './shift-records.ts';
 
@@ -36,7 +36,7 @@ export async function createShift(context: RequestContext, input: ShiftInput): P
   requirePermission(context.actor, 'people.manage');
   const member = await getManagedMember(context, input.memberId);
   await lockMemberShifts(context, member.id);
-  const id = input.id ?? randomUUID();
+  const id = input.id ?? generateRecordId();
   const requestHash = hashRequest(context.actor, input);
   if (await isRepeatedRequest(context, 'shifts', id, requestHash)) {
     return getShift(context, id);

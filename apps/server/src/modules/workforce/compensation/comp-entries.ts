@@ -10,9 +10,9 @@ import { createNotFoundError, requirePermission } from '#platform/access.ts';
 import type { RequestContext } from '#platform/context.ts';
 import { selectName } from '#platform/database/names.ts';
 import { hashRequest } from '#platform/idempotency.ts';
+import { generateRecordId } from '#platform/record-ids.ts';
 import { ApiError, type CompEntry, type CompEntryInput } from '@company-manager/contract';
 import { canManageCompensation, isPaymentKind } from '@company-manager/domain';
-import { randomUUID } from 'node:crypto';
 import { buildCompensationEntries } from './journal-entries.ts';
 import { matchCompEntryScope } from './scope.ts';
 
@@ -35,7 +35,7 @@ export function getCompEntry(context: RequestContext, entryId: string): Promise<
 export async function createCompEntry(requestContext: RequestContext, input: CompEntryInput): Promise<CompEntry> {
   const { transaction, actor, now } = requestContext;
   requirePermission(actor, 'compensation.manage');
-  const id = input.id ?? randomUUID();
+  const id = input.id ?? generateRecordId();
   const requestHash = hashRequest(actor, input);
   const { context, isRepeated } = await lockCompanyAndClientId(requestContext, 'compEntries', id, requestHash);
   const member = await getMemberInScope(context, input.memberId);
