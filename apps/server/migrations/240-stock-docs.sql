@@ -51,6 +51,7 @@ CREATE TABLE stock_docs (
 );
 CREATE INDEX ON stock_docs (company_id, date, occurred_at, id);
 CREATE INDEX ON stock_docs (company_id, type, date, occurred_at, id) WHERE type <> 'sale';
+CREATE INDEX ON stock_docs (company_id, date, occurred_at, id) WHERE contact_id IS NOT NULL;
 CREATE INDEX ON stock_docs (company_id, date, occurred_at, id) WHERE needs_review;
 CREATE INDEX ON stock_docs (company_id, date, occurred_at, id) WHERE status <> 'posted';
 CREATE INDEX ON stock_docs (pos_id, date, occurred_at, id) WHERE pos_id IS NOT NULL;

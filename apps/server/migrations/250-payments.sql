@@ -32,6 +32,7 @@ CREATE TABLE payments (
 );
 CREATE INDEX ON payments (company_id, date, created_at, id);
 CREATE INDEX ON payments (company_id, date, created_at, id) WHERE direction = 'out';
+CREATE INDEX ON payments (company_id, date, created_at, id) WHERE contact_id IS NOT NULL;
 CREATE INDEX ON payments (created_by, date);
 CREATE INDEX ON payments (doc_id) WHERE doc_id IS NOT NULL;
 CREATE INDEX ON payments (contact_id) WHERE contact_id IS NOT NULL;

@@ -32,7 +32,8 @@ export async function searchByContact<Tables, TableName extends keyof Tables, Ro
     return fetchPageByIndex(sql`(select unnest(${contacts.map((contact) => contact.id)}::uuid[]))`);
   }
 
-  const pageIds = await scanForPageIds(transaction, query, listQuery, {
+  const rowsWithContact = query.where(sql<SqlBool>`contact_id is not null`);
+  const pageIds = await scanForPageIds(transaction, rowsWithContact, listQuery, {
     sortOrder,
     condition: sql`(select ${isMatch} from contacts where contacts.id = contact_id)`,
     maxRowCount: MAX_SCANNED_ROW_COUNT,

@@ -1,9 +1,9 @@
 import type { PostingContext } from '#modules/core/organisation';
 import type { StockDocLines, StockDocs } from '#platform/database/schema.ts';
 import { buildInsert, executeStatements, type Statement } from '#platform/database/statements.ts';
-import { generateRecordId } from '#platform/record-ids.ts';
 import { sumLineAmounts } from '@company-manager/domain';
 import type { Insertable } from 'kysely';
+import { randomUUID } from 'node:crypto';
 import type { StockDocRecord } from './records.ts';
 
 export type DraftHeader = Omit<Insertable<StockDocs>, 'netMinor' | 'taxMinor' | 'totalMinor' | 'createdBy'>;
@@ -50,7 +50,7 @@ export function buildDraft(
   const lines = draftLines.map((line, lineIndex) => ({
     ...LINE_DEFAULTS,
     ...line,
-    id: generateRecordId(),
+    id: randomUUID(),
     companyId,
     docId: header.id,
     lineIndex,
