@@ -7,6 +7,7 @@ import { ColumnRow } from '../../components/adaptive-rows';
 import { DateInput } from '../../components/form/date-input';
 import type { FieldProps } from '../../components/form/fields';
 import { SelectInput } from '../../components/form/select-input';
+import { Notice } from '../../components/notice';
 import { useFormatters } from '../../formatting/use-formatters';
 import { useServices } from '../../services/context';
 
@@ -15,7 +16,21 @@ interface InstantFieldProps<Values extends FieldValues> extends FieldProps<Value
   defaultInstant?: string;
 }
 
-/** Edits an instant as a date and a time in the company's time zone. */
+/** Names the time zone of a form's `InstantField`s if it is not the company's. */
+export function FallbackTimeZoneNotice() {
+  const { company } = useMembership();
+  const { timeZone } = useFormatters();
+  return (
+    timeZone !== company.timeZone && (
+      <Notice
+        tone="warning"
+        message={`Enter the times in ${timeZone} time. This phone does not know the company’s time zone, ${company.timeZone}.`}
+      />
+    )
+  );
+}
+
+/** Edits an instant as a date and a time in `useFormatters().timeZone`. Its form shows a `FallbackTimeZoneNotice`. */
 export function InstantField<Values extends FieldValues>({
   control,
   name,
@@ -23,8 +38,7 @@ export function InstantField<Values extends FieldValues>({
   defaultInstant,
 }: InstantFieldProps<Values>) {
   const { DateTimePicker } = useServices().adapters;
-  const { timeZone } = useMembership().company;
-  const { formatTime } = useFormatters();
+  const { formatTime, timeZone } = useFormatters();
   const { field, fieldState } = useController({ control, name });
   const [isTimePickerOpen, setIsTimePickerOpen] = useState(false);
   const instant: string | undefined = field.value;

@@ -6,7 +6,7 @@ import { useSchemaForm } from '../../components/form/use-schema-form';
 import { Notice } from '../../components/notice';
 import { QueryView } from '../../components/query-view';
 import type { ScreenProps } from '../../navigation/types';
-import { InstantField } from './instant-field';
+import { FallbackTimeZoneNotice, InstantField } from './instant-field';
 
 function CorrectionForm({ shift }: { shift: Shift }) {
   const form = useSchemaForm(shiftCorrectionSchema, { clockIn: shift.clockIn, clockOut: shift.clockOut ?? undefined });
@@ -16,6 +16,7 @@ function CorrectionForm({ shift }: { shift: Shift }) {
       {!shift.clockOut && (
         <Notice tone="info" message={`${shift.memberName} is still clocked in. Choose an end to close the shift.`} />
       )}
+      <FallbackTimeZoneNotice />
       <InstantField control={form.control} name="clockIn" label="Start" />
       <InstantField control={form.control} name="clockOut" label="End" defaultInstant={shift.clockIn} />
       <TextField

@@ -12,7 +12,7 @@ import { useFormatters } from '../../formatting/use-formatters';
 import type { ScreenProps } from '../../navigation/types';
 import { branchSource } from '../organisation/picker-sources';
 import { memberSource } from '../people/picker-sources';
-import { InstantField } from './instant-field';
+import { FallbackTimeZoneNotice, InstantField } from './instant-field';
 
 function createManagedMemberSource(role: Role): PickerSource<MemberName> {
   return {
@@ -26,19 +26,21 @@ function createManagedMemberSource(role: Role): PickerSource<MemberName> {
 }
 
 export function ShiftFormScreen({ route }: ScreenProps<'ShiftForm'>) {
-  const { role, company } = useMembership();
-  const yesterday = addDays(useFormatters().getToday(), -1);
+  const { role } = useMembership();
+  const { getToday, timeZone } = useFormatters();
+  const yesterday = addDays(getToday(), -1);
   const form = useSchemaForm(shiftInputSchema, {
     id: useClientId(),
     memberId: route.params.memberId,
-    clockIn: convertToInstant({ date: yesterday, time: '09:00' }, company.timeZone).toISOString(),
-    clockOut: convertToInstant({ date: yesterday, time: '17:00' }, company.timeZone).toISOString(),
+    clockIn: convertToInstant({ date: yesterday, time: '09:00' }, timeZone).toISOString(),
+    clockOut: convertToInstant({ date: yesterday, time: '17:00' }, timeZone).toISOString(),
   });
   const createShift = useRouteMutation('createShift');
 
   return (
     <FormScreen form={form} onSubmit={(body) => createShift.mutateAsync({ body })}>
       <PickerField control={form.control} name="memberId" label="Person" source={createManagedMemberSource(role)} />
+      <FallbackTimeZoneNotice />
       <InstantField control={form.control} name="clockIn" label="Start" />
       <InstantField control={form.control} name="clockOut" label="End" />
       <PickerField
