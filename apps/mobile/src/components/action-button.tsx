@@ -45,7 +45,12 @@ export function ActionButton({
         onPress={handlePress}
       />
       {isConfirming && confirmation && (
-        <ConfirmationDialog {...confirmation} onConfirm={onPress} onClose={() => setIsConfirming(false)} />
+        <ConfirmationDialog
+          {...confirmation}
+          worksOffline={worksOffline}
+          onConfirm={onPress}
+          onClose={() => setIsConfirming(false)}
+        />
       )}
     </>
   );

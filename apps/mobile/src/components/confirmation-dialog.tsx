@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { getErrorMessage } from '../api/error-messages';
+import { useIsOnline } from '../offline/hooks';
 import { layout } from '../theme';
 import { Button } from './button';
 import { TextInput } from './form/text-input';
@@ -24,6 +25,7 @@ export interface Confirmation {
 }
 
 interface ConfirmationDialogProps extends Confirmation {
+  worksOffline?: boolean;
   onConfirm: (reason: string) => unknown;
   onClose: () => void;
 }
@@ -37,9 +39,11 @@ export function ConfirmationDialog({
   isDestructive = true,
   reasonLabel,
   content,
+  worksOffline = false,
   onConfirm,
   onClose,
 }: ConfirmationDialogProps) {
+  const isAvailable = useIsOnline() || worksOffline;
   const [reason, setReason] = useState('');
   const [errorMessage, setErrorMessage] = useState<string>();
   const { isRunning, runExclusively } = useExclusiveAction();
@@ -61,9 +65,9 @@ export function ConfirmationDialog({
         {reasonLabel && <TextInput label={reasonLabel} value={reason} onChangeText={setReason} />}
         {errorMessage && <Notice tone="error" message={errorMessage} />}
         <Button
-          label={confirmLabel}
+          label={isAvailable ? confirmLabel : `${confirmLabel} (needs a connection)`}
           variant={isDestructive ? 'destructive' : 'primary'}
-          isDisabled={reasonLabel !== undefined && reason.trim() === ''}
+          isDisabled={!isAvailable || (reasonLabel !== undefined && reason.trim() === '')}
           isLoading={isRunning}
           onPress={() => runExclusively(confirmAction)}
         />

@@ -117,6 +117,7 @@ export function FormScreen<Input extends FieldValues, Output, Result>({
       </KeyboardScreen>
       {pendingNavigation && (
         <ConfirmationDialog
+          worksOffline
           title="Discard your changes?"
           message={
             isSaveOutcomeUnknown

@@ -12,6 +12,7 @@ import { FilterBar } from '../../components/list/filters';
 import { usePeriodPresets, type Period } from '../../components/list/periods';
 import { getVisibleData, QueryView } from '../../components/query-view';
 import { DetailRow, ListRow } from '../../components/rows';
+import { useExclusiveAction } from '../../components/use-exclusive-action';
 import { joinDetails } from '../../formatting/text';
 import { useFormatters } from '../../formatting/use-formatters';
 import { useAppNavigation } from '../../navigation/hooks';
@@ -44,6 +45,7 @@ export function StatementScreen({ route }: ScreenProps<'ContactStatement'>) {
     params: { id: contact.id },
     query: { from: period.from, to: period.to },
   });
+  const { isRunning, runExclusively } = useExclusiveAction();
   const title = `Statement for ${contact.name}`;
 
   const shareStatement = (statement: ContactStatement) =>
@@ -70,6 +72,8 @@ export function StatementScreen({ route }: ScreenProps<'ContactStatement'>) {
         renderItem={({ item }) => <StatementRow row={item} />}
         ListHeaderComponent={header}
         ListFooterComponent={<DetailRow label="Closing balance" value={closingText} isTotal />}
+        refreshing={isRunning}
+        onRefresh={() => runExclusively(query.refetch)}
         maintainVisibleContentPosition={{ disabled: true }}
       />
       {visibleStatement && (

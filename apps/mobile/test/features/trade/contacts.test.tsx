@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import {
   buildCashSale,
   createContact,
+  createPayment,
   createSeller,
   createTestShop,
   getContactBalance,
@@ -56,4 +57,28 @@ test('a shared statement keeps markup in a name as text', async () => {
   await pressControls('Statement', 'Share as PDF');
 
   expect(device.printer.sharePdf).toHaveBeenCalledWith(expect.not.stringContaining('<b>'), 'Statement for Luna <b>');
+});
+
+test('pulling a statement down shows a payment that was recorded since', async () => {
+  const { owner, pos, contactId } = await createShopWithDebtor();
+  await openCustomer(owner);
+  await pressControl(/^Statement/);
+  await screen.findByLabelText('Closing balance, €50.00');
+  await createPayment(owner, { contactId, branchId: pos.branchId, amountMinor: 2000 });
+
+  await fireEvent(screen.getByLabelText('Closing balance, €50.00'), 'refresh');
+
+  expect(await screen.findByLabelText('Closing balance, €30.00')).toBeOnTheScreen();
+});
+
+test('a note cannot be deleted without a connection', async () => {
+  const { owner } = await createShopWithDebtor();
+  const device = await openCustomer(owner);
+  await pressControl('Add note');
+  await fillFields({ Note: 'Call on Monday' });
+  await pressControls('Save', /^Note.*Call on Monday/);
+
+  await act(() => device.network.setConnected(false));
+
+  expect(screen.getByLabelText('Delete note (needs a connection)')).toBeDisabled();
 });
