@@ -70,7 +70,11 @@ function DashboardContent({ dashboard }: { dashboard: Dashboard }) {
       </TileGrid>
       {charts.map((chart) => (
         // A new period resets the chart's selected point.
-        <ChartSection key={`${chart.key}/${period.from}/${period.to}`} chart={chart} />
+        <ChartSection
+          key={`${chart.key}/${period.from}/${period.to}`}
+          chart={chart}
+          table={tables.find(({ key }) => key === chart.key)}
+        />
       ))}
       {tables.map((table) => (
         <ReportTable key={table.key} table={table} />

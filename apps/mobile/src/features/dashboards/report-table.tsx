@@ -1,21 +1,16 @@
 import type { DashboardField, DashboardTable } from '@company-manager/contract';
-import { usePermission } from '../../api/session-hooks';
 import { ListRow } from '../../components/rows';
 import { Section } from '../../components/section';
 import { joinDetails } from '../../formatting/text';
-import { useAppNavigation } from '../../navigation/hooks';
-import { DETAIL_SCREEN_BY_ENTITY } from '../history/detail-screens';
 import { EmptyPanel } from './panel';
+import { useOpenRecord } from './use-open-record';
 import { useValueFormatter } from './use-value-formatter';
 
 /** Shows each row as its name and main value, with the other columns beneath. */
 export function ReportTable({ table }: { table: DashboardTable }) {
-  const navigation = useAppNavigation();
   const formatValue = useValueFormatter();
   const { title, entity, columns, rows, rowCount } = table;
-  // A seller's own Sales lists products, but only the catalogue's readers may open one.
-  const canOpenRows = usePermission('catalogue.read') || entity !== 'products';
-  const detailScreen = canOpenRows ? DETAIL_SCREEN_BY_ENTITY[entity] : undefined;
+  const openRecord = useOpenRecord(entity);
   const valueColumn = columns.find(({ valueType }) => valueType !== 'text' && valueType !== 'instant');
   const detailColumns = columns.filter((column) => column.key !== 'name' && column !== valueColumn);
   const rowCountText = rowCount > rows.length && `${rows.length} of ${formatValue(rowCount, 'number')}`;
@@ -33,7 +28,7 @@ export function ReportTable({ table }: { table: DashboardTable }) {
             title={formatValue(values.name, 'text')}
             subtitle={joinDetails(...details)}
             value={valueColumn && formatCell(valueColumn)}
-            onPress={detailScreen && (() => navigation.navigate(detailScreen, { id }))}
+            onPress={openRecord && (() => openRecord(id))}
           />
         );
       })}

@@ -72,3 +72,11 @@ test('flagged shifts on Home open a list of only those shifts', async () => {
   expect(await screen.findByText('Kim')).toBeOnTheScreen();
   expect(screen.queryByText('Sam')).toBeNull();
 });
+
+test('a bar of a ranking chart opens its record', async () => {
+  await launchAppWithSales();
+
+  await pressControls(/^Sales, Net sales/, 'Bolt: €50.00');
+
+  expect(await screen.findByText(/BOLT-10/)).toBeOnTheScreen();
+});
