@@ -5,7 +5,10 @@ test('a new user goes from sign-in to a first sale with balanced books', async (
   await test.step('sign in with an emailed code', () => app.signIn(`olivia.${Date.now()}@example.com`));
 
   await test.step('create a company', async () => {
-    await app.fillFields({ 'Company name': 'Harbour Coffee', 'Your name': 'Olivia Hart', Currency: 'EUR' });
+    await app.fillFields({ 'Company name': 'Harbour Coffee', 'Your name': 'Olivia Hart' });
+    await app.pressControls(/^Currency/);
+    await app.fillFields({ Search: 'euro' });
+    await app.pressControls(/^EUR/);
     await app.captureScreen('create-company');
     await app.pressControls('Create company');
     await app.getControl(/^Add a branch/).waitFor();

@@ -12,7 +12,7 @@ export function CalendarFields() {
         control={control}
         name="timeZone"
         label="Time zone"
-        hint="Decides which day a sale or shift belongs to."
+        hint="A region and city, such as Europe/Berlin. It decides which day a sale or shift belongs to."
         autoCapitalize="none"
         autoCorrect={false}
       />

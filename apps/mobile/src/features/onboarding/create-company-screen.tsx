@@ -9,6 +9,7 @@ import { useSchemaForm } from '../../components/form/use-schema-form';
 import { useAppNavigation } from '../../navigation/hooks';
 import { useServices } from '../../services/context';
 import { CalendarFields } from './calendar-fields';
+import { CurrencyField } from './currency-field';
 
 export function CreateCompanyScreen() {
   const { session, adapters } = useServices();
@@ -33,15 +34,7 @@ export function CreateCompanyScreen() {
     <FormScreen form={form} submitLabel="Create company" onSubmit={saveCompany}>
       <TextField control={form.control} name="name" label="Company name" autoCapitalize="words" />
       <TextField control={form.control} name="ownerName" label="Your name" autoComplete="name" autoCapitalize="words" />
-      <TextField
-        control={form.control}
-        name="currency"
-        label="Currency"
-        hint="A three-letter code such as EUR. It cannot be changed later."
-        autoCapitalize="characters"
-        autoCorrect={false}
-        maxLength={3}
-      />
+      <CurrencyField />
       <CalendarFields />
       {!hasCompany && (
         <>
