@@ -58,6 +58,7 @@ const sellerPosSchema = v.object({
   branchId: v.string(),
   branchName: v.string(),
   warehouseId: v.string(),
+  isAssigned: v.pipe(v.boolean(), v.description('The caller is one of its sellers')),
 });
 export type SellerPos = v.InferOutput<typeof sellerPosSchema>;
 

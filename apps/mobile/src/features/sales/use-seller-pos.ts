@@ -13,5 +13,6 @@ export function useSellerPos(): { posUnits: SellerPos[]; pos: SellerPos | undefi
   const isCacheReady = useStore(store, (state) => state.memberId === memberId && state.completedGeneration > 0);
   const posUnits = useStore(store, (state) => (isCacheReady ? state.posUnits : NO_POS_UNITS));
   const posId = useCart((state) => state.posId);
-  return { posUnits, pos: posUnits.find(({ id }) => id === posId) ?? posUnits[0], isCacheReady };
+  const pos = posUnits.find(({ id }) => id === posId) ?? posUnits.find(({ isAssigned }) => isAssigned) ?? posUnits[0];
+  return { posUnits, pos, isCacheReady };
 }

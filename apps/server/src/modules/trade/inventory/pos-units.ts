@@ -19,11 +19,15 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { replaceSellers } from './pos-assignments.ts';
 import { createWarehouse, getWarehouse } from './warehouses.ts';
 
+function matchAssignedPos(actor: Actor) {
+  return sql<boolean>`pos_units.id in (select pos_id from pos_assignments where member_id = ${actor.memberId} and active)`;
+}
+
 /** SQL condition: the row of `pos_units` is in the actor's branches or, for a seller, assigned to them. */
 export function matchPosScope(actor: Actor): Expression<SqlBool> {
   return hasPermission(actor, 'stock.read')
     ? matchBranches('posUnits.branchId', actor.scopeBranchIds)
-    : sql`pos_units.id in (select pos_id from pos_assignments where member_id = ${actor.memberId} and active)`;
+    : matchAssignedPos(actor);
 }
 
 export function selectPosUnits({ transaction, actor }: RequestContext) {
@@ -32,7 +36,11 @@ export function selectPosUnits({ transaction, actor }: RequestContext) {
     .innerJoin('branches', 'branches.id', 'posUnits.branchId')
     .innerJoin('warehouses', 'warehouses.id', 'posUnits.warehouseId')
     .selectAll('posUnits')
-    .select(['branches.name as branchName', 'warehouses.name as warehouseName'])
+    .select([
+      'branches.name as branchName',
+      'warehouses.name as warehouseName',
+      matchAssignedPos(actor).as('isAssigned'),
+    ])
     .where(matchPosScope(actor));
 }
 
