@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 import { CartProvider } from '../features/sales/cart-provider';
+import { InterruptedSaleSheet } from '../features/sales/interrupted-sale-sheet';
 import { features } from './features';
 import { ScreenFrame } from './screen-frame';
 import { TabNavigator } from './tab-navigator';
@@ -24,6 +25,7 @@ export function MemberNavigator() {
           ))}
         </Stack.Group>
       </Stack.Navigator>
+      <InterruptedSaleSheet />
     </CartProvider>
   );
 }

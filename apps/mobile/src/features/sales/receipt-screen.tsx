@@ -10,12 +10,12 @@ import { DetailRow, ListRow } from '../../components/rows';
 import { ScrollScreen } from '../../components/scroll-screen';
 import { Section } from '../../components/section';
 import type { Status } from '../../components/status-chip';
-import { joinDetails } from '../../formatting/text';
 import { useFormatters } from '../../formatting/use-formatters';
 import { useAppNavigation } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { useServices } from '../../services/context';
 import { layout } from '../../theme';
+import { ContactRow } from '../contacts/contact-row';
 import { getCommandStatus } from '../queue/command-status';
 import { getDocStatus } from '../stock-docs/doc-text';
 import { describeLine } from '../stock-docs/line-text';
@@ -38,6 +38,7 @@ export function ReceiptScreen({ route }: ScreenProps<'Receipt'>) {
   const { printer } = useServices().adapters;
   const { company } = useMembership();
   const canSell = usePermission('sales.record');
+  const canOpenProduct = usePermission('catalogue.read');
   const formatters = useFormatters();
   const { formatDateTime, formatMoney } = formatters;
   const { receipt, status } = useCurrentReceipt(route.params.receipt);
@@ -50,12 +51,13 @@ export function ReceiptScreen({ route }: ScreenProps<'Receipt'>) {
         <DetailHeader
           title={title}
           figure={formatMoney(receipt.totalMinor)}
-          caption={joinDetails(formatDateTime(receipt.occurredAt), receipt.contactName)}
+          caption={formatDateTime(receipt.occurredAt)}
           status={status}
         />
         {listPaymentRows(receipt).map(({ label, amountMinor }, index) => (
           <DetailRow key={index} label={label} value={formatMoney(amountMinor)} isTotal={label === 'Change'} />
         ))}
+        <ContactRow type="customer" id={receipt.contactId} name={receipt.contactName} />
         <Section title="Items">
           {receipt.lines.map((line, index) => (
             <ListRow
@@ -63,6 +65,7 @@ export function ReceiptScreen({ route }: ScreenProps<'Receipt'>) {
               title={line.productName}
               subtitle={describeLine(line, receipt, formatters)}
               value={formatMoney(line.totalMinor)}
+              onPress={canOpenProduct ? () => navigation.push('ProductDetail', { id: line.productId }) : undefined}
             />
           ))}
           <TotalRows amounts={receipt} />

@@ -12,7 +12,10 @@ type ReceiptLine = DescribedLine & Pick<StockDocLine, 'productId' | 'taxMinor'>;
 export interface Receipt
   extends
     LineAmounts,
-    Pick<StockDoc, 'id' | 'number' | 'occurredAt' | 'posName' | 'contactName' | 'agentName' | 'pricesIncludeTax'> {
+    Pick<
+      StockDoc,
+      'id' | 'number' | 'occurredAt' | 'posName' | 'contactId' | 'contactName' | 'agentName' | 'pricesIncludeTax'
+    > {
   lines: ReceiptLine[];
   payments: { method: PaymentMethod; amountMinor: number }[];
   changeMinor: number;

@@ -7,6 +7,7 @@ import { useCartStore } from './cart-provider';
 import type { QueuedSaleData } from './queries';
 import { buildReceiptLines, type Receipt } from './receipt';
 import type { Settlement } from './settlement';
+import { deleteUnshownReceipt, saveUnshownReceipt } from './unshown-receipts';
 
 interface Checkout {
   pos: SellerPos;
@@ -17,8 +18,9 @@ interface Checkout {
 
 /** Returns the function that stores a sale in the queue and tries to send it. It throws if the server refuses. */
 export function useSubmitSale(): (checkout: Checkout) => Promise<Receipt> {
-  const { adapters, commandQueue, synchroniser } = useServices();
-  const { name: sellerName, company } = useMembership();
+  const services = useServices();
+  const { adapters, commandQueue, synchroniser } = services;
+  const { memberId, name: sellerName, company } = useMembership();
   const { formatMoney } = useFormatters();
   const store = useCartStore();
 
@@ -50,6 +52,7 @@ export function useSubmitSale(): (checkout: Checkout) => Promise<Receipt> {
       occurredAt,
       number: null,
       posName: pos.name,
+      contactId: customer?.id ?? null,
       contactName: customer?.name ?? null,
       agentName: agent?.name ?? sellerName,
       pricesIncludeTax: company.pricesIncludeTax,
@@ -59,6 +62,7 @@ export function useSubmitSale(): (checkout: Checkout) => Promise<Receipt> {
     };
     const localData: QueuedSaleData = { posId: pos.id, warehouseId: pos.warehouseId, receipt };
 
+    await saveUnshownReceipt(services, memberId, receipt);
     try {
       const sale = await commandQueue.submitCommand(
         {
@@ -73,6 +77,7 @@ export function useSubmitSale(): (checkout: Checkout) => Promise<Receipt> {
       );
       return { ...receipt, number: sale?.number ?? null };
     } finally {
+      void deleteUnshownReceipt(services, memberId);
       // After a refusal this fetches the price or stock that caused it.
       void synchroniser.synchroniseNow();
     }
