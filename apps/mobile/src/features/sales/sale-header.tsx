@@ -1,5 +1,6 @@
 import type { SellerPos } from '@company-manager/contract';
 import { useLayoutEffect, useState } from 'react';
+import { View } from 'react-native';
 import { IconButton } from '../../components/button';
 import { Chip } from '../../components/chip';
 import { FilterRow } from '../../components/list/filters';
@@ -7,6 +8,7 @@ import { OptionSheet } from '../../components/picker/option-sheet';
 import { useAppNavigation } from '../../navigation/hooks';
 import { useAppTheme } from '../../theme';
 import { useCartStore } from './cart-provider';
+import { ClearCartButton } from './clear-cart-button';
 import { useCustomerPicker } from './party-pickers';
 import { useSellerPos } from './use-seller-pos';
 
@@ -22,18 +24,20 @@ export function SaleHeader({ pos }: { pos: SellerPos }) {
     { label: 'Collect payment', value: () => navigation.navigate('CollectPayment', { posId: pos.id }) },
     { label: 'Daily summary', value: () => navigation.navigate('DailySummary', { posId: pos.id }) },
     { label: 'Sales history', value: () => navigation.navigate('PosDetail', { id: pos.id }) },
-    { label: 'Clear cart', value: () => store.getState().clearCart() },
   ];
 
   useLayoutEffect(() => {
     navigation.setOptions({
       headerRight: () => (
-        <IconButton
-          label="More actions"
-          icon="dots-vertical"
-          color={colors.onHeader}
-          onPress={() => setOpenSheet('actions')}
-        />
+        <View style={{ flexDirection: 'row' }}>
+          <ClearCartButton />
+          <IconButton
+            label="More actions"
+            icon="dots-vertical"
+            color={colors.onHeader}
+            onPress={() => setOpenSheet('actions')}
+          />
+        </View>
       ),
     });
     return () => navigation.setOptions({ headerRight: undefined });

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { createContact, createTestShop } from '../../../../server/test/factories/trade.ts';
-import { fillFields, launchAppAs, pressControl, pressControls } from '../../support/app-driver';
+import { createMember } from '../../../../server/test/factories/companies.ts';
+import { createContact, createPos, createSeller, createTestShop } from '../../../../server/test/factories/trade.ts';
+import { fillFields, goBack, launchAppAs, pressControl, pressControls } from '../../support/app-driver';
 import { backend } from '../../support/backend';
 
 async function openCheckout({ customer, ...shopOptions } = {}) {
@@ -143,4 +144,63 @@ test('keeps a price rejection beside the updated total', async () => {
 
   await screen.findByLabelText('Confirm €12.00');
   expect(screen.getByText(/^The price of Bolt has changed/)).toBeOnTheScreen();
+});
+
+test('keeps the cart if clearing it is cancelled', async () => {
+  await openCheckout({ basePriceMinor: 1000 });
+  await goBack();
+
+  await pressControls('Clear cart', 'Keep cart');
+
+  expect(screen.getByLabelText('Charge €10.00 · 1 item')).toBeOnTheScreen();
+});
+
+test('clears the cart after a confirmation', async () => {
+  await openCheckout();
+  await goBack();
+
+  await pressControls('Clear cart', 'Clear');
+
+  expect(screen.queryByLabelText(/^Charge/)).not.toBeOnTheScreen();
+});
+
+test('the customer on a receipt opens their record', async () => {
+  await openCheckout({ customer: { phone: '030 1234' } });
+  await pressControls('Customer, No customer', /^Luna/, /^Confirm/);
+  await screen.findByText('Receipt S1-000001');
+
+  await pressControl('Customer, Luna');
+
+  expect(await screen.findByText('030 1234')).toBeOnTheScreen();
+});
+
+test('a product on a receipt opens its record', async () => {
+  await openCheckout({ barcode: '036000291452' });
+  await pressControl(/^Confirm/);
+  await screen.findByText('Receipt S1-000001');
+
+  await pressControl(/^Bolt, 1 ×/);
+
+  expect(await screen.findByText('036000291452')).toBeOnTheScreen();
+});
+
+test('a product on a receipt is not a link for an agent', async () => {
+  const { company, pos } = await createTestShop(backend, { name: 'Bolt' });
+  await launchAppAs((await createSeller(backend, company, pos)).client);
+
+  await pressControls('Sell tab', /^Bolt,/, /^Charge/, /^Confirm/);
+  await screen.findByText('Receipt S1-000001');
+
+  expect(screen.getByLabelText(/^Bolt, 1 ×/)).not.toHaveProp('role', 'button');
+});
+
+test('a manager’s first sale is at the POS that they are assigned to', async () => {
+  const { owner, company, pos } = await createTestShop(backend);
+  const { client, member } = await createMember(backend, company, { role: 'manager', branchIds: [pos.branchId] });
+  await createPos(owner, { name: 'Van', branchId: pos.branchId, memberIds: [member.id] });
+  await launchAppAs(client);
+
+  await pressControl('Sell tab');
+
+  expect(await screen.findByLabelText('Van')).toBeOnTheScreen();
 });
