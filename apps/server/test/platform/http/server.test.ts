@@ -47,3 +47,15 @@ test('responds 503 when the connection is lost during a request', async () => {
 
   expect(await response).toEqual({ status: 503, body: { error: 'service_unavailable' } });
 });
+
+test('responds 503 when a request exceeds the lock timeout', async () => {
+  const { owner } = await createTestCompany(server);
+  const connection = await server.pool.connect();
+  await connection.query('begin; lock table branches');
+
+  const response = await owner.sendRequest('listBranches');
+  await connection.query('rollback');
+  connection.release();
+
+  expect(response).toEqual({ status: 503, body: { error: 'service_unavailable' } });
+});
