@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
-import { CORNER_RADIUS, layout, MIN_TOUCH_SIZE, spacing, useAppTheme } from '../../theme';
+import { CORNER_RADIUS, layout, MAX_HEADING_FONT_SCALE, MIN_TOUCH_SIZE, spacing, useAppTheme } from '../../theme';
 import { IconButton } from '../button';
 import { Icon } from '../icon';
 
@@ -33,6 +33,7 @@ export function SearchField({ label, onSearch, debounceMs = 250, trailing }: Sea
         value={text}
         onChangeText={changeText}
         maxLength={200}
+        maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"

@@ -204,3 +204,11 @@ test('a manager’s first sale is at the POS that they are assigned to', async (
 
   expect(await screen.findByLabelText('Van')).toBeOnTheScreen();
 });
+
+test('the search field limits its font scale, so that its placeholder fits', async () => {
+  await openCheckout();
+
+  await goBack();
+
+  expect(screen.getByLabelText('Search products')).toHaveProp('maxFontSizeMultiplier', 1.5);
+});
