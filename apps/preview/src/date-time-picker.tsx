@@ -19,7 +19,7 @@ export function DateTimePicker({ label, mode, value, onConfirm, onDismiss }: Dat
           type={mode}
           value={parts[mode]}
           onChange={(event) => setParts({ ...parts, [mode]: event.target.value })}
-          style={{ fontSize: 18, padding: 12 }}
+          style={{ fontSize: 18, padding: 12, colorScheme: 'light dark' }}
         />
         <Button
           label="Done"
