@@ -8,8 +8,7 @@ import { useFormatters } from '../../formatting/use-formatters';
 import { useAppNavigation } from '../../navigation/hooks';
 import { useServices } from '../../services/context';
 import { layout } from '../../theme';
-import type { Receipt } from './receipt';
-import { deleteUnshownReceipt, findUnshownReceipt } from './unshown-receipts';
+import { deleteUnshownReceipt, findUnshownReceipt, type UnshownReceipt } from './unshown-receipts';
 
 /** Opens at each start after the app was terminated during a checkout, until the seller closes it. */
 export function InterruptedSaleSheet() {
@@ -17,16 +16,17 @@ export function InterruptedSaleSheet() {
   const services = useServices();
   const { memberId } = useMembership();
   const { formatDateTime, formatMoney } = useFormatters();
-  const [receipt, setReceipt] = useState<Receipt>();
+  const [unshownReceipt, setUnshownReceipt] = useState<UnshownReceipt>();
 
-  useEffect(() => void findUnshownReceipt(services, memberId).then(setReceipt), [services, memberId]);
+  useEffect(() => void findUnshownReceipt(services, memberId).then(setUnshownReceipt), [services, memberId]);
 
-  if (!receipt) {
+  if (!unshownReceipt) {
     return null;
   }
+  const { receipt, isConfirmed } = unshownReceipt;
 
   const closeSheet = () => {
-    setReceipt(undefined);
+    setUnshownReceipt(undefined);
     void deleteUnshownReceipt(services, memberId);
   };
   const openReceipt = () => {
@@ -35,13 +35,16 @@ export function InterruptedSaleSheet() {
   };
 
   return (
-    <Sheet title="Your last sale was recorded" onClose={closeSheet}>
+    <Sheet title={isConfirmed ? 'Your last sale was recorded' : 'Check your last sale'} onClose={closeSheet}>
       <View style={layout.paddedStack}>
         <Text variant="bodyLarge">
           The app closed before it showed the receipt for {formatMoney(receipt.totalMinor)} (
-          {formatDateTime(receipt.occurredAt)}). Do not enter this sale again.
+          {formatDateTime(receipt.occurredAt)}).{' '}
+          {isConfirmed
+            ? 'Do not enter this sale again.'
+            : 'When you are online, look for it in the history of the point of sale. Enter it again only if it is missing.'}
         </Text>
-        <Button label="Show receipt" onPress={openReceipt} />
+        {isConfirmed && <Button label="Show receipt" onPress={openReceipt} />}
       </View>
     </Sheet>
   );

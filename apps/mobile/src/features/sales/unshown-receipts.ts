@@ -4,6 +4,12 @@ import type { Receipt } from './receipt';
 
 const LOOKUP_TIMEOUT_MS = 3000;
 
+export interface UnshownReceipt {
+  receipt: Receipt;
+  /** False if the sale is not in the queue, and the server could not be asked whether it has the sale. */
+  isConfirmed: boolean;
+}
+
 function getSettingKey(memberId: string): string {
   return `unshownReceipt:${memberId}`;
 }
@@ -18,25 +24,32 @@ export function deleteUnshownReceipt({ database }: AppServices, memberId: string
 }
 
 /** Reads the queue before the server, so that a sale that is delivered in between is still found. */
-async function isSaleMissing({ api, commandQueue }: AppServices, saleId: string): Promise<boolean> {
+async function getSaleState(
+  { api, commandQueue }: AppServices,
+  saleId: string,
+): Promise<'stored' | 'missing' | 'unknown'> {
   const commands = await commandQueue.listCommands();
   if (commands.some((command) => command.id === saleId)) {
-    return false;
+    return 'stored';
   }
   try {
     await api.callRoute('getStockDoc', { params: { id: saleId } }, { timeoutMs: LOOKUP_TIMEOUT_MS, retryLimit: 0 });
-    return false;
+    return 'stored';
   } catch (error) {
-    return isApiError(error, 'not_found');
+    return isApiError(error, 'not_found') ? 'missing' : 'unknown';
   }
 }
 
 /** Returns the receipt of an interrupted checkout, unless its sale was rejected or never reached the queue. */
-export async function findUnshownReceipt(services: AppServices, memberId: string): Promise<Receipt | undefined> {
+export async function findUnshownReceipt(services: AppServices, memberId: string): Promise<UnshownReceipt | undefined> {
   const receipt = await services.database.getSetting<Receipt>(getSettingKey(memberId));
-  if (receipt && (await isSaleMissing(services, receipt.id))) {
+  if (!receipt) {
+    return undefined;
+  }
+  const saleState = await getSaleState(services, receipt.id);
+  if (saleState === 'missing') {
     await deleteUnshownReceipt(services, memberId);
     return undefined;
   }
-  return receipt;
+  return { receipt, isConfirmed: saleState === 'stored' };
 }

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { http } from 'msw';
+import { http, HttpResponse } from 'msw';
 import { randomUUID } from 'node:crypto';
 import { createTestShop } from '../../../../server/test/factories/trade.ts';
 import { findUnshownReceipt, saveUnshownReceipt } from '../../../src/features/sales/unshown-receipts';
@@ -74,4 +74,15 @@ test('a sale that is neither queued nor on the server is not reported as recorde
   await saveUnshownReceipt(services, memberId, { id: randomUUID() });
 
   expect(await findUnshownReceipt(services, memberId)).toBeUndefined();
+});
+
+test('a sale that is not queued is unconfirmed while the server is unreachable', async () => {
+  const { owner } = await createTestShop(backend);
+  const services = await startServicesAs(owner);
+  const memberId = randomUUID();
+  await saveUnshownReceipt(services, memberId, { id: randomUUID() });
+
+  networkMock.use(http.get('*/stock-docs/:id', () => HttpResponse.error()));
+
+  expect(await findUnshownReceipt(services, memberId)).toMatchObject({ isConfirmed: false });
 });
