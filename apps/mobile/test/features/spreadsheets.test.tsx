@@ -73,3 +73,11 @@ test.each([
   await screen.findByText('No assets yet');
   expect(screen.queryByLabelText(label)).toBeNull();
 });
+
+test('an empty list without an importer opens the choice of importers', async () => {
+  await launchAppAs((await createTestCompany(backend)).owner);
+
+  await pressControls('More tab', 'Warehouses', 'Import from Excel');
+
+  expect(await screen.findByLabelText('Export to Excel')).toBeOnTheScreen();
+});

@@ -11,11 +11,13 @@ import { useFormatters } from '../../formatting/use-formatters';
 import { useAppNavigation } from '../../navigation/hooks';
 import { useReportFilters } from '../organisation/use-report-filters';
 import { useExportButton } from '../spreadsheets/use-export-button';
+import { useImportAction } from '../spreadsheets/use-import-action';
 import { formatBranchName } from './ledger-text';
 import { SourceTypeFilter } from './source-type-filter';
 
 export function JournalScreen() {
   const navigation = useAppNavigation();
+  const openImport = useImportAction();
   const { formatDate, formatMoney } = useFormatters();
   const filters = useReportFilters({ period: ALL_DATES });
   const [search, setSearch] = useState('');
@@ -40,6 +42,7 @@ export function JournalScreen() {
       }
       isFiltered={filters.isFiltered || search !== '' || sourceType !== undefined}
       onCreate={() => navigation.push('JournalEntryForm')}
+      onImport={openImport}
       renderItem={(entry) => (
         <ListRow
           title={entry.memo}

@@ -12,6 +12,7 @@ import { useAppNavigation, useScreenTitle } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { branchSource } from '../organisation/picker-sources';
 import { useExportButton } from '../spreadsheets/use-export-button';
+import { useImportAction } from '../spreadsheets/use-import-action';
 import { ShiftRow, ShiftTotalsRow } from './shift-rows';
 
 const STATUS_OPTIONS = createOptions({ open: 'On shift', flagged: 'Flagged' });
@@ -20,6 +21,7 @@ const STATUS_OPTIONS = createOptions({ open: 'On shift', flagged: 'Flagged' });
 export function ShiftListScreen({ route }: ScreenProps<'ShiftList'>) {
   const { memberId } = route.params;
   const navigation = useAppNavigation();
+  const openImport = useImportAction();
   const membership = useMembership();
   const [search, setSearch] = useState('');
   const [period, setPeriod] = useState(route.params.period ?? ALL_DATES);
@@ -70,6 +72,7 @@ export function ShiftListScreen({ route }: ScreenProps<'ShiftList'>) {
       }
       header={<ShiftTotalsRow title="Total" filter={filter} />}
       onCreate={canCreate ? () => navigation.navigate('ShiftForm', { memberId }) : undefined}
+      onImport={openImport}
       renderItem={(shift) => <ShiftRow shift={shift} showsPerson={!memberId} />}
     />
   );

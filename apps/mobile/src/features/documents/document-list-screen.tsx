@@ -14,6 +14,7 @@ import { ListRow } from '../../components/rows';
 import { joinDetails } from '../../formatting/text';
 import { useAppNavigation } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
+import { useImportAction } from '../spreadsheets/use-import-action';
 import { formatExpiry, getDocumentStatus } from './document-text';
 
 const KIND_OPTIONS = createOptions(DOCUMENT_KIND_LABELS);
@@ -21,6 +22,7 @@ const STATUS_OPTIONS = createOptions(DOCUMENT_STATUS_LABELS);
 
 export function DocumentListScreen({ route }: Partial<ScreenProps<'DocumentList'>>) {
   const navigation = useAppNavigation();
+  const openImport = useImportAction();
   const canCreate = usePermission('documents.manage');
   const [search, setSearch] = useState('');
   const [kind, setKind] = useState<DocumentKind>();
@@ -60,6 +62,7 @@ export function DocumentListScreen({ route }: Partial<ScreenProps<'DocumentList'
         </>
       }
       onCreate={canCreate ? () => navigation.navigate('DocumentForm') : undefined}
+      onImport={openImport}
       renderItem={(document) => (
         <ListRow
           title={document.title}

@@ -4,9 +4,11 @@ import { usePermission } from '../../api/session-hooks';
 import { ListScreen } from '../../components/list/list-screen';
 import { ListRow } from '../../components/rows';
 import { useAppNavigation } from '../../navigation/hooks';
+import { useImportAction } from '../spreadsheets/use-import-action';
 
 export function WarehouseListScreen() {
   const navigation = useAppNavigation();
+  const openImport = useImportAction();
   const [search, setSearch] = useState('');
   const canCreate = usePermission('stock.manage');
   return (
@@ -18,6 +20,7 @@ export function WarehouseListScreen() {
       onSearch={setSearch}
       isFiltered={search !== ''}
       onCreate={canCreate ? () => navigation.navigate('WarehouseForm') : undefined}
+      onImport={openImport}
       renderItem={({ id, name, branchName }) => (
         <ListRow title={name} subtitle={branchName} onPress={() => navigation.navigate('WarehouseDetail', { id })} />
       )}

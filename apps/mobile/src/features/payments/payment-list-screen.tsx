@@ -14,12 +14,14 @@ import { useFormatters } from '../../formatting/use-formatters';
 import { useAppNavigation } from '../../navigation/hooks';
 import { useReportFilters } from '../organisation/use-report-filters';
 import { useExportButton } from '../spreadsheets/use-export-button';
+import { useImportAction } from '../spreadsheets/use-import-action';
 
 const DIRECTION_OPTIONS = createOptions({ in: 'Money in', out: 'Money out' });
 const CONTACT_TYPE_OPTIONS = createOptions({ customer: 'From or to a customer', supplier: 'To or from a supplier' });
 
 export function PaymentListScreen() {
   const navigation = useAppNavigation();
+  const openImport = useImportAction();
   const { formatDate, formatMoney } = useFormatters();
   const canManage = usePermission('payments.manage');
   const [search, setSearch] = useState('');
@@ -51,6 +53,7 @@ export function PaymentListScreen() {
           </>
         }
         onCreate={canManage ? () => setIsTypeSheetOpen(true) : undefined}
+        onImport={openImport}
         renderItem={(payment) => (
           <ListRow
             title={payment.contactName ?? 'Walk-in customer'}

@@ -36,7 +36,7 @@ function DocList({ types, posId }: { types: [StockDocType, ...StockDocType[]]; p
   const filters = useReportFilters({ period: ALL_DATES });
   const typeOptions = types.map((value) => ({ value, label: `${STOCK_DOC_TYPE_LABELS[value]}s` }));
   const query = { ...filters.query, type, status, posId, search };
-  const importStock = useImportAction('opening_stock');
+  const openImport = useImportAction(type === 'adjustment' ? 'opening_stock' : undefined);
   useExportButton('stock_docs', query);
 
   return (
@@ -61,7 +61,7 @@ function DocList({ types, posId }: { types: [StockDocType, ...StockDocType[]]; p
         </>
       }
       onCreate={canManage && isOperationType(type) ? () => navigation.push('StockDocForm', { type }) : undefined}
-      onImport={type === 'adjustment' ? importStock : undefined}
+      onImport={isOperationType(type) ? openImport : undefined}
       renderItem={(doc) => <StockDocRow doc={doc} />}
     />
   );
