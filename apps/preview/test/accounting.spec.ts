@@ -1,3 +1,4 @@
+import { DAY_MS } from '@company-manager/domain';
 import { expect } from '@playwright/test';
 import { backend } from '../../mobile/test/support/backend';
 import { createBranch } from '../../server/test/factories/companies.ts';
@@ -28,7 +29,7 @@ async function createTradingCompany() {
     lines,
   });
   const { id: contactId } = await createContact(owner, { name: 'Café Luna' });
-  const occurredAt = new Date(Date.now() - 400 * 86_400_000).toISOString();
+  const occurredAt = new Date(Date.now() - 400 * DAY_MS).toISOString();
   await owner.callRoute('createSale', buildCashSale({ pos, product, qty: 10, paidMinor: 3000, contactId, occurredAt }));
   await owner.callRoute('createSale', buildCashSale({ pos, product, qty: 120, paidMinor: 300_000, contactId }));
   await owner.callRoute('createSale', buildCashSale({ pos: south, product, qty: 50, paidMinor: 165_000 }));

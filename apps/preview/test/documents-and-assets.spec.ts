@@ -1,3 +1,4 @@
+import { DAY_MS } from '@company-manager/domain';
 import { expect } from '@playwright/test';
 import { backend } from '../../mobile/test/support/backend';
 import { createAsset } from '../../server/test/factories/assets.ts';
@@ -22,7 +23,7 @@ async function signOnScreen(app) {
 
 test('an Owner uploads a contract, and signs it with a customer in person', async ({ app, page }) => {
   const { owner } = await createTestTeam(backend);
-  const expiresAt = new Date(Date.now() + 10 * 86_400_000).toISOString().slice(0, 10);
+  const expiresAt = new Date(Date.now() + 10 * DAY_MS).toISOString().slice(0, 10);
   await createDocument(backend, owner, { title: 'Food trading licence', kind: 'licence', expiresAt });
   await owner.callRoute('createContact', { body: { type: 'customer', name: 'Café Luna' } });
   await app.signInAs(owner);

@@ -42,16 +42,26 @@ describe('2. Double clock-in', () => {
 });
 
 describe('3. Location refused', () => {
-  test('saves a flagged shift without location points', async () => {
+  async function clockInWithoutPermission() {
     const { employee } = await createTestTeam(backend, { locationConsent: false });
     const location = createFakeLocation({ promptResult: 'permission_denied' });
     await launchAppAs(employee, createFakeDevice({ location }));
-
     await pressControls('Clock tab', 'Clock in', 'Agree and clock in');
-
-    expect(await screen.findByLabelText(/No location, Flagged$/)).toBeOnTheScreen();
-    await location.emitFixes();
+    await screen.findByLabelText(/No location, Flagged$/);
     const { items } = await employee.callRoute('listShifts');
-    expect(await listTrailPoints(employee, items[0])).toEqual([]);
+    return { employee, location, shift: items[0] };
+  }
+
+  test('saves a flagged shift', async () => {
+    const { shift } = await clockInWithoutPermission();
+
+    expect(shift).toMatchObject({ flagged: true, clockOut: null });
+  });
+
+  test('records no location points', async () => {
+    const { employee, location, shift } = await clockInWithoutPermission();
+
+    expect(location.isTracking()).toBe(false);
+    expect(await listTrailPoints(employee, shift)).toEqual([]);
   });
 });

@@ -47,6 +47,11 @@ describe('1. New company', () => {
     ['Points of sale', 'Create first point of sale'],
     ['Warehouses', 'Create first warehouse'],
     ['Stock operations', 'Create first purchase'],
+    ['People', 'Create first person'],
+    ['Attendance', 'Create first shift'],
+    ['Payments', 'Create first payment'],
+    ['Assets', 'Create first asset'],
+    ['Documents', 'Create first document'],
   ])('%s is empty', async (listTitle, expectedAction) => {
     await launchAppAs((await createTestCompany(backend)).owner);
 

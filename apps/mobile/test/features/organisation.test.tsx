@@ -21,20 +21,35 @@ import { startServicesAs } from '../support/services';
 
 const RESTRICTED_SETTINGS = ['Company settings', 'Financial mode', 'API keys', 'Audit Log'];
 
-test.each([
-  ['owner', ['Home', 'Sell', 'Organisation', 'Accounting', 'More'], RESTRICTED_SETTINGS],
-  ['manager', ['Home', 'Sell', 'Organisation', 'Clock', 'More'], []],
-  ['accountant', ['Home', 'Accounting', 'Contacts', 'More'], ['Audit Log']],
-  ['employee', ['Home', 'Clock', 'Sell', 'Documents', 'More'], []],
-  ['agent', ['Home', 'Clock', 'Sell', 'Documents', 'More'], []],
-])('the role %s sees exactly its tabs and settings', async (role, expectedTabs, expectedSettings) => {
+async function openMoreTabAs(role) {
   const { company } = await createTestCompany(backend, { financialMode: true });
   await launchAppAs((await createMember(backend, company, { role })).client);
-
   await pressControl('More tab');
+}
+
+test.each([
+  ['owner', ['Home', 'Sell', 'Organisation', 'Accounting', 'More']],
+  ['manager', ['Home', 'Sell', 'Organisation', 'Clock', 'More']],
+  ['accountant', ['Home', 'Accounting', 'Contacts', 'More']],
+  ['employee', ['Home', 'Clock', 'Sell', 'Documents', 'More']],
+  ['agent', ['Home', 'Clock', 'Sell', 'Documents', 'More']],
+])('the role %s sees exactly its tabs', async (role, expectedTabs) => {
+  await openMoreTabAs(role);
+
   expect(listTabNames()).toEqual(expectedTabs);
+});
+
+test.each([
+  ['owner', RESTRICTED_SETTINGS],
+  ['manager', []],
+  ['accountant', ['Audit Log']],
+  ['employee', []],
+  ['agent', []],
+])('the role %s sees exactly its settings', async (role, expectedSettings) => {
+  await openMoreTabAs(role);
 
   await pressControl('Settings');
+
   await screen.findByText('Passkeys');
   expect(RESTRICTED_SETTINGS.filter((title) => screen.queryByText(title))).toEqual(expectedSettings);
 });
